@@ -1,0 +1,10 @@
+import type { Kysely } from "kysely";
+import type { EngineName } from "../schema";
+import { createBookTables } from "./0001-books";
+import { createBookGuards } from "./0002-guards";
+
+/** Run in the order of their names, in one transaction. A released migration is never edited. */
+export const migrations: Record<string, (db: Kysely<unknown>, engine: EngineName) => Promise<void>> = {
+    "0001-books": createBookTables,
+    "0002-guards": createBookGuards,
+};

@@ -1,0 +1,69 @@
+import { type Dialect, PostgresDialect, type PostgresPoolClient } from "kysely";
+import pg from "pg";
+import { DatabaseUnavailable } from "./errors";
+
+const MAX_PREPARED_STATEMENTS = 200;
+const CONNECT_TIMEOUT_MS = 5000;
+/** A process that hangs inside a write must not hold its group's lock for ever. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
+/** Connection, rollback, resource, shutdown and I/O classes; a read-only standby; a lock or idle timeout. */
+const passingFailure = /^(08|40|53|57|58|25006|25P03|55P03)/;
+
+function asOutage(error: unknown): unknown {
+    const isRefusal = error instanceof pg.DatabaseError && !passingFailure.test(error.code ?? "");
+    return isRefusal ? error : new DatabaseUnavailable(error);
+}
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is parsed and planned once for each connection. */
+function statementName(text: string): string | undefined {
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+        statementNames.set(text, `shg_${statementNames.size}`);
+    }
+    return statementNames.get(text);
+}
+
+function preparingClient(client: pg.PoolClient): PostgresPoolClient {
+    let isBroken = false;
+    client.on("error", () => (isBroken = true));
+    async function query(text: string, values: unknown[]) {
+        try {
+            return await client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
+        } catch (error) {
+            const failure = asOutage(error);
+            isBroken ||= failure instanceof DatabaseUnavailable;
+            throw failure;
+        }
+    }
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- the other overload is for cursors, which are not configured
+    return { query: query as unknown as PostgresPoolClient["query"], release: () => client.release(isBroken) };
+}
+
+export function postgresDialect(connectionString: string): Dialect {
+    const types = new pg.TypeOverrides();
+    types.setTypeParser(pg.types.builtins.INT8, Number);
+    const pool = new pg.Pool({
+        connectionString,
+        types,
+        max: 16,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: 10_000,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    });
+    // The pool drops an idle connection that breaks. Unheard, the event would end the process.
+    pool.on("error", () => undefined);
+
+    const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+    async function connect(): Promise<PostgresPoolClient> {
+        const client = await pool.connect().catch((error: unknown) => {
+            throw new DatabaseUnavailable(error);
+        });
+        const preparing = clients.get(client) ?? preparingClient(client);
+        clients.set(client, preparing);
+        return preparing;
+    }
+    return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}

@@ -1,0 +1,24 @@
+import type { Route } from "@shg/types";
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from "fastify";
+import type * as z from "zod";
+
+export type RouteRequest = FastifyRequest<{ Params: Record<string, string> }>;
+
+/**
+ * Serves one row of the route table. `handle` gets the checked body, or for a GET the checked query. Replies are not
+ * run through their schemas, which would cost more than the work itself; the tests hold them to it.
+ */
+export function registerRoute<Input extends z.ZodType, Reply extends z.ZodType>(
+    app: FastifyInstance,
+    route: Route<string, Input, Reply>,
+    handle: (input: z.output<Input>, request: RouteRequest, reply: FastifyReply) => Promise<z.output<Reply>>,
+    options: Pick<RouteShorthandOptions, "config" | "onRequest" | "preHandler"> = {}
+): void {
+    app.route<{ Params: Record<string, string> }>({
+        ...options,
+        method: route.method,
+        url: route.path,
+        handler: (request, reply): Promise<unknown> =>
+            handle(route.input.parse(route.method === "GET" ? request.query : request.body), request, reply),
+    });
+}
