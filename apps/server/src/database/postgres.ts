@@ -1,18 +1,18 @@
 import { type Dialect, PostgresDialect, type PostgresPoolClient } from "kysely";
-import pg from "pg";
+import { DatabaseError, Pool, type PoolClient, TypeOverrides, types } from "pg";
 import { DatabaseUnavailable } from "./errors";
 
 const MAX_PREPARED_STATEMENTS = 200;
 const CONNECT_TIMEOUT_MS = 5000;
+const QUERY_TIMEOUT_MS = 30_000;
 /** A process that hangs inside a write must not hold its group's lock for ever. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Connection, rollback, resource, shutdown and I/O classes; a read-only standby; a lock or idle timeout. */
 const passingFailure = /^(08|40|53|57|58|25006|25P03|55P03)/;
 
-function asOutage(error: unknown): unknown {
-    const isRefusal = error instanceof pg.DatabaseError && !passingFailure.test(error.code ?? "");
-    return isRefusal ? error : new DatabaseUnavailable(error);
+function isRefusal(error: unknown): boolean {
+    return error instanceof DatabaseError && !passingFailure.test(error.code ?? "");
 }
 
 const statementNames = new Map<string, string>();
@@ -25,28 +25,32 @@ function statementName(text: string): string | undefined {
     return statementNames.get(text);
 }
 
-function preparingClient(client: pg.PoolClient): PostgresPoolClient {
-    let isBroken = false;
-    client.on("error", () => (isBroken = true));
+function preparingClient(client: PoolClient): PostgresPoolClient {
+    let failure: DatabaseUnavailable | undefined;
+    client.on("error", (error) => (failure = new DatabaseUnavailable(error)));
     async function query(text: string, values: unknown[]) {
+        // Releasing a broken connection closes it, which rolls back; a rollback sent down it could hang.
+        if (failure) throw failure;
+        // A statement without values is a migration's or a transaction's own, and may rightly take long.
+        const prepared = values.length > 0 && { name: statementName(text), query_timeout: QUERY_TIMEOUT_MS };
         try {
-            return await client.query({ text, values, name: values.length > 0 ? statementName(text) : undefined });
+            return await client.query({ text, values, ...prepared });
         } catch (error) {
-            const failure = asOutage(error);
-            isBroken ||= failure instanceof DatabaseUnavailable;
+            if (isRefusal(error)) throw error;
+            failure = new DatabaseUnavailable(error);
             throw failure;
         }
     }
     // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- the other overload is for cursors, which are not configured
-    return { query: query as unknown as PostgresPoolClient["query"], release: () => client.release(isBroken) };
+    return { query: query as unknown as PostgresPoolClient["query"], release: () => client.release(failure) };
 }
 
 export function postgresDialect(connectionString: string): Dialect {
-    const types = new pg.TypeOverrides();
-    types.setTypeParser(pg.types.builtins.INT8, Number);
-    const pool = new pg.Pool({
+    const parsers = new TypeOverrides();
+    parsers.setTypeParser(types.builtins.INT8, Number);
+    const pool = new Pool({
         connectionString,
-        types,
+        types: parsers,
         max: 16,
         keepAlive: true,
         keepAliveInitialDelayMillis: 10_000,
@@ -56,7 +60,7 @@ export function postgresDialect(connectionString: string): Dialect {
     // The pool drops an idle connection that breaks. Unheard, the event would end the process.
     pool.on("error", () => undefined);
 
-    const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+    const clients = new WeakMap<PoolClient, PostgresPoolClient>();
     async function connect(): Promise<PostgresPoolClient> {
         const client = await pool.connect().catch((error: unknown) => {
             throw new DatabaseUnavailable(error);

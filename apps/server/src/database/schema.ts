@@ -53,6 +53,8 @@ export interface WritesTable {
     written_by: Id;
     request_hash: string;
     result_id: Id;
+    /** As the ledger gave it after this write, so that listing groups need not load their books. */
+    cash_in_hand: Paise;
 }
 
 export interface Tables {

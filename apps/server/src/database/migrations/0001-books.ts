@@ -57,6 +57,7 @@ export async function createBookTables({ schema }: Kysely<unknown>): Promise<voi
         .addColumn("written_by", "text", (column) => column.notNull())
         .addColumn("request_hash", "text", (column) => column.notNull())
         .addColumn("result_id", "text", (column) => column.notNull())
+        .addColumn("cash_in_hand", "bigint", (column) => column.notNull())
         .addPrimaryKeyConstraint("writes_key", ["group_id", "key"])
         .addUniqueConstraint("writes_by_revision", ["group_id", "revision"])
         .execute();

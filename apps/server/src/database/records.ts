@@ -1,0 +1,58 @@
+import type { BookRecord, Id } from "@shg/types";
+import { type Authorship, recordOf, rowOf } from "./record-rows";
+import type { Database } from "./schema";
+
+/** Keeps a statement well under both engines' limits on bound values. */
+const ROWS_PER_STATEMENT = 500;
+const RECORDS_PER_PAGE = 2000;
+
+/** Adds or replaces the records, in the order given. */
+export async function saveRecords(db: Database, records: BookRecord[], authorship: Authorship): Promise<void> {
+    for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
+        await db
+            .insertInto("records")
+            .values(records.slice(start, start + ROWS_PER_STATEMENT).map((record) => rowOf(record, authorship)))
+            .onConflict((conflict) =>
+                conflict.columns(["group_id", "id"]).doUpdateSet(({ ref }) => ({
+                    kind: ref("excluded.kind"),
+                    revision: ref("excluded.revision"),
+                    written_by: ref("excluded.written_by"),
+                    void: ref("excluded.void"),
+                    replaced_by: ref("excluded.replaced_by"),
+                    role: ref("excluded.role"),
+                    active: ref("excluded.active"),
+                    phone: ref("excluded.phone"),
+                    data: ref("excluded.data"),
+                }))
+            )
+            .execute();
+    }
+}
+
+export interface RecordPage {
+    records: BookRecord[];
+    /** The page holds every record last changed up to this revision. */
+    revision: number;
+    more: boolean;
+}
+
+/** The records last changed after `since`. A page never ends inside a write, however large the write. */
+export async function recordsAfter(db: Database, groupId: Id, since: number): Promise<RecordPage> {
+    const inGroup = db
+        .selectFrom("records")
+        .select(["revision", "data", "void", "replaced_by"])
+        .where("group_id", "=", groupId);
+    const rows = await inGroup
+        .where("revision", ">", since)
+        .orderBy("revision")
+        .limit(RECORDS_PER_PAGE + 1)
+        .execute();
+
+    const cut = rows[RECORDS_PER_PAGE]?.revision;
+    if (cut === undefined)
+        return { records: rows.map(recordOf), revision: rows.at(-1)?.revision ?? since, more: false };
+
+    const whole = rows.filter(({ revision }) => revision < cut);
+    if (whole.length > 0) return { records: whole.map(recordOf), revision: cut - 1, more: true };
+    return { records: (await inGroup.where("revision", "=", cut).execute()).map(recordOf), revision: cut, more: true };
+}
