@@ -1,5 +1,6 @@
 import type { Id, IsoDate, Language, Paise, RecordKind, Role } from "@shg/types";
 import type { Kysely } from "kysely";
+import type { SignInTables } from "./sign-in-tables";
 
 /** SQLite cannot bind a boolean. */
 export type Flag = 0 | 1;
@@ -57,7 +58,7 @@ export interface WritesTable {
     cash_in_hand: Paise;
 }
 
-export interface Tables {
+export interface Tables extends SignInTables {
     users: UsersTable;
     groups: GroupsTable;
     records: RecordsTable;
