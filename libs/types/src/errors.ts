@@ -31,6 +31,7 @@ export const errorCatalogue = {
     account_closed: [422, "The bank account is closed"],
     account_not_empty: [422, "Only an account that stands at zero can be closed"],
     already_voided: [422, "The entry has been voided"],
+    books_changed: [422, "The books have changed since these figures were worked out"],
     limit_reached: [422, "The group has reached its limit"],
     update_required: [426, "Please update the app"],
     too_many_requests: [429, "Too many requests"],
