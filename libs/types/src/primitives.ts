@@ -1,8 +1,8 @@
 import * as z from "zod";
 import { limits } from "./limits";
 
-/** Whole paise. The tag keeps other tagged units out while leaving arithmetic free of casts. */
-export type Paise = number & { readonly unit?: "paise" };
+/** Whole paise, never a fraction. */
+export type Paise = number;
 export type Id = string;
 /** A calendar date, `YYYY-MM-DD`. Dates in this form sort as text. */
 export type IsoDate = string;
