@@ -1,0 +1,40 @@
+import type { Group, IsoDate, IsoMonth, Terms } from "@shg/types";
+import { dayInMonth } from "../dates/months";
+
+export type TermValues = Omit<Terms, "fromMonth">;
+
+export function termsIn({ terms }: Group, month: IsoMonth): Terms {
+    let inForce = terms[0];
+    for (const candidate of terms) if (candidate.fromMonth <= month) inForce = candidate;
+    return inForce;
+}
+
+export const latestTermsOf = ({ terms }: Group): Terms => terms[terms.length - 1] ?? terms[0];
+
+export function meetingDateIn(group: Group, month: IsoMonth): IsoDate {
+    return dayInMonth(month, termsIn(group, month).meetingDay);
+}
+
+function changed(terms: Terms, changes: Partial<TermValues>): Terms {
+    return {
+        fromMonth: terms.fromMonth,
+        monthlySaving: changes.monthlySaving ?? terms.monthlySaving,
+        penaltyAmount: changes.penaltyAmount ?? terms.penaltyAmount,
+        meetingDay: changes.meetingDay ?? terms.meetingDay,
+    };
+}
+
+const isSameTerms = (first: Terms, second: Terms) =>
+    first.monthlySaving === second.monthlySaving &&
+    first.penaltyAmount === second.penaltyAmount &&
+    first.meetingDay === second.meetingDay;
+
+/** The changed values hold from the month on, over any later change; the months before it stay as they were. */
+export function termsChangedFrom(group: Group, fromMonth: IsoMonth, changes: Partial<TermValues>): Group["terms"] {
+    const [first = group.terms[0], ...rest] = [
+        ...group.terms.filter((terms) => terms.fromMonth < fromMonth),
+        changed({ ...termsIn(group, fromMonth), fromMonth }, changes),
+        ...group.terms.filter((terms) => terms.fromMonth > fromMonth).map((terms) => changed(terms, changes)),
+    ];
+    return [first, ...rest.filter((terms, position) => !isSameTerms(terms, rest[position - 1] ?? first))];
+}

@@ -1,0 +1,124 @@
+import type { Id, Instalment, InterestAdjustment, IsoDate, Paise, Repayment } from "@shg/types";
+import { monthNumber } from "../dates/months";
+import { interestForMonth } from "../money/interest";
+import { sumOf } from "../money/sum";
+import {
+    dueDateOf,
+    type LoanTerms,
+    type Row,
+    scheduledRows,
+    unpaidInterestOf,
+    unpaidOf,
+    unpaidPrincipalOf,
+    unpaidRow,
+} from "./schedule";
+
+export type Payment = Pick<Repayment, "id" | "amount" | "date" | "method" | "closeEarly">;
+type Cause = NonNullable<Instalment["change"]>["cause"];
+
+function setInterest(row: Row, interest: Paise, cause: Cause, entryId: Id): void {
+    if (interest === row.interestDue) return;
+    row.change = { cause, earlierInterest: row.change?.earlierInterest ?? row.interestDue, entryId };
+    row.interestDue = interest;
+}
+
+/** Each pays what it can of the amount and gives back the rest. */
+function payInterest(row: Row, amount: Paise): Paise {
+    const part = Math.min(amount, unpaidInterestOf(row));
+    row.interestPaid += part;
+    return amount - part;
+}
+
+function payPrincipal(row: Row, amount: Paise): Paise {
+    const part = Math.min(amount, unpaidPrincipalOf(row));
+    row.principalPaid += part;
+    return amount - part;
+}
+
+/** A loan's instalments as its repayments fill them. Give it the repayments in date order. */
+export class LoanAccount {
+    readonly rows: Row[];
+    outstanding: Paise;
+    /** How many rows have their final interest: all on a fixed schedule, and the months so far on the balance. */
+    chargedRows = 0;
+    private readonly terms: LoanTerms;
+    private readonly adjustments: ReadonlyMap<number, InterestAdjustment>;
+
+    constructor(terms: LoanTerms, adjustments: ReadonlyMap<number, InterestAdjustment>) {
+        this.terms = terms;
+        this.adjustments = adjustments;
+        this.rows = scheduledRows(terms);
+        this.outstanding = terms.amount;
+        if (terms.interestBasis === "schedule") while (this.chargedRows < terms.instalments) this.chargeNextRow(0);
+    }
+
+    /** Adds a month's interest on `principal` to the next row, past the last instalment if need be. */
+    chargeNextRow(principal: Paise): void {
+        const row = (this.rows[this.chargedRows++] ??= unpaidRow(0, 0));
+        row.interestDue += interestForMonth(principal, this.terms.annualRatePct);
+        const adjustment = this.adjustments.get(this.chargedRows);
+        if (adjustment) setInterest(row, adjustment.amount, "adjusted", adjustment.id);
+    }
+
+    /** How many instalments fall due up to the end of the date's month. */
+    rowsUpToMonthOf(date: IsoDate): number {
+        return Math.max(0, monthNumber(date) - monthNumber(dueDateOf(this.terms, 1)) + 1);
+    }
+
+    accrueTo(date: IsoDate): void {
+        if (this.terms.interestBasis === "schedule") return;
+        const rows = this.rowsUpToMonthOf(date);
+        while (this.chargedRows < rows && this.outstanding > 0) this.chargeNextRow(this.outstanding);
+    }
+
+    /** The rows whose interest a closure must pay: up to the first one due on or after the date. */
+    private runningRows(date: IsoDate): Row[] {
+        if (this.terms.interestBasis === "balance") return this.rows;
+        const count = Math.max(1, this.rowsUpToMonthOf(date));
+        return this.rows.slice(0, dueDateOf(this.terms, count) < date ? count + 1 : count);
+    }
+
+    closingAmountOn(date: IsoDate): Paise {
+        this.accrueTo(date);
+        return this.outstanding + sumOf(this.runningRows(date), unpaidInterestOf);
+    }
+
+    mostPayableBy({ date, method, closeEarly }: Omit<Payment, "id" | "amount">): Paise {
+        this.accrueTo(date);
+        if (method === "writeOff") return this.outstanding;
+        return method === "setOff" || closeEarly ? this.closingAmountOn(date) : sumOf(this.rows, unpaidOf);
+    }
+
+    /** Takes an amount within `mostPayableBy`, and gives the part of it that was principal. */
+    take(payment: Payment): Paise {
+        const { amount, date, method, closeEarly } = payment;
+        const before = this.outstanding;
+        if (method === "writeOff") {
+            this.writeOff(payment);
+        } else if (
+            method === "setOff" ||
+            this.terms.interestBasis === "balance" ||
+            (closeEarly && amount === this.closingAmountOn(date))
+        ) {
+            const principal = this.runningRows(date).reduce((rest, row) => payInterest(row, rest), amount);
+            this.rows.reduce((rest, row) => payPrincipal(row, rest), principal);
+        } else {
+            this.rows.reduce((rest, row) => payPrincipal(row, payInterest(row, rest)), amount);
+        }
+        this.outstanding = sumOf(this.rows, unpaidPrincipalOf);
+        if (this.outstanding === 0) {
+            const cause = method === "writeOff" ? "writtenOff" : "closedEarly";
+            for (const row of this.rows) setInterest(row, row.interestPaid, cause, payment.id);
+        }
+        return before - this.outstanding;
+    }
+
+    private writeOff({ id, amount }: Payment): void {
+        let rest = amount;
+        for (const row of this.rows) {
+            if (rest === 0) return;
+            rest = payPrincipal(row, rest);
+            if (unpaidPrincipalOf(row) === 0) setInterest(row, row.interestPaid, "writtenOff", id);
+        }
+    }
+}

@@ -1,0 +1,37 @@
+import type { Id, Paise, Repayment } from "@shg/types";
+import type { Books } from "../books/books";
+import { isStanding, originOf } from "../books/entries";
+import type { Draft } from "../commands/draft";
+import { Refusal } from "../refusal";
+import { type LoanReplay, replayLoan } from "./replay";
+
+/** Searches by replaying, because a back-dated repayment must also leave room for the later ones. */
+function mostPayable(books: Books, { loan }: LoanReplay, repayment: Repayment): Paise {
+    const others = books.entriesOfLoan(originOf(loan)).filter((entry) => entry !== repayment);
+    let fits = 0;
+    let tooMuch = repayment.amount;
+    while (tooMuch - fits > 1) {
+        const amount = Math.floor((fits + tooMuch) / 2);
+        if (replayLoan(loan, [...others, { ...repayment, amount }]).overpaidBy) tooMuch = amount;
+        else fits = amount;
+    }
+    return fits;
+}
+
+/** Every write to a loan replays it, and is refused if any of its repayments would then overpay. */
+export function checkLoansNotOverpaid({ books, entries }: Draft): void {
+    const touched = new Set<Id>();
+    for (const entry of entries) {
+        if (entry.kind === "loan") touched.add(originOf(entry));
+        else if ("loanId" in entry) touched.add(entry.loanId);
+    }
+    for (const loanId of touched) {
+        const replay = books.replayOf(loanId);
+        if (!replay?.overpaidBy) continue;
+        const written = entries.find(
+            (entry): entry is Repayment => entry.kind === "repayment" && entry.loanId === loanId && isStanding(entry)
+        );
+        const details = written && { field: "amount", max: mostPayable(books, replay, written) };
+        throw new Refusal("overpayment", { loanId, ...details });
+    }
+}

@@ -1,0 +1,84 @@
+import type { BookRecord, Entry, ErrorDetails, Member } from "@shg/types";
+import { isStanding } from "../books/entries";
+import type { Draft } from "../commands/draft";
+import { addDays, todayInIndia } from "../dates/days";
+import { foldText } from "../input/text";
+import { Refusal } from "../refusal";
+
+const WINDOW_DAYS = 3;
+
+/** Two entries with the same likeness may be one payment. Null for the kinds that are no payment. */
+function likenessOf(entry: Entry): string | null {
+    const { kind, amount } = entry;
+    switch (entry.kind) {
+        case "contribution":
+            return `${kind} ${amount} ${entry.memberId} ${entry.type} ${entry.month}`;
+        case "payout":
+        case "profitShare":
+            return `${kind} ${amount} ${entry.memberId}`;
+        case "deposit":
+        case "withdrawal":
+        case "transfer":
+            return `${kind} ${amount} ${entry.from} ${entry.to}`;
+        case "loan":
+            return `${kind} ${amount} ${entry.memberId ?? foldText(entry.lenderName ?? "")}`;
+        case "repayment":
+            return `${kind} ${amount} ${entry.loanId}`;
+        case "activityEntry":
+            return `${kind} ${amount} ${entry.activityId} ${entry.type}`;
+        case "penaltyWaiver":
+        case "balanceCheck":
+        case "interestAdjustment":
+            return null;
+    }
+}
+
+type Pair = [added: BookRecord, existing: Entry | Member];
+
+function entryPairs({ books, authorId, entries }: Draft): Pair[] {
+    const added = entries.filter((entry) => isStanding(entry) && !entry.replaces);
+    // A command's new entries all share one date.
+    const date = added[0]?.date;
+    if (!date) return [];
+    const byOthers = new Map<string | null, Entry>();
+    for (let offset = -WINDOW_DAYS; offset <= WINDOW_DAYS; offset++) {
+        for (const entry of books.entriesOn(addDays(date, offset))) {
+            if (entry.authorId !== authorId && isStanding(entry)) byOthers.set(likenessOf(entry), entry);
+        }
+    }
+    byOthers.delete(null);
+    return added.flatMap((entry): Pair[] => {
+        const existing = byOthers.get(likenessOf(entry));
+        return existing ? [[entry, existing]] : [];
+    });
+}
+
+const dayAddedOf = (member: Member) => todayInIndia(Date.parse(member.createdAt));
+
+function memberPairs({ books, authorId, changes, today }: Draft): Pair[] {
+    return changes.flatMap(({ earlier, record }): Pair[] => {
+        if (earlier || record.kind !== "member") return [];
+        const existing = [...books.members.values()].find(
+            (member) =>
+                member.authorId !== authorId &&
+                foldText(member.name) === foldText(record.name) &&
+                dayAddedOf(member) >= addDays(today, -WINDOW_DAYS)
+        );
+        return existing ? [[record, existing]] : [];
+    });
+}
+
+/** Holds what another officer seems to have recorded already, until this one says "record it too". */
+export function checkNoDuplicates(draft: Draft): void {
+    const duplicates: ErrorDetails["duplicates"] = [...entryPairs(draft), ...memberPairs(draft)].map(
+        ([added, existing]) => ({
+            id: added.id,
+            existingId: existing.id,
+            authorName: draft.books.members.get(existing.authorId)?.name ?? "",
+            ...(existing.kind === "member"
+                ? { date: dayAddedOf(existing) }
+                : { date: existing.date, amount: existing.amount }),
+        })
+    );
+    if (duplicates.length > 0) throw new Refusal("possible_duplicate", { duplicates });
+}

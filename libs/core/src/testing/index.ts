@@ -1,0 +1,3 @@
+export * from "./random-books";
+export * from "./random-command";
+export * from "./test-group";
