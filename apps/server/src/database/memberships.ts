@@ -28,7 +28,7 @@ export async function groupExists(db: Database, groupId: Id): Promise<boolean> {
 
 export interface JoinedGroup {
     group: Group;
-    member: Member;
+    role: Role;
     cashInHand: Paise;
 }
 
@@ -42,14 +42,14 @@ export async function groupsOf(db: Database, phone: string, afterId: Id, limit: 
         .innerJoin("writes", (join) =>
             join.onRef("writes.group_id", "=", "groups.id").onRef("writes.revision", "=", "groups.revision")
         )
-        .select(["details.data as group", "member.data as member", "writes.cash_in_hand"])
+        .select(["details.data as group", "member.role", "writes.cash_in_hand"])
         .where("member.group_id", ">", afterId)
         .orderBy("member.group_id")
         .limit(limit)
         .execute();
     return rows.map((row) => ({
         group: parseRecord("group", row.group),
-        member: parseRecord("member", row.member),
+        role: row.role ?? "member",
         cashInHand: row.cash_in_hand,
     }));
 }

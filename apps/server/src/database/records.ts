@@ -13,16 +13,16 @@ export async function saveRecords(db: Database, records: BookRecord[], authorshi
             .insertInto("records")
             .values(records.slice(start, start + ROWS_PER_STATEMENT).map((record) => rowOf(record, authorship)))
             .onConflict((conflict) =>
-                conflict.columns(["group_id", "id"]).doUpdateSet(({ ref }) => ({
-                    kind: ref("excluded.kind"),
-                    revision: ref("excluded.revision"),
-                    written_by: ref("excluded.written_by"),
-                    void: ref("excluded.void"),
-                    replaced_by: ref("excluded.replaced_by"),
-                    role: ref("excluded.role"),
-                    active: ref("excluded.active"),
-                    phone: ref("excluded.phone"),
-                    data: ref("excluded.data"),
+                conflict.columns(["group_id", "id"]).doUpdateSet((row) => ({
+                    kind: row.ref("excluded.kind"),
+                    revision: row.ref("excluded.revision"),
+                    written_by: row.ref("excluded.written_by"),
+                    void: row.ref("excluded.void"),
+                    replaced_by: row.ref("excluded.replaced_by"),
+                    role: row.ref("excluded.role"),
+                    active: row.ref("excluded.active"),
+                    phone: row.ref("excluded.phone"),
+                    data: row.ref("excluded.data"),
                 }))
             )
             .execute();
