@@ -1,0 +1,18 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { writeUsedGlyphs } = require("./scripts/used-glyphs");
+
+async function configure() {
+    const config = getDefaultConfig(__dirname);
+    const glyphFiles = await writeUsedGlyphs();
+
+    config.resolver.resolveRequest = (context, moduleName, platform) => {
+        const subset = context.dev ? undefined : glyphFiles[path.basename(moduleName)];
+        return context.resolveRequest(context, subset ?? moduleName, platform);
+    };
+    // The address is written into the bundle, so a cached file must not outlive it.
+    config.cacheVersion = `server:${process.env.EXPO_PUBLIC_SERVER_URL ?? ""}`;
+    return config;
+}
+
+module.exports = configure();

@@ -1,0 +1,51 @@
+import regular from "@expo-google-fonts/mukta/400Regular/Mukta_400Regular.ttf";
+import bold from "@expo-google-fonts/mukta/600SemiBold/Mukta_600SemiBold.ttf";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { type AppStore, createAppStore } from "@shg/redux";
+import { loadAsync } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { showLanguage } from "../i18n";
+import { devicePorts } from "../platform/ports";
+import { becomeOnlyTab } from "../platform/tab-lock";
+import { fontFamily } from "../theme";
+
+type StartUp = "starting" | "otherTab" | AppStore;
+
+void SplashScreen.preventAutoHideAsync();
+
+async function start(report: (state: StartUp) => void): Promise<AppStore> {
+    const ports = devicePorts();
+    // If a font or language cannot be loaded, the app still opens, in the system's font or in English.
+    const fonts = loadAsync({
+        [fontFamily.regular]: regular,
+        [fontFamily.bold]: bold,
+        ...MaterialCommunityIcons.font,
+    }).catch(() => undefined);
+
+    let isOnlyTab = false;
+    // The store is made only after this, since making it starts reading and sending the queue.
+    await becomeOnlyTab(
+        () =>
+            void Promise.allSettled([fonts, showLanguage(ports.deviceLanguage)]).then(
+                () => isOnlyTab || report("otherTab")
+            )
+    );
+    isOnlyTab = true;
+
+    const app = createAppStore(ports);
+    await app.started;
+    await Promise.allSettled([fonts, showLanguage(app.store.getState().session.language)]);
+    report(app);
+    SplashScreen.hide();
+    return app;
+}
+
+export function useStartUp(): StartUp {
+    const [state, setState] = useState<StartUp>("starting");
+    useEffect(() => {
+        const starting = start(setState);
+        return () => void starting.then((app) => app.stop());
+    }, []);
+    return state;
+}

@@ -1,0 +1,129 @@
+import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, View } from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "../platform/back-button";
+import { COLUMN_WIDTH, space, TOUCH_TARGET, useAppTheme } from "../theme";
+import type { Action } from "./action";
+import { IconButton } from "./IconButton";
+import { Menu } from "./Menu";
+
+export interface AppBarProps {
+    title: string;
+    subtitle?: string;
+    /** At most two, shown as icons. The rest go in `menu`, with their words. */
+    actions?: Action[];
+    menu?: Action[];
+    /** Adds a magnifier that turns the title into a search field. */
+    search?: { value: string; onChange: (query: string) => void; placeholder?: string };
+    /** Takes the place of going back, as in a guide with steps. */
+    onBack?: () => void;
+}
+
+export function AppBar({
+    title,
+    subtitle,
+    actions = [],
+    menu = [],
+    search,
+    onBack,
+    isFocused,
+}: AppBarProps & { isFocused: boolean }) {
+    const { t } = useTranslation();
+    const { colors, fonts } = useAppTheme();
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const { key } = useRoute();
+    const isFirst = useNavigationState((state) => state.routes[0]?.key === key);
+    const [isMenuOpen, setMenuOpen] = useState(false);
+    const [isSearching, setSearching] = useState(false);
+
+    const closeSearch = () => {
+        search?.onChange("");
+        setSearching(false);
+    };
+    const ownBack = isSearching ? closeSearch : onBack;
+    const back = ownBack ?? (isFirst ? undefined : () => navigation.goBack());
+    useBackButton(isFocused && ownBack !== undefined, () => ownBack?.());
+
+    return (
+        <View role="banner" style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.elevation.level2 }]}>
+            <View style={styles.row}>
+                {back && (
+                    <IconButton
+                        icon="arrow-left"
+                        label={t(isSearching ? "common.closeSearch" : "common.back")}
+                        onPress={back}
+                    />
+                )}
+                {isSearching && search ? (
+                    <TextInput
+                        autoFocus
+                        role="searchbox"
+                        aria-label={t("common.search")}
+                        enterKeyHint="search"
+                        placeholder={search.placeholder ?? t("common.search")}
+                        placeholderTextColor={colors.onSurfaceVariant}
+                        value={search.value}
+                        onChangeText={search.onChange}
+                        style={[fonts.bodyLarge, styles.search, { color: colors.onSurface }]}
+                    />
+                ) : (
+                    <>
+                        <View style={[styles.titles, !back && styles.firstTitles]}>
+                            <Text
+                                role="heading"
+                                variant="titleLarge"
+                                numberOfLines={2}
+                                maxFontSizeMultiplier={1.4}
+                                style={styles.title}
+                            >
+                                {title}
+                            </Text>
+                            {subtitle ? (
+                                <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+                                    {subtitle}
+                                </Text>
+                            ) : null}
+                        </View>
+                        {search && (
+                            <IconButton icon="magnify" label={t("common.search")} onPress={() => setSearching(true)} />
+                        )}
+                        {actions.map((action) => (
+                            <IconButton key={action.label} {...action} />
+                        ))}
+                    </>
+                )}
+                {menu.length > 0 && (
+                    <IconButton icon="dots-vertical" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
+                )}
+            </View>
+            {isMenuOpen && <Menu items={menu} onDismiss={() => setMenuOpen(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { zIndex: 1, alignItems: "center", boxShadow: "0 1px 3px rgba(0, 0, 0, 0.2)" },
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        width: "100%",
+        maxWidth: COLUMN_WIDTH,
+        minHeight: 56,
+        paddingHorizontal: space.xs,
+    },
+    titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 2 },
+    firstTitles: { paddingLeft: space.md },
+    title: {},
+    search: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: space.sm,
+        outlineWidth: 0,
+        outlineStyle: "solid",
+    },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import type { Action } from "./action";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { Notice } from "./Notice";
+
+interface Props {
+    title: string;
+    message?: string;
+    children?: ReactNode;
+    confirm: Action;
+    cancelLabel?: string;
+    onDismiss: () => void;
+    /** Why the confirmed write was refused. */
+    error?: string;
+}
+
+export function ConfirmDialog({ title, message, children, confirm, cancelLabel, onDismiss, error }: Props) {
+    const { t } = useTranslation();
+    const actions = (
+        <>
+            <Button mode="text" icon="close" label={cancelLabel ?? t("common.cancel")} onPress={onDismiss} />
+            <Button {...confirm} />
+        </>
+    );
+    return (
+        <Dialog title={title} onDismiss={onDismiss} actions={actions}>
+            {message ? <Text variant="bodyLarge">{message}</Text> : null}
+            {children}
+            {error ? <Notice tone="error">{error}</Notice> : null}
+        </Dialog>
+    );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { space, useAppTheme } from "../theme";
+import { Overlay } from "./Overlay";
+
+interface Props {
+    title: string;
+    onDismiss: () => void;
+    children?: ReactNode;
+    /** Buttons, with the main one last. */
+    actions: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({ title, onDismiss, children, actions }: Props) {
+    const { colors } = useAppTheme();
+    return (
+        <Overlay label={title} onDismiss={onDismiss} style={styles.place}>
+            <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
+                <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <Text role="heading" variant="titleLarge">
+                        {title}
+                    </Text>
+                    {children}
+                </ScrollView>
+                <View style={styles.actions}>{actions}</View>
+            </View>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    place: { justifyContent: "center", alignItems: "center" },
+    dialog: { flexShrink: 1, width: "100%", maxWidth: 440, borderRadius: 28, overflow: "hidden" },
+    content: { padding: 20, paddingBottom: space.xs, gap: space.md },
+    actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.sm, padding: space.lg },
+});

@@ -1,0 +1,46 @@
+import { type ReactElement, useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, type FlatListProps } from "react-native";
+import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { BottomClearance } from "./screen-context";
+import { useRefreshControl } from "./use-refresh-control";
+
+interface Props<Item> extends Pick<FlatListProps<Item>, "extraData" | "onEndReached" | "testID"> {
+    items: readonly Item[];
+    keyOf: (item: Item) => string;
+    renderItem: (item: Item) => ReactElement | null;
+    /** Scrolls away with the rows. */
+    header?: ReactElement | null;
+    footer?: ReactElement | null;
+    empty?: EmptyStateProps;
+    /** The search text: while there is one, an empty list says that nothing matches. */
+    query?: string;
+}
+
+/** A virtualised list for `<Screen body="list">`. Subheadings are items like any other. */
+export function List<Item>({ items, keyOf, renderItem, header, footer, empty, query, ...rest }: Props<Item>) {
+    const { t } = useTranslation();
+    const paddingBottom = useContext(BottomClearance);
+    const refreshControl = useRefreshControl();
+    const noMatches = { icon: "magnify", title: t("common.noMatches"), hint: t("common.noMatchesHint") } as const;
+    const emptyState = query?.trim() ? noMatches : empty;
+    return (
+        <FlatList
+            {...rest}
+            data={items}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => renderItem(item)}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+            ListEmptyComponent={emptyState && <EmptyState {...emptyState} />}
+            refreshControl={refreshControl}
+            initialNumToRender={12}
+            windowSize={7}
+            // Android would otherwise drop the keyboard when a row's field scrolls out of view.
+            removeClippedSubviews={false}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+        />
+    );
+}

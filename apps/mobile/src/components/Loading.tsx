@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { space, useAppTheme } from "../theme";
+
+export function Loading() {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    return (
+        <ActivityIndicator
+            size="large"
+            color={colors.primary}
+            aria-label={t("common.loading")}
+            style={styles.spinner}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });

@@ -1,0 +1,36 @@
+import { formatRupees } from "@shg/core";
+import type { Paise } from "@shg/types";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { type AppTheme, type Tone, useTone } from "../theme";
+
+export type Flow = "in" | "out";
+
+interface Props {
+    amount: Paise;
+    /** Gives the sign and the colour. "signed" takes them from the amount, as for a profit. */
+    flow?: Flow | "signed";
+    /** A colour without a sign, as for an overdue amount. */
+    tone?: Tone;
+    voided?: boolean;
+    alwaysPaise?: boolean;
+    variant?: `${Exclude<keyof AppTheme["fonts"], "default">}`;
+    testID?: string;
+}
+
+export function Money({ amount, flow, tone, voided, alwaysPaise, variant = "titleMedium", testID }: Props) {
+    const shown = flow === "out" && amount !== 0 ? -amount : amount;
+    const signed = flow !== undefined && amount !== 0;
+    const flowTone = shown > 0 ? "positive" : "error";
+    const { text } = useTone(voided ? "neutral" : (tone ?? (signed ? flowTone : "neutral")));
+    return (
+        <Text variant={variant} testID={testID} style={[styles.money, { color: text }, voided && styles.voided]}>
+            {formatRupees(shown, { alwaysPaise, signed })}
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({
+    money: { fontVariant: ["tabular-nums"] },
+    voided: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "../platform/back-button";
+import { COLUMN_WIDTH, space } from "../theme";
+
+interface Props {
+    label: string;
+    onDismiss: () => void;
+    /** Where its content sits. */
+    style: StyleProp<ViewStyle>;
+    children: ReactNode;
+}
+
+/** The dimmed layer under a dialog, menu or speed dial. Back, Escape and a tap outside dismiss it. */
+export function Overlay({ label, onDismiss, style, children }: Props) {
+    const insets = useSafeAreaInsets();
+    useBackButton(true, onDismiss);
+    return (
+        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+                <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }, style]}>
+                    {children}
+                </View>
+                <Pressable
+                    aria-hidden
+                    accessible={false}
+                    tabIndex={-1}
+                    onPress={onDismiss}
+                    style={StyleSheet.absoluteFill}
+                />
+            </KeyboardAvoidingView>
+        </Modal>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrim: { flex: 1, alignItems: "center", backgroundColor: "rgba(0, 0, 0, 0.5)" },
+    column: { flex: 1, zIndex: 1, width: "100%", maxWidth: COLUMN_WIDTH, padding: space.lg, pointerEvents: "box-none" },
+});

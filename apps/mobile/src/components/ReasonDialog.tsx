@@ -1,0 +1,31 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+import { typed } from "../forms/typed";
+import type { Action } from "./action";
+import { ConfirmDialog } from "./ConfirmDialog";
+import { TextField } from "./fields/TextField";
+
+interface Props {
+    title: string;
+    message?: string;
+    confirm: Omit<Action, "onPress">;
+    onConfirm: (reason: string) => unknown;
+    onDismiss: () => void;
+    /** Why the write was refused. The dialog stays open with the reason still typed. */
+    error?: string;
+}
+
+const schema = z.object({ reason: typed.reason() });
+
+export function ReasonDialog({ confirm, onConfirm, ...dialog }: Props) {
+    const { t } = useTranslation();
+    const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: "" } });
+    const submit = () => void handleSubmit(({ reason }) => onConfirm(reason))();
+    return (
+        <ConfirmDialog {...dialog} confirm={{ destructive: true, ...confirm, onPress: submit }}>
+            <TextField control={control} name="reason" label={t("common.reason")} autoFocus onSubmit={submit} />
+        </ConfirmDialog>
+    );
+}

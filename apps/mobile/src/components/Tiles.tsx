@@ -1,0 +1,77 @@
+import type { Paise } from "@shg/types";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { radius, space, textScale, type Tone, useAppTheme, useTone } from "../theme";
+import { Hint } from "./Hint";
+import { Icon, type IconName } from "./Icon";
+import { type Flow, Money } from "./Money";
+
+/** Two tiles across on a phone, and one at large text sizes. */
+export function Tiles({ children }: { children: ReactNode }) {
+    return <View style={styles.tiles}>{children}</View>;
+}
+
+interface TileProps {
+    label: string;
+    icon?: IconName;
+    amount?: Paise;
+    flow?: Flow | "signed";
+    /** A figure that is not money. */
+    value?: string;
+    note?: string;
+    tone?: Tone;
+    onPress?: () => void;
+    testID?: string;
+}
+
+export function Tile({ label, icon, amount, flow, value, note, tone, onPress, testID }: TileProps) {
+    const { colors } = useAppTheme();
+    const { text } = useTone(tone ?? "neutral");
+    const hasFigure = amount !== undefined || value !== undefined;
+    const frame = [styles.tile, { backgroundColor: colors.elevation.level2 }];
+    const content = (
+        <View style={styles.content} testID={testID}>
+            <View style={styles.heading}>
+                {icon && <Icon name={icon} size={hasFigure ? 20 : 24} color={colors.primary} />}
+                <View style={styles.label}>
+                    {hasFigure ? <Hint>{label}</Hint> : <Text variant="titleMedium">{label}</Text>}
+                </View>
+            </View>
+            {amount !== undefined && <Money amount={amount} flow={flow} tone={tone} variant="titleLarge" />}
+            {value !== undefined && (
+                <Text variant="titleLarge" style={{ color: text }}>
+                    {value}
+                </Text>
+            )}
+            {note ? <Text variant="bodySmall">{note}</Text> : null}
+        </View>
+    );
+    return onPress ? (
+        <TouchableRipple borderless role="button" onPress={onPress} style={frame}>
+            {content}
+        </TouchableRipple>
+    ) : (
+        <View style={frame}>{content}</View>
+    );
+}
+
+const styles = StyleSheet.create({
+    tiles: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+    },
+    tile: { flexGrow: 1, flexBasis: "40%", minWidth: 130 * textScale, borderRadius: radius.md },
+    content: {
+        minHeight: 56,
+        flexGrow: 1,
+        justifyContent: "center",
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm,
+    },
+    heading: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    label: { flex: 1 },
+});

@@ -1,0 +1,61 @@
+import { useSyncExternalStore } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import { COLUMN_WIDTH, radius, space, useAppTheme } from "../theme";
+import type { Action } from "./action";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { toastClearance } from "./toast";
+
+type Params = ToastConfigParams<{ isError?: boolean; action?: Action }>;
+
+function Message({ text1, props: { isError, action }, hide }: Params) {
+    const { colors } = useAppTheme();
+    const marginBottom = useSyncExternalStore(toastClearance.subscribe, toastClearance.read);
+    const color = isError ? colors.onErrorContainer : colors.inverseOnSurface;
+    const act = () => {
+        hide();
+        action?.onPress();
+    };
+    return (
+        <View style={[styles.place, { marginBottom, pointerEvents: action ? "box-none" : "none" }]}>
+            <View
+                role="alert"
+                style={[styles.toast, { backgroundColor: isError ? colors.errorContainer : colors.inverseSurface }]}
+            >
+                <View style={styles.message}>
+                    <Icon name={isError ? "alert-circle-outline" : "check-circle-outline"} color={color} />
+                    <Text variant="bodyLarge" style={[styles.text, { color }]}>
+                        {text1}
+                    </Text>
+                </View>
+                {action && <Button {...action} onPress={act} />}
+            </View>
+        </View>
+    );
+}
+
+const config = { message: (params: Params) => (params.isVisible ? <Message {...params} /> : null) };
+// A toast that faded in could be read, by eye or by a screen reader, only once it was half gone.
+const atOnce = { type: "timing", duration: 0 } as const;
+
+export function ToastHost() {
+    return <Toast config={config} position="bottom" bottomOffset={space.sm} animationConfig={atOnce} />;
+}
+
+const styles = StyleSheet.create({
+    place: { maxWidth: COLUMN_WIDTH, paddingHorizontal: space.lg },
+    toast: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "flex-end",
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderRadius: radius.md,
+    },
+    message: { flexDirection: "row", alignItems: "center", gap: space.md, maxWidth: "100%" },
+    text: { flexShrink: 1 },
+});

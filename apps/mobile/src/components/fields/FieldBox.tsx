@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { radius, space, TOUCH_TARGET, useAppTheme } from "../../theme";
+import { Icon, type IconName } from "../Icon";
+
+interface Props {
+    /** Left out of a compact field in a row. */
+    label?: string;
+    hasError: boolean;
+    isFocused?: boolean;
+    icon?: IconName;
+    /** Lies over the whole box. */
+    cover?: ReactNode;
+    children: ReactNode;
+}
+
+/** Material's filled box. The label stays above the value and wraps: Paper's floating one clips Devanagari. */
+export function FieldBox({ label, hasError, isFocused, icon, cover, children }: Props) {
+    const { colors } = useAppTheme();
+    const calm = isFocused ? colors.primary : colors.onSurfaceVariant;
+    const color = hasError ? colors.error : calm;
+    return (
+        <View style={[styles.box, { backgroundColor: colors.surfaceVariant }]}>
+            <View style={styles.words}>
+                {label ? (
+                    <Text variant="bodyMedium" style={{ color }}>
+                        {label}
+                    </Text>
+                ) : null}
+                {children}
+            </View>
+            {icon && <Icon name={icon} />}
+            <View style={[styles.line, { backgroundColor: color, height: isFocused || hasError ? 2 : 1 }]} />
+            {cover ? <View style={StyleSheet.absoluteFill}>{cover}</View> : null}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    box: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.sm,
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: space.md,
+        paddingVertical: space.xs,
+        borderTopLeftRadius: radius.sm,
+        borderTopRightRadius: radius.sm,
+    },
+    words: { flex: 1 },
+    line: { position: "absolute", left: 0, right: 0, bottom: 0 },
+});

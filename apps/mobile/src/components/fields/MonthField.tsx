@@ -1,0 +1,24 @@
+import type { IsoMonth } from "@shg/types";
+import type { FieldValues } from "react-hook-form";
+import { View } from "react-native";
+import { PeriodStepper } from "../PeriodStepper";
+import { FieldBox } from "./FieldBox";
+import { FieldFrame } from "./FieldFrame";
+import { type FieldProps, useField } from "./use-field";
+
+export function MonthField<Values extends FieldValues, Output>({
+    min,
+    max,
+    ...props
+}: FieldProps<Values, Output> & { min?: IsoMonth; max?: IsoMonth }) {
+    const { label, value, onChange, hint, error, frameRef } = useField(props);
+    return (
+        <FieldFrame hint={hint} error={error} frameRef={frameRef}>
+            <FieldBox label={label} hasError={Boolean(error)}>
+                <View role="group" aria-label={label}>
+                    <PeriodStepper value={value} onChange={onChange} min={min} max={max} />
+                </View>
+            </FieldBox>
+        </FieldFrame>
+    );
+}

@@ -1,0 +1,43 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform, Text } from "react-native";
+import { MomentPicker } from "./MomentPicker";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+    __esModule: true,
+    default: "DateTimePicker",
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+function tapPicker(props) {
+    const onChange = jest.fn();
+    render(
+        <MomentPicker label="When" onChange={onChange} {...props}>
+            <Text>When</Text>
+        </MomentPicker>
+    );
+    fireEvent.press(screen.getByText("When"));
+    return onChange;
+}
+
+it.each([
+    ["date", "2026-03-05", new Date(2026, 2, 5, 12), new Date(2026, 0, 1, 0, 5), "2026-01-01"],
+    ["date", "2026-03-05", new Date(2026, 2, 5, 12), new Date(2025, 11, 31, 23, 55), "2025-12-31"],
+    ["time", "09:30", new Date(2000, 0, 1, 9, 30), new Date(2026, 0, 1, 16, 5), "16:05"],
+])("Android's %s picker keeps to the phone's own clock", (mode, value, shown, picked, expected) => {
+    const onChange = tapPicker({ mode, value });
+    const [options] = DateTimePickerAndroid.open.mock.lastCall;
+    expect(options).toMatchObject({ mode, value: shown });
+    options.onValueChange({}, picked);
+    expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+it("shows a wheel under the field on iOS", () => {
+    const replaced = jest.replaceProperty(Platform, "OS", "ios");
+    const onChange = tapPicker({ mode: "date", value: "2026-03-05", max: "2026-03-31" });
+    const wheel = screen.UNSAFE_getByType("DateTimePicker");
+    expect(wheel.props.maximumDate).toEqual(new Date(2026, 2, 31, 12));
+    fireEvent(wheel, "valueChange", {}, new Date(2026, 2, 9));
+    expect(onChange).toHaveBeenCalledWith("2026-03-09");
+    replaced.restore();
+});

@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { type Ports, systemClock } from "@shg/redux";
+import { type Language, languages } from "@shg/types";
+import { getLocales } from "expo-localization";
+import { bookStorage } from "./book-storage";
+import { server } from "./server";
+import { tokenStore } from "./token-store";
+
+/** The first of the phone's languages that the app speaks. */
+function deviceLanguage(): Language {
+    const spoken = getLocales().flatMap(({ languageCode }) =>
+        languages.filter((language) => language === languageCode)
+    );
+    return spoken[0] ?? "en";
+}
+
+export function devicePorts(): Ports {
+    return {
+        storage: AsyncStorage,
+        tokens: tokenStore,
+        books: bookStorage,
+        fetch: (url, init) => fetch(url, init),
+        clock: systemClock,
+        defaultServerAddress: server.defaultAddress,
+        allowsPlainHttp: server.allowsPlainHttp,
+        deviceLanguage: deviceLanguage(),
+    };
+}

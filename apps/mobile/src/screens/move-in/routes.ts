@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../../navigation/types";
+
+export type MoveInParams = {
+    MoveIn: undefined;
+};
+
+export const moveInScreens: ScreenTable<MoveInParams> = {};

@@ -1,0 +1,20 @@
+import { useAppStore, useSession } from "@shg/redux";
+import { languageNames } from "@shg/translations";
+import { useTranslation } from "react-i18next";
+import { Chips } from "../../components/Chips";
+
+const options = (["mr", "hi", "en"] as const).map((value) => ({ value, label: languageNames[value] }));
+
+export function LanguageChoice() {
+    const { t } = useTranslation();
+    const { setLanguage } = useAppStore();
+    const { language } = useSession();
+    return (
+        <Chips
+            label={t("settings.language")}
+            options={options}
+            value={language}
+            onChange={(chosen) => void setLanguage(chosen)}
+        />
+    );
+}

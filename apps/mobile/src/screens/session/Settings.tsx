@@ -1,0 +1,44 @@
+import { useAppStore, useSession, useUnsentCount } from "@shg/redux";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Block } from "../../components/Block";
+import { Button } from "../../components/Button";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { ListRow } from "../../components/ListRow";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Subheading } from "../../components/Subheading";
+import { phoneText } from "../../forms/typed";
+import { LanguageChoice } from "./LanguageChoice";
+
+export function Settings() {
+    const { t } = useTranslation();
+    const app = useAppStore();
+    const { user, serverAddress } = useSession();
+    const unsent = useUnsentCount();
+    const [isAsking, setAsking] = useState(false);
+    const signOut = { icon: "logout", label: t("settings.signOut"), destructive: true } as const;
+    return (
+        <Screen title={t("settings.title")}>
+            <Subheading>{t("settings.language")}</Subheading>
+            <Block>
+                <LanguageChoice />
+            </Block>
+            <Subheading>{t("settings.account")}</Subheading>
+            <ListRow icon="cellphone" title={phoneText(user?.phone)} description={serverAddress} />
+            <Block>
+                <Button {...signOut} mode="outlined" onPress={() => setAsking(true)} />
+            </Block>
+            {isAsking && (
+                <ConfirmDialog
+                    title={t("settings.signOutTitle")}
+                    message={t("settings.signOutBody")}
+                    confirm={{ ...signOut, onPress: () => void app.signOut() }}
+                    onDismiss={() => setAsking(false)}
+                >
+                    {unsent > 0 && <Notice tone="warning">{t("settings.unsent", { total: unsent })}</Notice>}
+                </ConfirmDialog>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../../navigation/types";
+
+export type StatementsParams = {
+    Statements: undefined;
+};
+
+export const statementsScreens: ScreenTable<StatementsParams> = {};

@@ -1,0 +1,7 @@
+import type { ScreenTable } from "../../navigation/types";
+
+export type SyncParams = {
+    Outbox: undefined;
+};
+
+export const syncScreens: ScreenTable<SyncParams> = {};
