@@ -1,0 +1,18 @@
+import { defineConfig } from "@playwright/test";
+import { findBrowser, quietFlags } from "./e2e/support/browser";
+
+export default defineConfig({
+    testDir: "e2e",
+    globalSetup: "./e2e/support/global-setup.ts",
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    timeout: 120_000,
+    // Longer than the ten seconds within which another phone sees a change.
+    expect: { timeout: 15_000 },
+    reporter: "list",
+    use: {
+        actionTimeout: 20_000,
+        screenshot: "only-on-failure",
+        launchOptions: { executablePath: findBrowser(), args: quietFlags },
+    },
+});
