@@ -1,5 +1,5 @@
 import { translatorFor } from "@shg/translations";
-import { button, checkScreen, chooseFromMenu, expect, field, goOffline, newPhone, t, test, text } from "./support";
+import { button, checkScreen, expect, goOffline, newPhone, t, test, text } from "./support";
 
 test("a second tab waits until the first is closed", async ({ phones }) => {
     const first = await phones.signIn(newPhone());

@@ -14,6 +14,9 @@ function placeholdersByKey(tree: object) {
     return Object.fromEntries(textsOf(tree).map(([key, text]) => [key, [...new Set(text.match(/{{.*?}}/g))].sort()]));
 }
 
+const isEnglish = (text: string) =>
+    /[a-z]{3,} [a-z]{3,}/i.test(text.replace(/{{.*?}}/g, "")) && !/[\u0900-\u097f]/.test(text);
+
 const keysWhere = (tree: object, isWrong: (text: string, key: string) => boolean) =>
     textsOf(tree).flatMap(([key, text]) => (isWrong(text, key) ? [key] : []));
 
@@ -23,8 +26,6 @@ describe.each(Object.entries({ mr, hi }))("%s", (_name, language) => {
     });
 
     it("has no sentence left in English", () => {
-        const isEnglish = (text: string) =>
-            /[a-z]{3,} [a-z]{3,}/i.test(text.replace(/{{.*?}}/g, "")) && !/[\u0900-\u097f]/.test(text);
         expect(keysWhere(language, isEnglish)).toEqual([]);
     });
 });

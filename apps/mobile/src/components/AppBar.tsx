@@ -25,8 +25,8 @@ export interface AppBarProps {
 export function AppBar({
     title,
     subtitle,
-    actions = [],
-    menu = [],
+    actions,
+    menu,
     search,
     onBack,
     isFocused,
@@ -91,16 +91,16 @@ export function AppBar({
                         {search && (
                             <IconButton icon="magnify" label={t("common.search")} onPress={() => setSearching(true)} />
                         )}
-                        {actions.map((action) => (
+                        {actions?.map((action) => (
                             <IconButton key={action.label} {...action} />
                         ))}
                     </>
                 )}
-                {menu.length > 0 && (
+                {menu && menu.length > 0 && (
                     <IconButton icon="dots-vertical" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
                 )}
             </View>
-            {isMenuOpen && <Menu items={menu} onDismiss={() => setMenuOpen(false)} />}
+            {isMenuOpen && menu && <Menu items={menu} onDismiss={() => setMenuOpen(false)} />}
         </View>
     );
 }

@@ -14,8 +14,9 @@ interface Props {
     onDismiss: () => void;
 }
 
-export function DuplicateDialog({ error: { duplicates = [] }, onSame, onRecordToo, onDismiss }: Props) {
+export function DuplicateDialog({ error, onSame, onRecordToo, onDismiss }: Props) {
     const { t } = useTranslation();
+    const duplicates = error.duplicates ?? [];
     const isPayment = duplicates.some((duplicate) => duplicate.amount !== undefined);
     const actions = (
         <>

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function Money({ amount, flow, tone, voided, alwaysPaise, variant = "titleMedium", testID }: Props) {
-    const shown = flow === "out" && amount !== 0 ? -amount : amount;
+    const shown = flow === "out" ? 0 - amount : amount;
     const signed = flow !== undefined && amount !== 0;
     const flowTone = shown > 0 ? "positive" : "error";
     const { text } = useTone(voided ? "neutral" : (tone ?? (signed ? flowTone : "neutral")));

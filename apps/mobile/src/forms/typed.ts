@@ -7,10 +7,10 @@ import { i18n } from "../i18n";
 // Messages are functions, so that they are in the language of the moment and schemas can be module constants.
 const required = { error: () => i18n.t("errors.input.empty") };
 
-function parsed<Value, Blank = never>(parse: (text: string) => Parsed<Value>, blank?: { value: Blank }) {
-    return z.string().transform((text, context): Value | Blank => {
-        if (blank && text.trim() === "") return blank.value;
-        const result = parse(text);
+function parsed<Value, Blank = never>(parse: (input: string) => Parsed<Value>, blank?: { value: Blank }) {
+    return z.string().transform((input, context): Value | Blank => {
+        if (blank && input.trim() === "") return blank.value;
+        const result = parse(input);
         if (result.ok) return result.value;
         context.addIssue(problemText(i18n.t, result.problem));
         return z.NEVER;

@@ -13,6 +13,7 @@ export const navigationRef = createNavigationContainerRef<RootParams>();
 const needNoBooks: ScreenName[] = ["GroupPicker", "GroupForm", "Settings", "Outbox", "SignIn"];
 const everyScreen = Object.keys(screens).filter((name): name is ScreenName => name in screens);
 
+// oxlint-disable-next-line typescript/no-unnecessary-type-parameters -- it ties a name to its own component's props
 function declare<Name extends ScreenName>(name: Name) {
     const component = screens[name];
     return component && <Stack.Screen key={name} name={name} component={component} />;

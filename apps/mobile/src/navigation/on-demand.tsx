@@ -13,7 +13,7 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
 
     return function OnDemand(props: Props) {
         const { t } = useTranslation();
-        const [state, setState] = useState(loaded ?? ("loading" as "loading" | "failed"));
+        const [state, setState] = useState<NonNullable<typeof loaded> | "loading" | "failed">(loaded ?? "loading");
         useEffect(() => {
             if (state !== "loading") return;
             load().then(

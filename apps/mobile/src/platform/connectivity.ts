@@ -1,4 +1,4 @@
-import NetInfo from "@react-native-community/netinfo";
+import * as NetInfo from "@react-native-community/netinfo";
 
 /** Reports whether the phone has a network, now and on each change. Gives the way to stop. */
 export function watchConnectivity(serverAddress: string, report: (isOnline: boolean) => void): () => void {

@@ -1,4 +1,4 @@
-import NetInfo from "@react-native-community/netinfo";
+import * as NetInfo from "@react-native-community/netinfo";
 import { renderHook } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { BackHandler } from "react-native";

@@ -19,7 +19,7 @@ export function App() {
         <I18nextProvider i18n={i18n}>
             <SafeAreaProvider>
                 <PaperProvider theme={theme}>
-                    <StatusBar style="auto" />
+                    <StatusBar />
                     <View style={[styles.page, { backgroundColor: theme.colors.background }]}>
                         <ErrorBoundary>
                             {startUp === "otherTab" ? <OtherTab /> : <Running app={startUp} />}

@@ -23,7 +23,7 @@ interface InputProps extends Offer, FrameProps {
 }
 
 /** Cash or an open bank account, each with its balance. It belongs to no form. */
-export function AccountInput({ except, more = [], ...props }: InputProps) {
+export function AccountInput({ except, more, ...props }: InputProps) {
     const { t } = useTranslation();
     const options = useBooks(
         (books) => {
@@ -38,7 +38,9 @@ export function AccountInput({ except, more = [], ...props }: InputProps) {
         },
         [t]
     );
-    return <ChoiceInput {...props} options={[...options.filter((option) => option.value !== except), ...more]} />;
+    return (
+        <ChoiceInput {...props} options={[...options.filter((option) => option.value !== except), ...(more ?? [])]} />
+    );
 }
 
 export function AccountField<Values extends FieldValues, Output>({
