@@ -28,3 +28,10 @@ export async function migrateToLatest(db: Database, engine: EngineName): Promise
     if (error !== undefined) throw error;
     return results.map(({ migrationName }) => migrationName);
 }
+
+/** Runs the named migrations without recording them. */
+export async function runMigrations(db: Database, engine: EngineName, names: string[]): Promise<void> {
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- a migration assumes nothing of today's tables
+    const untyped = db as unknown as Kysely<unknown>;
+    for (const name of names) await migrations[name]?.(untyped, engine);
+}
