@@ -1,0 +1,5 @@
+import { buildServer } from "./server";
+import { buildWeb } from "./web";
+
+await buildServer();
+await buildWeb();

@@ -1,0 +1,21 @@
+import { build } from "esbuild";
+import manifest from "../../package.json";
+import { buildIfStale } from "./staleness";
+
+const outputDir = "apps/server/dist";
+
+/** Bundles our own code. The bundle lies as deep as its entry point, so paths relative to either are the same. */
+export function buildServer(): Promise<void> {
+    return buildIfStale({ name: "server", sources: ["apps/server", "libs", "package.json"], outputDir }, () =>
+        build({
+            entryPoints: ["apps/server/src/cli/main.ts"],
+            outfile: `${outputDir}/cli/main.mjs`,
+            bundle: true,
+            platform: "node",
+            format: "esm",
+            target: "node20",
+            external: Object.keys(manifest.dependencies),
+            logLevel: "warning",
+        })
+    );
+}
