@@ -1,0 +1,58 @@
+import type { Id } from "@shg/types";
+import type { Device } from "../device";
+import type { JudgeContext } from "../outbox/overlay";
+import { StrandedRecords } from "../recovery/stranded-records";
+import { names, type Owner } from "../storage/names";
+import { OpenGroup } from "./open-group";
+import type { Segment } from "./segment";
+import { SegmentLog } from "./segment-log";
+
+/** Keeps the open group's books in memory and its stored copy in step. */
+export class GroupCopy {
+    progress = 0;
+    isStored = true;
+    /** Once set, nothing more is stored: the copy may be about to be cleared. */
+    isClosed = false;
+
+    private constructor(
+        private readonly device: Device,
+        private readonly log: SegmentLog,
+        readonly group: OpenGroup,
+        readonly stranded: StrandedRecords
+    ) {}
+
+    /** A copy that cannot be read counts as none, and is fetched again. */
+    static async open(device: Device, owner: Owner, id: Id, contextAt: (now: string) => JudgeContext) {
+        const log = new SegmentLog(device.ports.books, names.segments(owner, id));
+        const load = () => log.load();
+        const stored = await device.turns.books.take(() =>
+            load()
+                .catch(load)
+                .catch(load)
+                .catch(() => [])
+        );
+        const stranded = new StrandedRecords(device, names.stranded(owner, id));
+        await stranded.read();
+        return new GroupCopy(device, log, new OpenGroup(id, stored, contextAt), stranded);
+    }
+
+    get id(): Id {
+        return this.group.id;
+    }
+
+    take(segment: Segment, progress: number): void {
+        this.group.take(segment);
+        this.log.add(segment);
+        this.progress = progress;
+    }
+
+    replaceWith(segment: Segment): void {
+        this.group.replaceWith(segment);
+        this.log.startAgain(segment);
+    }
+
+    async save(): Promise<boolean> {
+        this.isStored = await this.device.turns.books.take(async () => !this.isClosed && this.log.save());
+        return this.isStored;
+    }
+}

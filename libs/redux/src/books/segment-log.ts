@@ -1,0 +1,124 @@
+import type { BookStorage } from "../ports";
+import { succeeds } from "../storage/attempts";
+import { removeTexts } from "../storage/remove-texts";
+import { decodeSegment, encodeSegment, isSome, joinSegments, type Segment } from "./segment";
+
+const MOST_SEGMENTS = 16;
+
+interface Listed {
+    name: string;
+    generation: number;
+    since: number;
+    revision: number;
+}
+
+/**
+ * One group's stored copy: segments named `<generation>.<since>-<revision>`. A change adds a small one, and now and
+ * then the small ones are joined. Nothing is overwritten, and nothing is removed before what replaces it is stored,
+ * so a crash at any point leaves a readable copy. A fresh download of the whole books starts a new generation.
+ */
+export class SegmentLog {
+    /** Unknown until the first segment of a new generation is stored. */
+    private generation: number | undefined;
+    private stored: Segment[] = [];
+    private unstored: Segment[] = [];
+    private hasLeftovers = false;
+
+    constructor(
+        private readonly storage: BookStorage,
+        private readonly prefix: string
+    ) {}
+
+    /** The longest readable run of segments from revision 0. Rejects if the storage does. */
+    async load(): Promise<Segment[]> {
+        const listed = await this.newestFirst();
+        const chain: Segment[] = [];
+        let chainGeneration: number | undefined;
+        let candidates = listed.filter((each) => each.since === 0);
+        while (candidates[0]) {
+            const { name, generation, revision } = candidates[0];
+            const segment = decodeSegment((await this.storage.read(name)) ?? "");
+            if (segment) {
+                chain.push(segment);
+                chainGeneration = generation;
+                candidates = listed.filter((each) => each.generation === generation && each.since === revision);
+            } else {
+                candidates = candidates.slice(1);
+            }
+        }
+        this.generation = chainGeneration;
+        this.stored = [...chain];
+        this.hasLeftovers = listed.length > chain.length;
+        return chain;
+    }
+
+    add(segment: Segment): void {
+        this.unstored.push(segment);
+    }
+
+    startAgain(segment: Segment): void {
+        this.generation = undefined;
+        this.stored = [];
+        this.unstored = [segment];
+    }
+
+    /** Whether everything added so far is stored. What is not is tried again at the next call. */
+    async save(): Promise<boolean> {
+        if (isSome(this.unstored)) {
+            const segment = joinSegments(this.unstored);
+            if (!(await this.write(segment))) return false;
+            this.unstored = [];
+            this.stored.push(segment);
+            if (segment.whole && this.stored.length > MOST_SEGMENTS) await this.joinNewest();
+        }
+        if (this.hasLeftovers) {
+            const kept = new Set(this.stored.map((segment) => this.nameOf(segment)));
+            const isLeftover = (name: string) => name.startsWith(this.prefix) && !kept.has(name);
+            this.hasLeftovers = !(await removeTexts(this.storage, isLeftover));
+        }
+        return true;
+    }
+
+    /** A segment is rewritten only once the later ones together outweigh it, so the big first one seldom is. */
+    private async joinNewest(): Promise<void> {
+        let start = this.stored.length - 2;
+        let later = 0;
+        for (let index = this.stored.length - 1; index >= 0; index--) {
+            const size = (this.stored[index]?.records.length ?? 0) + 1;
+            if (size <= later) start = Math.min(start, index);
+            later += size;
+        }
+        const newest = this.stored.slice(start);
+        if (!isSome(newest)) return;
+        const joined = joinSegments(newest);
+        this.hasLeftovers = true;
+        if (await this.write(joined)) this.stored = [...this.stored.slice(0, start), joined];
+    }
+
+    private write(segment: Segment): Promise<boolean> {
+        return succeeds(async () => {
+            if (this.generation === undefined) {
+                const [newest] = await this.newestFirst();
+                this.generation = (newest?.generation ?? 0) + 1;
+                this.hasLeftovers = newest !== undefined;
+            }
+            await this.storage.write(this.nameOf(segment), encodeSegment(segment));
+        });
+    }
+
+    private async newestFirst(): Promise<Listed[]> {
+        return (await this.storage.list())
+            .flatMap((name) => this.parseName(name))
+            .sort((a, b) => b.generation - a.generation || b.revision - a.revision);
+    }
+
+    private nameOf({ since, revision }: Segment): string {
+        return `${this.prefix}${this.generation}.${since}-${revision}`;
+    }
+
+    private parseName(name: string): Listed[] {
+        const match = name.startsWith(this.prefix) && /^(\d+)\.(\d+)-(\d+)$/.exec(name.slice(this.prefix.length));
+        if (!match || Number(match[3]) <= Number(match[2])) return [];
+        return [{ name, generation: Number(match[1]), since: Number(match[2]), revision: Number(match[3]) }];
+    }
+}

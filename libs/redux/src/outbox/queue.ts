@@ -1,0 +1,82 @@
+import { rejected, type Result } from "../errors";
+import type { Turns } from "../storage/turns";
+import type { QueueStorage } from "./queue-storage";
+import type { QueueChange, QueuedItem } from "./queued-item";
+
+/** Android stores a value of over 2 MB but cannot read it back. The rest is room for failures' details. */
+const MOST_BYTES = 1_200_000;
+
+function storedBytes(items: readonly QueuedItem[]): number {
+    const text = JSON.stringify(items);
+    // Each Devanagari letter takes three bytes.
+    return text.length + 2 * text.replace(/[ -~]+/g, "").length;
+}
+
+/** The user's unsent commands, oldest first. */
+export class Queue {
+    items: readonly QueuedItem[] = [];
+    isRead = false;
+    wasDamaged = false;
+    private isAhead = false;
+
+    constructor(
+        private readonly storage: QueueStorage,
+        private readonly turns: Turns,
+        private readonly onChange: () => void
+    ) {}
+
+    find(id: string): QueuedItem | undefined {
+        return this.items.find((item) => item.command.id === id);
+    }
+
+    /** Reads the stored queue if that has not yet worked, and stores what has not been. Says whether all is well. */
+    catchUp(): Promise<boolean> {
+        return this.turns.take(async () => {
+            if (!(await this.read())) return false;
+            if (!this.isAhead) return true;
+            this.isAhead = false;
+            const stored = await this.storage.write(this.items);
+            this.isAhead ||= !stored;
+            return stored;
+        });
+    }
+
+    /** For the officer's own changes: stored first, and shown or sent only afterwards. */
+    commit(change: QueueChange): Promise<Result> {
+        return this.turns.take(async () => {
+            if (!(await this.read())) return rejected("storage_failed");
+            const next = change(this.items);
+            if (next.length > this.items.length && storedBytes(next) > MOST_BYTES) return rejected("queue_full");
+            if (!(await this.storage.write(next))) {
+                // The failed write may have damaged what was there.
+                this.isAhead = true;
+                return rejected("storage_failed");
+            }
+            // Applied afresh, since the server may have answered meanwhile.
+            this.items = change(this.items);
+            this.onChange();
+            return { ok: true };
+        });
+    }
+
+    /** For the server's answers: shown at once and stored after. If one is forgotten, the server gives it again. */
+    note(change: QueueChange): void {
+        this.items = change(this.items);
+        this.isAhead = true;
+        this.onChange();
+        void this.catchUp();
+    }
+
+    private async read(): Promise<boolean> {
+        if (this.isRead) return true;
+        const stored = await this.storage.read().catch(() => undefined);
+        if (stored) {
+            this.items = stored.items;
+            this.isRead = true;
+            this.isAhead = stored.source !== "stored";
+            this.wasDamaged = stored.source === "damaged";
+        }
+        this.onChange();
+        return this.isRead;
+    }
+}
