@@ -1,5 +1,5 @@
 import type { CommandName } from "@shg/types";
-import { deposit, groupForm, inCash, lastYear, loanTerms, type SampleIds, thisMonth, today } from "./sample-group";
+import { deposit, groupForm, lastYear, loanTerms, type SampleIds, thisMonth, today } from "./sample-group";
 
 /** For each write, a body that a furnished group accepts, naming as many of its records as the route can. */
 export function sampleBodies(ids: SampleIds): Record<CommandName, object> {
