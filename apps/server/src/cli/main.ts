@@ -5,6 +5,7 @@ import { loadConfig } from "../config/config";
 import { OperatorError } from "../config/operator-error";
 import { DatabaseUnavailable, StoreTooNew } from "../database/errors";
 import { backup } from "./backup";
+import { demo } from "./demo";
 import { migrate } from "./migrate";
 import { restore } from "./restore";
 import { serve } from "./serve";
@@ -26,6 +27,12 @@ program
     .command("migrate")
     .description("bring the store's tables up to this version")
     .action(() => migrate(config()));
+
+program
+    .command("demo")
+    .description("serve a three-year-old sample group from a separate store")
+    .option("--fresh", "discard the sample store and write it again", false)
+    .action((options: { fresh: boolean }) => demo(config(), options.fresh));
 
 program
     .command("backup")
