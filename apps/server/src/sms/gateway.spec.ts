@@ -20,7 +20,7 @@ async function sentWith(environment: Record<string, string | undefined>, sent = 
     const { host, requests } = await startMockGateway();
     const url = (environment.SHG_SMS_URL ?? "http://127.0.0.1:1/").replace(/[\d.]+:\d+\//, `${host}/`);
     await senderWith({ ...environment, SHG_SMS_URL: url })(sent);
-    return requests[0]!;
+    return requests[0];
 }
 
 const documented = (gateway: string) => parseEnv(readFileSync(`config/sms-${gateway}.env`, "utf8"));

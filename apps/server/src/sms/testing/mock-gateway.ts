@@ -22,7 +22,7 @@ export async function startMockGateway(answer = (response: ServerResponse): unkn
     });
     await once(server.listen(0, "127.0.0.1"), "listening");
     const address = server.address();
-    const stop = () => void server.close().closeAllConnections();
+    const stop = () => server.close().closeAllConnections();
     onTestFinished(stop);
     return { host: `127.0.0.1:${typeof address === "object" ? address?.port : ""}`, requests, stop };
 }
