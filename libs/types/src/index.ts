@@ -11,6 +11,7 @@ export * from "./records/stamps";
 export * from "./replies/entries";
 export * from "./replies/group";
 export * from "./replies/loans";
+export * from "./replies/passbook";
 export * from "./replies/savings";
 export * from "./requests/accounts";
 export * from "./requests/activities";

@@ -8,6 +8,7 @@ import { Refusal } from "../refusal";
 import { sheetRowsOf } from "../savings/sheet";
 import { entryReply, loanDetailReply, loanReply, transactionKindOf, transactionReply } from "./entry-replies";
 import { pageOfEntries, pageOfRecords } from "./pages";
+import { passbookReply } from "./passbook-reply";
 import type { Reading, Viewer } from "./reading";
 import { activityReply, bankAccountReply, groupReply, meetingReply, memberReply } from "./record-replies";
 
@@ -22,6 +23,7 @@ const readers: Readers = {
     members: (reading, _, { cursor }) =>
         pageOfRecords(reading.books.members.values(), cursor, (member) => memberReply(reading, member)),
     member: (reading, { id }) => memberReply(reading, mustFind(reading.books, "member", id)),
+    passbook: (reading, { id }, { cursor }) => passbookReply(reading, id, cursor),
     contributions: (reading, _, query) =>
         pageOfEntries(
             reading.books,

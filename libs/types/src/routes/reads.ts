@@ -10,6 +10,7 @@ import {
     summarySchema,
 } from "../replies/group";
 import { loanDetailReplySchema, loanReplySchema } from "../replies/loans";
+import { passbookLineSchema, passbookOpeningSchema } from "../replies/passbook";
 import { contributionReplySchema, sheetRowSchema } from "../replies/savings";
 import { transactionQuerySchema } from "../requests/accounts";
 import { pageQuerySchema } from "../requests/common";
@@ -22,6 +23,12 @@ export const readRoutes = {
 
     members: get("/groups/:groupId/members", "Members", pageQuerySchema, pageOf(memberReplySchema)),
     member: get("/members/:id", "A member", nothing, memberReplySchema),
+    passbook: get(
+        "/members/:id/passbook",
+        "A member's entries with her running balances",
+        pageQuerySchema,
+        pageOf(passbookLineSchema).extend({ opening: passbookOpeningSchema })
+    ),
     contributions: get(
         "/groups/:groupId/contributions",
         "Contributions",

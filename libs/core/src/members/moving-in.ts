@@ -1,0 +1,59 @@
+import type { Group, Loan, Member, Paise } from "@shg/types";
+import type { Books } from "../books/books";
+import { byCreation, isStanding } from "../books/entries";
+import { monthsFromTo, shiftMonth } from "../dates/months";
+import { termsIn } from "../group/terms";
+import { sumOf } from "../money/sum";
+import { openingArrearsMonthOf } from "../savings/dues";
+import { hasEverSaved, membersInOrder } from "./savers";
+
+/** Only someone who was in the group when its books started can have opening figures. */
+export const wasThereAtStart = (group: Group, joinDate: string): boolean => joinDate <= group.booksStartDate;
+
+/** False for a group that has kept its books here from its first day. */
+export const hasPaperBooks = (group: Group): boolean => group.formationDate < group.booksStartDate;
+
+export function openingMembersOf(books: Books): Member[] {
+    return membersInOrder(books).filter(
+        (member) => hasEverSaved(member) && wasThereAtStart(books.group, member.joinDate)
+    );
+}
+
+export function openingLoansOf(books: Books): Loan[] {
+    return [...books.loans.values()].filter((loan) => loan.opening && isStanding(loan)).sort(byCreation);
+}
+
+/** What a founder who never missed a month had saved when the books started. */
+export function fullSavingsOf(group: Group): { months: number; amount: Paise } {
+    const months = monthsFromTo(group.formationDate, shiftMonth(group.booksStartDate, group.startMonthSaved ? 0 : -1));
+    return { months: months.length, amount: sumOf(months, (month) => termsIn(group, month).monthlySaving) };
+}
+
+export function arrearsOfMonths(group: Group, months: number): Paise {
+    return months * termsIn(group, openingArrearsMonthOf(group)).monthlySaving;
+}
+
+/** The opening savings that most of them have; the rest are the exceptions. Zero until any is entered. */
+export function usualOpeningSavingsOf(members: readonly Member[]): Paise {
+    const counts = new Map<Paise, number>();
+    let usual = 0;
+    for (const { openingSavings } of members) {
+        if (openingSavings === 0) continue;
+        const count = (counts.get(openingSavings) ?? 0) + 1;
+        counts.set(openingSavings, count);
+        if (count > (counts.get(usual) ?? 0)) usual = openingSavings;
+    }
+    return usual;
+}
+
+/** Those who take a new "same for everyone" figure: an exception keeps her own. */
+export function withUsualSavings(members: readonly Member[]): Member[] {
+    const usual = usualOpeningSavingsOf(members);
+    return members.filter(({ openingSavings }) => openingSavings === usual || openingSavings === 0);
+}
+
+/** What she has saved if she differs from the others only by the months that she missed. */
+export const savingsLessArrears = (usual: Paise, arrears: Paise): Paise => Math.max(0, usual - arrears);
+
+export const openingArrearsOf = (members: readonly Member[]): Paise =>
+    sumOf(members, (member) => member.openingArrears);

@@ -1,0 +1,61 @@
+import type { IsoDate, Member, Paise } from "@shg/types";
+import type { Books } from "../books/books";
+import { monthOf, monthsFromTo, shiftMonth } from "../dates/months";
+import { meetingDateIn } from "../group/terms";
+import { openLoansOf, outstandingOf, standingOf } from "../loans/standing";
+import { nextMeetingOf } from "../meetings/calendar";
+import { sumOf } from "../money/sum";
+import { arrearsBefore, duesOf, paidFor } from "../savings/dues";
+import { suggestedPenalty } from "../savings/penalties";
+import { isSaver } from "./savers";
+
+export interface ToBring {
+    saved: Paise;
+    /** Principal. */
+    loanOutstanding: Paise;
+    /** The next meeting's. */
+    date: IsoDate;
+    /** What is left to pay of that month's saving. */
+    saving: Paise;
+    /** Unpaid savings of the months before it. */
+    arrears: Paise;
+    /** Suggested, and neither paid nor waived. */
+    penalties: Paise;
+    /** Instalments up to the end of that month, late ones included. */
+    instalments: Paise;
+    total: Paise;
+}
+
+/** The next scheduled meeting, or else the next meeting day of a month in which the group has not met yet. */
+export function nextGatheringOf(books: Books, today: IsoDate): IsoDate {
+    const scheduled = nextMeetingOf(books, today);
+    if (scheduled) return scheduled.date;
+    const month = monthOf(today);
+    const meetingDay = meetingDateIn(books.group, month);
+    const hasMet = [...books.meetings.values()].some(
+        ({ status, date }) => status === "held" && monthOf(date) === month
+    );
+    return meetingDay >= today && !hasMet ? meetingDay : meetingDateIn(books.group, shiftMonth(month, 1));
+}
+
+export function toBringOf(books: Books, member: Member, today: IsoDate): ToBring {
+    const { group } = books;
+    const date = nextGatheringOf(books, today);
+    const month = monthOf(date);
+    const loans = openLoansOf(books, member.id);
+    const parts = {
+        saving: isSaver(member) ? Math.max(0, duesOf(group, member)(month) - paidFor(books, member.id, month)) : 0,
+        arrears: arrearsBefore(books, member, month),
+        penalties: sumOf(monthsFromTo(group.booksStartDate, today), (each) =>
+            suggestedPenalty(books, member, each, today)
+        ),
+        instalments: sumOf(loans, (loan) => standingOf(books, loan, date).dueThisMonth),
+    };
+    return {
+        saved: books.balance(member.id),
+        loanOutstanding: sumOf(loans, (loan) => outstandingOf(books, loan)),
+        date,
+        ...parts,
+        total: sumOf(Object.values(parts), (part) => part),
+    };
+}
