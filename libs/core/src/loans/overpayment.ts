@@ -1,12 +1,12 @@
-import type { Id, Paise, Repayment } from "@shg/types";
+import type { Id, Loan, Paise, Repayment } from "@shg/types";
 import type { Books } from "../books/books";
 import { isStanding, originOf } from "../books/entries";
 import type { Draft } from "../commands/draft";
 import { Refusal } from "../refusal";
-import { type LoanReplay, replayLoan } from "./replay";
+import { replayLoan } from "./replay";
 
 /** Searches by replaying, because a back-dated repayment must also leave room for the later ones. */
-function mostPayable(books: Books, { loan }: LoanReplay, repayment: Repayment): Paise {
+export function mostPayable(books: Books, loan: Loan, repayment: Repayment): Paise {
     const others = books.entriesOfLoan(originOf(loan)).filter((entry) => entry !== repayment);
     let fits = 0;
     let tooMuch = repayment.amount;
@@ -31,7 +31,7 @@ export function checkLoansNotOverpaid({ books, entries }: Draft): void {
         const written = entries.find(
             (entry): entry is Repayment => entry.kind === "repayment" && entry.loanId === loanId && isStanding(entry)
         );
-        const details = written && { field: "amount", max: mostPayable(books, replay, written) };
+        const details = written && { field: "amount", max: mostPayable(books, replay.loan, written) };
         throw new Refusal("overpayment", { loanId, ...details });
     }
 }

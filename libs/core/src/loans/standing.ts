@@ -78,7 +78,10 @@ export function standingOf(books: Books, loan: Loan, today: IsoDate): LoanStandi
     if (!replay) return VOIDED;
     const known = standings.get(replay);
     if (known?.today === today) return known.standing;
-    const standing = standingFrom(loan, replayLoan(loan, books.entriesOfLoan(originOf(loan))).account, today);
+    // Only interest on the balance grows with time, so only it needs an account of its own to carry forward.
+    const { account } =
+        loan.interestBasis === "schedule" ? replay : replayLoan(loan, books.entriesOfLoan(originOf(loan)));
+    const standing = standingFrom(loan, account, today);
     standings.set(replay, { today, standing });
     return standing;
 }

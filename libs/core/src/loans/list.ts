@@ -1,0 +1,62 @@
+import type { IsoDate, Loan, LoanDirection, Paise } from "@shg/types";
+import type { Books } from "../books/books";
+import { byDate, isStanding } from "../books/entries";
+import { matchesSearch } from "../input/text";
+import { sumOf } from "../money/sum";
+import { type LoanStanding, outstandingOf, standingOf } from "./standing";
+
+export interface OpenLoan {
+    loan: Loan;
+    standing: LoanStanding;
+}
+
+export interface LoanList {
+    /** The longest overdue first, then the newest. */
+    open: OpenLoan[];
+    /** Closed and voided, newest first. */
+    ended: Loan[];
+    outstanding: Paise;
+    overdueAmount: Paise;
+}
+
+/** The borrower of an issued loan, or the lender of a received one. */
+export function partyNameOf(books: Books, loan: Loan): string {
+    return loan.lenderName ?? books.members.get(loan.memberId ?? "")?.name ?? "";
+}
+
+/** In no order. Closed loans are passed over without working out their schedules. */
+export function openLoansIn(books: Books, direction: LoanDirection, today: IsoDate): OpenLoan[] {
+    const open: OpenLoan[] = [];
+    for (const loan of books.loans.values()) {
+        if (loan.direction === direction && outstandingOf(books, loan) > 0) {
+            open.push({ loan, standing: standingOf(books, loan, today) });
+        }
+    }
+    return open;
+}
+
+/** The totals are of the loans that match the query. */
+export function loanListOf(books: Books, direction: LoanDirection, today: IsoDate, query = ""): LoanList {
+    const matches = (loan: Loan) => query === "" || matchesSearch(`${partyNameOf(books, loan)} ${loan.note}`, query);
+    const open = openLoansIn(books, direction, today)
+        .filter(({ loan }) => matches(loan))
+        .sort((first, second) => second.standing.daysLate - first.standing.daysLate || byDate(second.loan, first.loan));
+    const ended = [...books.loans.values()]
+        .filter((loan) => loan.direction === direction && outstandingOf(books, loan) === 0 && matches(loan))
+        .sort((first, second) => byDate(second, first));
+    return {
+        open,
+        ended,
+        outstanding: sumOf(open, ({ standing }) => standing.outstanding),
+        overdueAmount: sumOf(open, ({ standing }) => standing.overdueAmount),
+    };
+}
+
+/** The loan whose rate, length and interest basis a new one starts from. */
+export function lastLoanOf(books: Books, direction: LoanDirection): Loan | undefined {
+    let last: Loan | undefined;
+    for (const loan of books.loans.values()) {
+        if (loan.direction === direction && isStanding(loan) && (!last || byDate(last, loan) < 0)) last = loan;
+    }
+    return last;
+}
