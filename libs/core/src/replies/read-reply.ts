@@ -3,8 +3,12 @@ import type { Books } from "../books/books";
 import { byDate } from "../books/entries";
 import { mustFind } from "../books/lookup";
 import { validated } from "../commands/validate";
+import { parsePeriod, periodContaining } from "../dates/period";
 import { summaryOf } from "../group/summary";
 import { Refusal } from "../refusal";
+import { reportOf } from "../reports/report";
+import { duesListOf } from "../savings/dues-list";
+import { registerOf } from "../savings/register";
 import { sheetRowsOf } from "../savings/sheet";
 import { entryReply, loanDetailReply, loanReply, transactionKindOf, transactionReply } from "./entry-replies";
 import { pageOfEntries, pageOfRecords } from "./pages";
@@ -34,6 +38,10 @@ const readers: Readers = {
     savingsSheet: ({ books, viewer }, { month }) => ({
         rows: sheetRowsOf(books, validated(monthSchema, month, "month"), viewer.today),
     }),
+    savingsRegister: ({ books, viewer: { today } }, _, { period }) =>
+        registerOf(books, period ? parsePeriod(period) : periodContaining("financialYear", today), today),
+    dues: ({ books, viewer }) => duesListOf(books, viewer.today),
+    report: ({ books }, _, { type, period }) => reportOf(books, type, parsePeriod(period)),
 
     bankAccounts: (reading, _, { cursor }) =>
         pageOfRecords(reading.books.bankAccounts.values(), cursor, (account) => bankAccountReply(reading, account)),

@@ -46,6 +46,16 @@ export function paidFor(
     return paid;
 }
 
+export function remainingFor(books: Books, member: Member, month: IsoMonth): Paise {
+    return Math.max(0, duesOf(books.group, member)(month) - paidFor(books, member.id, month));
+}
+
+/** A sheet's arrears are the months before this one. On a sheet far ahead, months that have not come are not arrears. */
+export function arrearsEndOn(sheetMonth: IsoMonth, today: IsoDate): IsoMonth {
+    const nextMonth = shiftMonth(today, 1);
+    return sheetMonth < nextMonth ? sheetMonth : nextMonth;
+}
+
 export interface UnpaidMonth {
     month: IsoMonth;
     unpaid: Paise;

@@ -1,9 +1,10 @@
 import type { IsoDate, IsoMonth, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { isStanding } from "../books/entries";
+import { monthOf, monthsFromTo } from "../dates/months";
 import { meetingDateIn, termsIn } from "../group/terms";
 import { isSaver, wasSaverOn } from "../members/savers";
-import { duesOf, paidFor } from "./dues";
+import { duesOf, firstDueMonthOf, paidFor } from "./dues";
 
 export function isPenaltyWaived(books: Books, member: Pick<Member, "id">, month: IsoMonth): boolean {
     return books.entriesCovering(member.id, month).some((entry) => entry.kind === "penaltyWaiver" && isStanding(entry));
@@ -18,4 +19,20 @@ export function suggestedPenalty(books: Books, member: Member, month: IsoMonth, 
     const wasLate = paidFor(books, member.id, month, "saving", meetingDate) < duesOf(group, member)(month);
     if (!wasLate || paidFor(books, member.id, month, "penalty") > 0 || isPenaltyWaived(books, member, month)) return 0;
     return termsIn(group, month).penaltyAmount;
+}
+
+export interface OpenPenalty {
+    month: IsoMonth;
+    amount: Paise;
+}
+
+/** Every suggestion up to and including the month that has been neither received nor waived, oldest first. */
+export function openPenaltiesOf(books: Books, member: Member, upTo: IsoMonth, today: IsoDate): OpenPenalty[] {
+    const open: OpenPenalty[] = [];
+    const last = upTo < monthOf(today) ? upTo : monthOf(today);
+    for (const month of monthsFromTo(firstDueMonthOf(books.group, member), last)) {
+        const amount = suggestedPenalty(books, member, month, today);
+        if (amount > 0) open.push({ month, amount });
+    }
+    return open;
 }

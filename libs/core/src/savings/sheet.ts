@@ -1,19 +1,20 @@
-import type { IsoDate, IsoMonth, SheetRow } from "@shg/types";
+import type { IsoDate, IsoMonth, Member, SheetRow } from "@shg/types";
 import type { Books } from "../books/books";
-import { shiftMonth } from "../dates/months";
 import { saversOf } from "../members/savers";
-import { arrearsBefore, duesOf, paidFor } from "./dues";
+import { arrearsBefore, arrearsEndOn, duesOf, paidFor } from "./dues";
 import { suggestedPenalty } from "./penalties";
 
-export function sheetRowsOf(books: Books, month: IsoMonth, today: IsoDate): SheetRow[] {
-    // On a sheet far ahead, the months that have not come yet are not arrears.
-    const nextMonth = shiftMonth(today, 1);
-    return saversOf(books).map((member) => ({
+export function sheetRowOf(books: Books, member: Member, month: IsoMonth, today: IsoDate): SheetRow {
+    return {
         memberId: member.id,
         due: duesOf(books.group, member)(month),
         paid: paidFor(books, member.id, month),
-        arrears: arrearsBefore(books, member, month < nextMonth ? month : nextMonth),
+        arrears: arrearsBefore(books, member, arrearsEndOn(month, today)),
         penaltyPaid: paidFor(books, member.id, month, "penalty"),
         penaltySuggested: suggestedPenalty(books, member, month, today),
-    }));
+    };
+}
+
+export function sheetRowsOf(books: Books, month: IsoMonth, today: IsoDate): SheetRow[] {
+    return saversOf(books).map((member) => sheetRowOf(books, member, month, today));
 }

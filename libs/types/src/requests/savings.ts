@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { limits } from "../limits";
-import { amountOrZeroSchema, amountSchema, idSchema, monthSchema } from "../primitives";
+import { amountOrZeroSchema, amountSchema, idSchema, monthSchema, periodSchema } from "../primitives";
 import { contributionTypeSchema } from "../records/entry";
 import { datedFields, modeFields, paymentFields } from "./common";
 
@@ -44,4 +44,9 @@ export const newProfitShareSchema = z.object({
         .array(z.object({ memberId: idSchema, amount: amountSchema }))
         .max(limits.rowsPerWrite)
         .optional(),
+});
+
+export const registerQuerySchema = z.object({
+    /** This financial year by default. */
+    period: periodSchema.optional(),
 });

@@ -11,9 +11,12 @@ import {
 } from "../replies/group";
 import { loanDetailReplySchema, loanReplySchema } from "../replies/loans";
 import { passbookLineSchema, passbookOpeningSchema } from "../replies/passbook";
-import { contributionReplySchema, sheetRowSchema } from "../replies/savings";
+import { reportSchema } from "../replies/reports";
+import { contributionReplySchema, duesListSchema, registerSchema, sheetRowSchema } from "../replies/savings";
 import { transactionQuerySchema } from "../requests/accounts";
 import { pageQuerySchema } from "../requests/common";
+import { reportQuerySchema } from "../requests/reports";
+import { registerQuerySchema } from "../requests/savings";
 import { get, nothing, pageOf, type PathParams } from "./route";
 
 /** Every read that one group's books can answer by themselves. */
@@ -41,6 +44,14 @@ export const readRoutes = {
         nothing,
         z.object({ rows: z.array(sheetRowSchema) })
     ),
+    savingsRegister: get(
+        "/groups/:groupId/savings-register",
+        "A year's savings, members by months",
+        registerQuerySchema,
+        registerSchema
+    ),
+    dues: get("/groups/:groupId/dues", "Who owes what", nothing, duesListSchema),
+    report: get("/groups/:groupId/reports", "A report's data", reportQuerySchema, reportSchema),
 
     bankAccounts: get(
         "/groups/:groupId/bank-accounts",
