@@ -17,6 +17,7 @@ import { checkOpeningFigures } from "../group/opening";
 import { loanCommands } from "../loans/commands";
 import { checkLoansNotOverpaid } from "../loans/overpayment";
 import { meetingCommands } from "../meetings/commands";
+import { checkPhonesUnique } from "../members/change-member";
 import { memberCommands } from "../members/commands";
 import { mistakeCommands } from "../mistakes/commands";
 import { checkNoDuplicates } from "../mistakes/duplicates";
@@ -87,8 +88,9 @@ export function tryCommand<Seen>(
         const resultId = handle(draft, command);
         checkOpeningFigures(draft);
         checkMonthlyCap(draft);
-        // Before the balances: a second copy of a loan should be called that, not "Insufficient balance".
+        // Before the rest: a second copy of a loan or a member should be called that, not short of cash or a taken phone.
         if (!("confirmDuplicate" in command.body && command.body.confirmDuplicate)) checkNoDuplicates(draft);
+        checkPhonesUnique(draft);
         checkLoansNotOverpaid(draft);
         checkSharesWithinSurplus(draft);
         checkNoNegativeDay(draft);

@@ -15,6 +15,9 @@ function checkDate(draft: Draft, entry: Entry): void {
     const { booksStartDate } = draft.books.group;
     checkNotFuture(draft, entry.date, field);
     const isOpening = entry.kind === "loan" && entry.opening !== undefined;
+    if (entry.date > booksStartDate && isOpening && !entry.replaces) {
+        throw new Refusal("not_opening", { field, date: booksStartDate });
+    }
     if (entry.date < booksStartDate && !isOpening) throw new Refusal("before_start", { field, date: booksStartDate });
 }
 

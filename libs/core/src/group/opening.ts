@@ -22,8 +22,6 @@ function checkRecord(books: Books, record: BookRecord): void {
     } else if (isEntry(record) && isStanding(record)) {
         if (record.kind !== "loan" || !record.opening) {
             if (record.date < start) throw new Refusal("before_start", { field: "booksStartDate", date: start });
-        } else if (record.date > start) {
-            throw new Refusal("not_opening", { field: "startDate", date: start });
         } else if (record.memberId && (books.members.get(record.memberId)?.joinDate ?? start) > start) {
             throw new Refusal("not_opening", { field: "memberId", memberId: record.memberId, date: start });
         }

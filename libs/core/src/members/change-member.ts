@@ -26,8 +26,14 @@ export function checkMember(draft: Draft, member: Member): void {
     if (member.role === "officer" && member.active && !member.phone) {
         throw invalidField("phone", "an officer needs a phone number");
     }
-    if (member.phone && members.some(({ id, phone }) => id !== member.id && phone === member.phone)) {
-        throw new Refusal("phone_taken", { field: "phone" });
+}
+
+export function checkPhonesUnique({ books, records }: Draft): void {
+    for (const member of records) {
+        if (member.kind !== "member" || !member.phone) continue;
+        if ([...books.members.values()].some(({ id, phone }) => id !== member.id && phone === member.phone)) {
+            throw new Refusal("phone_taken", { field: "phone" });
+        }
     }
 }
 
