@@ -44,6 +44,8 @@ export * from "./mistakes/collisions";
 export * from "./money/format";
 export * from "./money/interest";
 export * from "./money/sum";
+export { recordsMissingFrom } from "./recovery/missing";
+export * from "./recovery/restore";
 export * from "./refusal";
 export { transactionKindOf } from "./replies/entry-replies";
 export * from "./replies/read-reply";

@@ -1,6 +1,6 @@
+import type { CommandContext } from "@shg/core";
 import type { Id } from "@shg/types";
 import type { Device } from "../device";
-import type { JudgeContext } from "../outbox/overlay";
 import { StrandedRecords } from "../recovery/stranded-records";
 import { names, type Owner } from "../storage/names";
 import { OpenGroup } from "./open-group";
@@ -22,7 +22,7 @@ export class GroupCopy {
     ) {}
 
     /** A copy that cannot be read counts as none, and is fetched again. */
-    static async open(device: Device, owner: Owner, id: Id, contextAt: (now: string) => JudgeContext) {
+    static async open(device: Device, owner: Owner, id: Id, contextAt: (now: string) => CommandContext) {
         const log = new SegmentLog(device.ports.books, names.segments(owner, id));
         const load = () => log.load();
         const stored = await device.turns.books.take(() =>

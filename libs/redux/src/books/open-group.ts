@@ -1,6 +1,6 @@
-import { Books } from "@shg/core";
+import { Books, type CommandContext } from "@shg/core";
 import type { BookRecord, Id } from "@shg/types";
-import { type JudgeContext, Overlay } from "../outbox/overlay";
+import { Overlay } from "../outbox/overlay";
 import { isAcknowledged, type QueuedItem } from "../outbox/queued-item";
 import type { Segment } from "./segment";
 
@@ -20,7 +20,7 @@ export class OpenGroup {
     constructor(
         readonly id: Id,
         stored: readonly Segment[],
-        contextAt: (now: string) => JudgeContext
+        contextAt: (now: string) => CommandContext
     ) {
         const wholeCount = stored.map((segment) => segment.whole).lastIndexOf(true) + 1;
         const [first, ...later] = stored.slice(0, wholeCount);

@@ -1,8 +1,6 @@
-import { Books, judge } from "@shg/core";
+import { Books, type CommandContext, judge } from "@shg/core";
 import type { BookRecord, Command, ErrorBody, Id } from "@shg/types";
 import type { QueuedItem } from "./queued-item";
-
-export type JudgeContext = Parameters<typeof judge>[2];
 
 /** A refused command keeps the records from when it last passed, if it has since the app started. */
 export type Verdict =
@@ -22,7 +20,7 @@ export class Overlay {
 
     constructor(
         public books: Books,
-        private readonly contextAt: (now: string) => JudgeContext
+        private readonly contextAt: (now: string) => CommandContext
     ) {}
 
     /** The latest verdict on a command. It outlasts the command's failure, until `keepOnly` drops it. */

@@ -41,11 +41,6 @@ export function removing(ids: readonly string[]): QueueChange {
     return (items) => items.filter((item) => !removed.has(item.command.id));
 }
 
-/** The id of the record or batch that a command creates. */
-export function newIdOf(command: Command): string {
-    return ("id" in command.body ? command.body.id : undefined) ?? command.id;
-}
-
 /** A change to `undefined` takes the field out. */
 export function withBody(command: Command, changes: object): Command {
     return JSON.parse(JSON.stringify({ ...command, body: { ...command.body, ...changes } }));

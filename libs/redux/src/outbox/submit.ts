@@ -1,8 +1,8 @@
-import { Books, judge, Refusal } from "@shg/core";
+import { Books, judge, newIdOf, Refusal } from "@shg/core";
 import type { BookRecord, Command, Id } from "@shg/types";
 import { type Rejected, rejected } from "../errors";
 import type { Workspace } from "../session/workspace";
-import { newIdOf, type QueuedItem } from "./queued-item";
+import type { QueuedItem } from "./queued-item";
 import { sharedSubjectOf } from "./subject";
 
 export type Judgement = { ok: true; records: BookRecord[]; resultId: Id } | Rejected;

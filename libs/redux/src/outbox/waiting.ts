@@ -1,6 +1,7 @@
+import { newIdOf } from "@shg/core";
 import type { Id } from "@shg/types";
 import type { Verdict } from "./overlay";
-import { isAcknowledged, newIdOf, type QueuedItem } from "./queued-item";
+import { isAcknowledged, type QueuedItem } from "./queued-item";
 
 /** Refusals that an earlier entry's money may cure, as when a loan is paid out of the same meeting's savings. */
 const shortfalls = new Set(["insufficient_balance", "exceeds_savings", "exceeds_surplus", "has_outstanding_loan"]);
@@ -10,8 +11,7 @@ const uuids = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 function idsCreatedBy({ command, createdId, records = [] }: QueuedItem): Id[] {
     const newId = newIdOf(command);
     const rows = records.filter((record) => "batchId" in record && record.batchId === newId);
-    const group = command.name === "createGroup" ? [command.groupId] : [];
-    return [newId, createdId ?? newId, ...group, ...rows.map((row) => row.id)];
+    return [newId, createdId ?? newId, ...rows.map((row) => row.id)];
 }
 
 /** The items held back because they name a record of a failed or waiting item before them, or need its money. */

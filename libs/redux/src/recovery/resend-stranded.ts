@@ -22,12 +22,23 @@ export async function resendStranded(workspace: Workspace, confirmDuplicate: boo
     const refusals = new Map<Id, ErrorBody>();
     if (!stranded) return { ok: true, refusals };
 
-    for (const item of strandedItems(copy.group.books, stranded)) {
-        const command = confirmDuplicate ? withBody(item.command, { confirmDuplicate }) : item.command;
-        const outcome = await link.ask((client) => client.send(command));
-        if (outcome.ok || alreadyThere.has(outcome.error.code)) continue;
-        if (outcome.kind !== "refused" || command.name === "createGroup") return { ok: false, error: outcome.error };
-        refusals.set(command.id, outcome.error);
+    const commands = strandedItems(copy.group.books, stranded).map(({ command }) =>
+        confirmDuplicate ? withBody(command, { confirmDuplicate }) : command
+    );
+    // One that came too early for its money or its record gets another turn, for as long as any gets through.
+    for (
+        let left = commands, before = Infinity;
+        left.length < before;
+        left = left.filter(({ id }) => refusals.has(id))
+    ) {
+        before = left.length;
+        for (const command of left) {
+            const outcome = await link.ask((client) => client.send(command));
+            if (outcome.ok || alreadyThere.has(outcome.error.code)) refusals.delete(command.id);
+            else if (outcome.kind === "refused" && command.name !== "createGroup")
+                refusals.set(command.id, outcome.error);
+            else return { ok: false, error: outcome.error };
+        }
     }
     await workspace.puller.wake();
     return { ok: true, refusals };

@@ -1,10 +1,9 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { todayInIndia } from "@shg/core";
+import { type CommandContext, todayInIndia } from "@shg/core";
 import type { BookRecord, Id, User } from "@shg/types";
 import { GroupCopy } from "../books/group-copy";
 import type { OpenGroup } from "../books/open-group";
 import type { Device } from "../device";
-import type { JudgeContext } from "../outbox/overlay";
 import { Queue } from "../outbox/queue";
 import { QueueStorage } from "../outbox/queue-storage";
 import { isAcknowledged } from "../outbox/queued-item";
@@ -128,7 +127,7 @@ export class Workspace {
         return records;
     }
 
-    judgeContext(now?: string): JudgeContext {
+    judgeContext(now?: string): CommandContext {
         const { uid, phone } = this.account.user;
         const time = this.device.ports.clock.now();
         return { actor: { uid, phone }, today: todayInIndia(time), now: now ?? new Date(time).toISOString() };
