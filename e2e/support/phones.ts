@@ -33,7 +33,7 @@ export class Phones {
         context.on("weberror", (error) => this.consoleProblems.push(String(error.error().stack)));
         context.on("console", (message) => {
             const isProblem = ["error", "warning"].includes(message.type()) && !networkNoise.test(message.text());
-            if (isProblem) this.consoleProblems.push(message.text());
+            if (isProblem) this.consoleProblems.push(`${message.text()} ${message.location().url}`);
         });
         if (this.server.clock.aheadMs !== 0) await context.clock.setSystemTime(this.server.clock.now());
 
@@ -43,6 +43,7 @@ export class Phones {
             await devTools.send("Page.setFontSizes", { fontSizes: { standard: 16 * display.textScale } });
         }
         await page.goto("/");
+        await page.getByRole("heading").waitFor();
         return page;
     }
 

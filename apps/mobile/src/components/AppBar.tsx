@@ -6,6 +6,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "../platform/back-button";
 import { COLUMN_WIDTH, space, TOUCH_TARGET, useAppTheme } from "../theme";
+import { APP_BAR_MAX_SCALE, appBarFonts } from "../theme/fonts";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Menu } from "./Menu";
@@ -75,15 +76,18 @@ export function AppBar({
                         <View style={[styles.titles, !back && styles.firstTitles]}>
                             <Text
                                 role="heading"
-                                variant="titleLarge"
                                 numberOfLines={2}
-                                maxFontSizeMultiplier={1.4}
-                                style={styles.title}
+                                maxFontSizeMultiplier={APP_BAR_MAX_SCALE}
+                                style={appBarFonts.title}
                             >
                                 {title}
                             </Text>
                             {subtitle ? (
-                                <Text variant="bodySmall" numberOfLines={1} style={{ color: colors.onSurfaceVariant }}>
+                                <Text
+                                    numberOfLines={1}
+                                    maxFontSizeMultiplier={APP_BAR_MAX_SCALE}
+                                    style={[appBarFonts.subtitle, { color: colors.onSurfaceVariant }]}
+                                >
                                     {subtitle}
                                 </Text>
                             ) : null}
@@ -117,7 +121,6 @@ const styles = StyleSheet.create({
     },
     titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 2 },
     firstTitles: { paddingLeft: space.md },
-    title: {},
     search: {
         flex: 1,
         minWidth: 0,

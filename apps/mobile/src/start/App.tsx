@@ -2,7 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ToastHost } from "../components/ToastHost";
 import { i18n } from "../i18n";
 import { darkTheme, lightTheme } from "../theme";
@@ -17,7 +17,7 @@ export function App() {
     if (startUp === "starting") return null;
     return (
         <I18nextProvider i18n={i18n}>
-            <SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <PaperProvider theme={theme}>
                     <StatusBar />
                     <View style={[styles.page, { backgroundColor: theme.colors.background }]}>

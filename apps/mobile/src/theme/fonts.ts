@@ -6,13 +6,13 @@ export const fontFamily = { regular: "Mukta-Regular", bold: "Mukta-SemiBold" } a
 /** Devanagari's marks stand above and below the letters, and Android clips what leaves the line. */
 const LINE_HEIGHT = 1.6;
 
-function face(weight: keyof typeof fontFamily, size: number) {
+function face(weight: keyof typeof fontFamily, size: number, factor = fontSizeFactor) {
     return {
         fontFamily: fontFamily[weight],
         // Each weight is its own family: asking for a heavier one would fake it, or fall back to the system's font.
         fontWeight: "400",
-        fontSize: size * fontSizeFactor,
-        lineHeight: Math.round(size * LINE_HEIGHT * fontSizeFactor),
+        fontSize: size * factor,
+        lineHeight: Math.round(size * LINE_HEIGHT * factor),
         // Spacing would break the line that joins Devanagari letters.
         letterSpacing: 0,
     } as const;
@@ -40,3 +40,8 @@ export const fonts = {
     }),
     default: face("regular", 15),
 };
+
+/** The app bar never scrolls away, so its words grow less than the page's. */
+export const APP_BAR_MAX_SCALE = 1.25;
+const appBarFactor = Math.min(fontSizeFactor, APP_BAR_MAX_SCALE);
+export const appBarFonts = { title: face("bold", 20, appBarFactor), subtitle: face("regular", 13, appBarFactor) };
