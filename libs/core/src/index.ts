@@ -16,6 +16,8 @@ export * from "./dates/period";
 export { creatorIdOf } from "./group/commands";
 export * from "./group/summary";
 export * from "./group/terms";
+export * from "./history/batches";
+export * from "./history/entry-facts";
 export * from "./input/date";
 export * from "./input/numbers";
 export * from "./input/parsed";
