@@ -1,7 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
-import { vi } from "vitest";
 import type { StoreLocation } from "../database/open";
 import { newPhone, signInAt } from "./test-client";
 
@@ -24,7 +24,7 @@ export async function startServerProcess({ dataDir, databaseUrl }: StoreLocation
 
     async function printed(pattern: RegExp): Promise<string> {
         const found = () => pattern.exec(output)?.[1];
-        await vi.waitUntil(() => found() ?? child.exitCode !== null, { timeout: 60_000, interval: 20 });
+        for (let waits = 0; waits < 3000 && !found() && child.exitCode === null; waits++) await sleep(20);
         return found() ?? Promise.reject(new Error(`The server ended:\n${output}`));
     }
     const url = await printed(/running at (\S+)\n/);
