@@ -13,6 +13,7 @@ import { Screen } from "../../components/Screen";
 import { phoneText } from "../../forms/typed";
 import { enterGroup } from "../../navigation/enter-group";
 import type { ScreenProps } from "../../navigation/types";
+import { SyncStatusLine } from "../sync/SyncStatusLine";
 import { ExpiredNotice } from "./ExpiredNotice";
 
 export function GroupPicker({ navigation }: ScreenProps<"GroupPicker">) {
@@ -51,6 +52,7 @@ export function GroupPicker({ navigation }: ScreenProps<"GroupPicker">) {
     );
     const notices = (
         <>
+            <SyncStatusLine onlyWithUnsent />
             <ExpiredNotice />
             {lostAccessTo !== null && (
                 <Block>

@@ -9,6 +9,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { phoneText } from "../../forms/typed";
+import { SyncStatusLine } from "../sync/SyncStatusLine";
 import { LanguageChoice } from "./LanguageChoice";
 
 export function Settings() {
@@ -20,6 +21,7 @@ export function Settings() {
     const signOut = { icon: "logout", label: t("settings.signOut"), destructive: true } as const;
     return (
         <Screen title={t("settings.title")}>
+            <SyncStatusLine />
             <Subheading>{t("settings.language")}</Subheading>
             <Block>
                 <LanguageChoice />

@@ -1,0 +1,37 @@
+import { formatRupees } from "@shg/core";
+import { type OutboxItem, subjectOf, useAppStore } from "@shg/redux";
+import { errorText, formatDate } from "@shg/translations";
+import type { ErrorBody } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../components/Notice";
+
+/** Why the server refused an item: the rule with its figures, or who has already recorded what. */
+export function FailureReason({
+    item,
+    error,
+    isOpenGroup,
+}: {
+    item: OutboxItem;
+    error: ErrorBody;
+    isOpenGroup: boolean;
+}) {
+    const { t } = useTranslation();
+    const app = useAppStore();
+    const books = isOpenGroup ? app.books() : undefined;
+
+    const duplicates = (error.duplicates ?? []).map(({ existingId, authorName: name, date, amount }) => {
+        const day = formatDate(t, date);
+        const words =
+            amount === undefined
+                ? t("common.duplicate.record", { name, date: day })
+                : t("common.duplicate.payment", { name, date: day, amount: formatRupees(amount) });
+        const row = books && item.subject === "" ? subjectOf(books, books.record(existingId)) : "";
+        return row ? `${row}: ${words}` : words;
+    });
+    if (duplicates.length === 0) return <Notice tone="error">{errorText(t, error, books)}</Notice>;
+    return (
+        <Notice tone="warning" title={t("common.duplicate.title")}>
+            {duplicates.join("\n")}
+        </Notice>
+    );
+}

@@ -1,0 +1,15 @@
+import { useHasPending } from "@shg/redux";
+import { useTranslation } from "react-i18next";
+import { Block } from "../../components/Block";
+import { Hint } from "../../components/Hint";
+
+/** Goes beside totals, and says so while they include unsent entries. */
+export function PendingTotalsNote() {
+    const { t } = useTranslation();
+    if (!useHasPending()) return null;
+    return (
+        <Block>
+            <Hint>{t("sync.totalsIncludePending")}</Hint>
+        </Block>
+    );
+}

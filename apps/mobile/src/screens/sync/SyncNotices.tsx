@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAppStore, useSyncStatus } from "@shg/redux";
+import { useTranslation } from "react-i18next";
+import { Block } from "../../components/Block";
+import { Hint } from "../../components/Hint";
+import { Notice } from "../../components/Notice";
+import { ExpiredNotice } from "../session/ExpiredNotice";
+import { lastSyncedText } from "./status-words";
+
+/** Whatever keeps the phone from saving or sending, with what to do about it. */
+export function SyncNotices() {
+    const { t } = useTranslation();
+    const app = useAppStore();
+    const navigation = useNavigation();
+    const status = useSyncStatus();
+    return (
+        <>
+            <ExpiredNotice />
+            <Block>
+                {status.queueUnreadable && <Notice tone="error">{t("sync.notice.queueUnreadable")}</Notice>}
+                {status.queueDamaged && (
+                    <Notice
+                        tone="error"
+                        action={{
+                            icon: "check",
+                            label: t("sync.understood"),
+                            onPress: () => void app.dismissQueueDamage(),
+                        }}
+                    >
+                        {t("sync.notice.queueDamaged")}
+                    </Notice>
+                )}
+                {status.booksUnstored && <Notice tone="warning">{t("sync.notice.booksUnstored")}</Notice>}
+                {status.serverRestored && (
+                    <Notice
+                        tone="warning"
+                        title={t("sync.status.restored")}
+                        action={{
+                            icon: "format-list-checks",
+                            label: t("sync.banner.open"),
+                            onPress: () => navigation.navigate("StrandedRecords"),
+                        }}
+                    >
+                        {t("sync.restored.short")}
+                    </Notice>
+                )}
+                {status.updateRequired && <Notice tone="warning">{t("sync.notice.update")}</Notice>}
+                {status.offline && (
+                    <Notice tone="neutral" icon="cloud-off-outline">
+                        {t("sync.notice.offline")}
+                    </Notice>
+                )}
+                {status.lastSyncedAt !== null && <Hint>{lastSyncedText(t, status.lastSyncedAt)}</Hint>}
+            </Block>
+        </>
+    );
+}
