@@ -24,8 +24,9 @@ const firstAtOneInstant = [
     "payOutSavings",
 ];
 
+const rank = (step: Step) => firstAtOneInstant.indexOf(step.request.name) + 1 || firstAtOneInstant.length + 1;
+
 function inOrderMade(first: Step, second: Step): number {
-    const rank = (step: Step) => firstAtOneInstant.indexOf(step.request.name) + 1 || firstAtOneInstant.length + 1;
     return compareText(first.at, second.at) || rank(first) - rank(second);
 }
 

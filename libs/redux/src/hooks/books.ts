@@ -1,7 +1,20 @@
 import type { Books } from "@shg/core";
 import type { Id, IsoDate, Member } from "@shg/types";
-import { type DependencyList, useMemo, useRef } from "react";
+import { type DependencyList, useState } from "react";
+import { shallowEqual } from "react-redux";
 import { useAppSelector, useAppStore } from "./StoreProvider";
+
+/** One component's last result. */
+class Reading<Value> {
+    private last: { deps: DependencyList; value: Value } | undefined;
+
+    of(books: Books | undefined, deps: DependencyList, read: (books: Books) => Value): Value {
+        // A screen may draw once more while it is being closed along with its group.
+        if (books?.hasGroup && !shallowEqual(deps, this.last?.deps)) this.last = { deps, value: read(books) };
+        if (!this.last) throw new Error("useBooks needs an open group that is ready");
+        return this.last.value;
+    }
+}
 
 /** Today in India. */
 export function useToday(): IsoDate {
@@ -16,16 +29,8 @@ export function useBooks<Value>(read: (books: Books, today: IsoDate) => Value, d
     const app = useAppStore();
     const today = useToday();
     const version = useAppSelector((state) => state.groups.booksVersion);
-    const last = useRef<{ value: Value }>(undefined);
-
-    return useMemo(() => {
-        const books = app.books();
-        // A screen may draw once more while it is being closed along with its group.
-        if (books?.hasGroup) last.current = { value: read(books, today) };
-        if (!last.current) throw new Error("useBooks needs an open group that is ready");
-        return last.current.value;
-        // oxlint-disable-next-line react/exhaustive-deps -- `deps` stands for `read`, and `version` for the books
-    }, [app, version, today, ...deps]);
+    const [reading] = useState(() => new Reading<Value>());
+    return reading.of(app.books(), [version, today, ...deps], (books) => read(books, today));
 }
 
 export function useGroupId(): Id {

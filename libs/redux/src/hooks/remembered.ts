@@ -1,9 +1,12 @@
-import { type Dispatch, type SetStateAction, useCallback, useMemo, useRef } from "react";
+import { type Dispatch, type SetStateAction, useCallback, useMemo } from "react";
 import { useAppSelector, useAppStore } from "./StoreProvider";
 
 function isUpdater<Value>(next: SetStateAction<Value>): next is (previous: Value) => Value {
     return typeof next === "function";
 }
+
+/** Passes undefined through, as `JSON.stringify` does. */
+const fromJson = (json: string | undefined) => json && JSON.parse(json);
 
 /**
  * Like `useState`, but kept for this user and group across restarts. The value must survive JSON. The third result
@@ -14,23 +17,18 @@ export function useRemembered<Value>(
     initial: Value
 ): [Value, Dispatch<SetStateAction<Value>>, () => void] {
     const app = useAppStore();
-    const json = useAppSelector((state) => state.remembered[key]);
-    const stored = useMemo<{ value: Value } | undefined>(
-        () => (json === undefined ? undefined : { value: JSON.parse(json) }),
-        [json]
-    );
-    const firstInitial = useRef({ key, initial });
-    if (firstInitial.current.key !== key) firstInitial.current = { key, initial };
+    const initialJson = JSON.stringify(initial);
+    const json = useAppSelector((state) => state.remembered[key]) ?? initialJson;
+    const value = useMemo<Value>(() => fromJson(json), [json]);
 
     const set = useCallback(
         (next: SetStateAction<Value>) => {
-            const current = app.store.getState().remembered[key];
-            const previous: Value = current === undefined ? firstInitial.current.initial : JSON.parse(current);
-            app.remember(key, isUpdater(next) ? next(previous) : next);
+            const previous = () => fromJson(app.store.getState().remembered[key] ?? initialJson);
+            app.remember(key, isUpdater(next) ? next(previous()) : next);
         },
-        [app, key]
+        [app, key, initialJson]
     );
     const forget = useCallback(() => app.remember(key, undefined), [app, key]);
 
-    return [stored ? stored.value : firstInitial.current.initial, set, forget];
+    return [value, set, forget];
 }

@@ -1,6 +1,7 @@
 import { createPersistoid, getStoredState, KEY_PREFIX } from "redux-persist";
 import * as z from "zod";
-import type { KeyValueStorage, Ports } from "../ports";
+import type { Device } from "../device";
+import type { KeyValueStorage } from "../ports";
 import { succeeds } from "../storage/attempts";
 import { keys, names, type Owner } from "../storage/names";
 import { type QueuedItem, queuedItemSchema } from "./queued-item";
@@ -18,9 +19,10 @@ const storedQueueSchema = z.object({
  */
 export class QueueStorage {
     private readonly key: string;
+    private newestText = "";
 
     constructor(
-        private readonly ports: Ports,
+        private readonly device: Device,
         private readonly owner: Owner
     ) {
         this.key = keys.queue(owner);
@@ -28,7 +30,7 @@ export class QueueStorage {
 
     /** Rejects if it cannot tell what is stored; nothing may be written until it has succeeded. */
     async read(): Promise<{ items: QueuedItem[]; source: "stored" | "spare" | "damaged" }> {
-        const { storage, books, clock } = this.ports;
+        const { storage, books, clock } = this.device.ports;
         const text = await storage.getItem(KEY_PREFIX + this.key);
         const items = text === null ? undefined : await this.decode(text);
         if (items) return { items, source: "stored" };
@@ -44,25 +46,34 @@ export class QueueStorage {
 
     /** Resolves true only once the storage has confirmed the write. */
     write(items: readonly QueuedItem[]): Promise<boolean> {
-        const storage = { ...this.ports.storage, setItem: (key: string, text: string) => this.store(key, text) };
+        const storage = { ...this.device.ports.storage, setItem: (key: string, text: string) => this.store(key, text) };
         const persistoid = createPersistoid({ key: this.key, storage, writeFailHandler: rethrow });
         persistoid.update({ items, _persist: { version: QUEUE_VERSION, rehydrated: true } });
         return succeeds(() => persistoid.flush());
     }
 
     private async store(key: string, text: string): Promise<void> {
-        const { storage, books } = this.ports;
+        const { storage } = this.device.ports;
         try {
             await storage.setItem(key, text);
         } catch (error) {
             // An entry called unsaved gets typed again, so it must not turn up after a restart.
             if ((await storage.getItem(key)) !== text) throw error;
         }
-        await succeeds(() => books.write(names.spareQueue(this.owner), text));
+        this.keepSpare(text);
+    }
+
+    /** In the background, so that the book storage can never hold up a save. Only the newest text is written. */
+    private keepSpare(text: string): void {
+        const { ports, turns } = this.device;
+        this.newestText = text;
+        void turns.books.take(async () => {
+            if (text === this.newestText) await succeeds(() => ports.books.write(names.spareQueue(this.owner), text));
+        });
     }
 
     private async decode(text: string | null): Promise<QueuedItem[] | undefined> {
-        const storage: KeyValueStorage = { ...this.ports.storage, getItem: () => Promise.resolve(text) };
+        const storage: KeyValueStorage = { ...this.device.ports.storage, getItem: () => Promise.resolve(text) };
         const state = await getStoredState({ key: this.key, storage }).catch(() => undefined);
         return storedQueueSchema.safeParse(state).data?.items;
     }

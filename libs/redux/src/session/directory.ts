@@ -43,6 +43,8 @@ export class Directory {
         const { ports, turns } = this.device;
         const read = () => ports.storage.getItem(keys.groups(this.owner));
         Object.assign(this, await turns.settings.take(() => readJson(read, storedSchema)));
+        // If it could not be read, it is at least not overwritten with nothing.
+        this.storedJson = this.json;
     }
 
     /** The known groups, and those that she has created on this phone. */
@@ -93,6 +95,10 @@ export class Directory {
         this.changed();
     }
 
+    private get json(): string {
+        return JSON.stringify({ groups: this.groups, openId: this.openId });
+    }
+
     private put(group: KnownGroup): void {
         this.groups = this.find(group.id)
             ? this.groups.map((each) => (each.id === group.id ? { ...each, ...group } : each))
@@ -101,7 +107,7 @@ export class Directory {
 
     private changed(): void {
         const { ports, turns } = this.device;
-        const json = JSON.stringify({ groups: this.groups, openId: this.openId });
+        const { json } = this;
         void turns.settings.take(async () => {
             if (json === this.storedJson) return;
             if (await succeeds(() => ports.storage.setItem(keys.groups(this.owner), json))) this.storedJson = json;

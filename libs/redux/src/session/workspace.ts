@@ -56,7 +56,7 @@ export class Workspace {
         const { ports, turns } = device;
         this.owner = ownerOf(account.serverAddress, account.user.phone);
         this.link = new Link(ports, account.serverAddress, account.token, (status) => this.report(status));
-        this.queue = new Queue(new QueueStorage(ports, this.owner), turns.queue, () => this.publish());
+        this.queue = new Queue(new QueueStorage(device, this.owner), turns.queue, () => this.publish());
         this.directory = new Directory(device, this.owner, () => this.publish());
         this.sender = new Repeater(ports.clock, sendingTask(this));
         this.puller = new Repeater(ports.clock, pollingTask(this));

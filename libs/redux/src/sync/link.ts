@@ -1,4 +1,4 @@
-import { ApiClient, type Outcome } from "@shg/api";
+import { ApiClient, type Outcome, unreachable } from "@shg/api";
 import { Refusal } from "@shg/core";
 import type { Ports } from "../ports";
 
@@ -7,7 +7,7 @@ export function clientOf({ fetch, clock }: Ports, serverAddress: string, token?:
 }
 
 export interface LinkStatus {
-    offline?: boolean;
+    offline: boolean;
     expired?: boolean;
     updateRequired?: boolean;
 }
@@ -36,7 +36,7 @@ export class Link {
         } else if (outcome.kind === "updateRequired") {
             this.report({ offline: false, updateRequired: true });
         } else {
-            this.report({ offline: true });
+            this.report({ offline: outcome.error.code === unreachable.error.code });
         }
         return outcome;
     }
