@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { space, useAppTheme } from "../theme";
 import { Overlay } from "./Overlay";
+import { ScrollBody } from "./ScrollBody";
 
 interface Props {
     title: string;
@@ -18,12 +19,12 @@ export function Dialog({ title, onDismiss, children, actions }: Props) {
     return (
         <Overlay label={title} onDismiss={onDismiss} style={styles.place}>
             <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
-                <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <ScrollBody contentStyle={styles.content}>
                     <Text role="heading" variant="titleLarge">
                         {title}
                     </Text>
                     {children}
-                </ScrollView>
+                </ScrollBody>
                 <View style={styles.actions}>{actions}</View>
             </View>
         </Overlay>

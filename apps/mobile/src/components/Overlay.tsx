@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useBackButton } from "../platform/back-button";
+import { ModalLayer } from "../platform/ModalLayer";
 import { COLUMN_WIDTH, space } from "../theme";
 
 interface Props {
@@ -15,9 +15,8 @@ interface Props {
 /** The dimmed layer under a dialog, menu or speed dial. Back, Escape and a tap outside dismiss it. */
 export function Overlay({ label, onDismiss, style, children }: Props) {
     const insets = useSafeAreaInsets();
-    useBackButton(true, onDismiss);
     return (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+        <ModalLayer label={label} onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
                 <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }, style]}>
                     {children}
@@ -30,7 +29,7 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
                     style={StyleSheet.absoluteFill}
                 />
             </KeyboardAvoidingView>
-        </Modal>
+        </ModalLayer>
     );
 }
 

@@ -32,6 +32,7 @@ export function Screen({ children, body = "scroll", refreshable, header, footer,
     const [fabHeight, setFabHeight] = useState(0);
 
     const fabRoom = fab && fabHeight > 0 ? fabHeight + space.lg : 0;
+    const clearance = fabRoom + space.lg;
     const covered = insets.bottom + fabRoom + (footer ? footerHeight : 0);
     useEffect(() => {
         if (isFocused) keepToastsAbove(covered);
@@ -43,11 +44,14 @@ export function Screen({ children, body = "scroll", refreshable, header, footer,
             <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
                 {header}
                 <View style={styles.fill}>
-                    <BottomClearance value={fabRoom + space.lg}>
+                    <BottomClearance value={clearance}>
                         {body === "list" ? (
                             children
                         ) : (
-                            <ScrollBody refreshControl={refreshable ? refreshControl : undefined}>
+                            <ScrollBody
+                                contentStyle={{ paddingTop: space.sm, paddingBottom: clearance }}
+                                refreshControl={refreshable ? refreshControl : undefined}
+                            >
                                 {children}
                             </ScrollBody>
                         )}

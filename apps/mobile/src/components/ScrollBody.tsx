@@ -1,18 +1,17 @@
-import { type ReactElement, type ReactNode, useCallback, useContext, useRef } from "react";
-import { type RefreshControlProps, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useCallback, useRef } from "react";
+import { ScrollView, type ScrollViewProps, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { space } from "../theme";
-import { BottomClearance, Reveal } from "./screen-context";
+import { Reveal } from "./screen-context";
 
-export function ScrollBody({
-    children,
-    refreshControl,
-}: {
+interface Props extends Pick<ScrollViewProps, "refreshControl"> {
     children: ReactNode;
-    refreshControl?: ReactElement<RefreshControlProps>;
-}) {
+    contentStyle: StyleProp<ViewStyle>;
+}
+
+/** The scrolling part of a screen or dialog. A field with an error can bring itself into view. */
+export function ScrollBody({ children, contentStyle, refreshControl }: Props) {
     const scroller = useRef<ScrollView>(null);
     const content = useRef<View>(null);
-    const paddingBottom = useContext(BottomClearance);
     const reveal = useCallback((view: View | null) => {
         if (!content.current) return;
         view?.measureLayout(content.current, (_x, y) =>
@@ -27,7 +26,7 @@ export function ScrollBody({
             refreshControl={refreshControl}
             contentContainerStyle={styles.grow}
         >
-            <View ref={content} collapsable={false} style={[styles.grow, { paddingTop: space.sm, paddingBottom }]}>
+            <View ref={content} collapsable={false} style={[styles.grow, contentStyle]}>
                 <Reveal value={reveal}>{children}</Reveal>
             </View>
         </ScrollView>
