@@ -1,5 +1,5 @@
 import { connectDatabase } from "../database/open";
-import { holdsGroups } from "../database/table-pages";
+import { holdsAny } from "../database/table-pages";
 import { addBackup, backupName, backupNames, type BackupSettings } from "./backup-folder";
 import type { BackupOptions } from "./write-backup";
 
@@ -12,7 +12,7 @@ export async function backUpIfDue(settings: BackupSettings, options: BackupOptio
     const store = connectDatabase({ dataDir: settings.dataDir });
     try {
         // Backups of a store that was lost and began again empty must not push the good ones out.
-        if (await holdsGroups(store.db)) await addBackup(store.db, settings, "daily", options);
+        if (await holdsAny(store.db, "groups")) await addBackup(store.db, settings, "daily", options);
     } finally {
         await store.close();
     }

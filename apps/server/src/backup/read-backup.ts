@@ -1,4 +1,4 @@
-import { createReadStream } from "node:fs";
+import { createReadStream, existsSync } from "node:fs";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
 import { OperatorError } from "../config/operator-error";
@@ -27,6 +27,7 @@ async function* jsonLinesOf(file: string): AsyncGenerator {
 
 /** Refuses a backup from a newer version. */
 export async function readHeader(file: string): Promise<Header> {
+    if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
     const lines = jsonLinesOf(file);
     const header = headerSchema.safeParse((await lines.next()).value).data;
     await lines.return(undefined);

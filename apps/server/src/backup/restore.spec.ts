@@ -73,13 +73,13 @@ it("restores every row, there and back, and the officer carries on with her toke
     await expect(target.db.deleteFrom("records").execute()).rejects.toThrow("never deleted");
 });
 
-it("replaces a store that holds groups only when asked, after saving it", async () => {
+it("replaces a store that holds data only when asked, after saving it", async () => {
     const target = await scratchStore();
     const server = await startTestServer({ location: target.location });
     await createGroup(await server.signIn()).finally(() => server.stop());
     const before = await contentsOf(target.db);
 
-    await expect(restoreBackup(target, file)).rejects.toThrow("already holds groups");
+    await expect(restoreBackup(target, file)).rejects.toThrow("already holds data");
     const failToSave = vi.fn<() => Promise<void>>().mockRejectedValue(new Error("No space"));
     await expect(restoreBackup(target, file, { beforeReplacing: failToSave })).rejects.toThrow("No space");
     expect(await contentsOf(target.db)).toEqual(before);

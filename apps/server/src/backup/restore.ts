@@ -2,12 +2,12 @@ import { OperatorError } from "../config/operator-error";
 import { migrateToLatest, migrationState, runMigrations } from "../database/migrate";
 import { migrations } from "../database/migrations";
 import type { Store } from "../database/open";
-import { dropEveryTable, holdsGroups, insertPage, lastingTables } from "../database/table-pages";
+import { dropEveryTable, holdsAny, insertPage, lastingTables } from "../database/table-pages";
 import type { RowProgress } from "./format";
 import { readHeader, readPages } from "./read-backup";
 
 export interface RestoreOptions {
-    /** Allows replacing a store that holds groups, and runs first to save it. */
+    /** Allows replacing a store that anyone has used, and runs first to save it. */
     beforeReplacing?: (() => Promise<void>) | undefined;
     onProgress?: RowProgress;
 }
@@ -16,10 +16,10 @@ export interface RestoreOptions {
 export async function restoreBackup({ db, engine }: Store, file: string, options: RestoreOptions = {}): Promise<void> {
     const header = await readHeader(file);
     const { applied } = await migrationState(db);
-    if (applied.length > 0 && (await holdsGroups(db))) {
+    if (applied.length > 0 && (await holdsAny(db, "users"))) {
         if (!options.beforeReplacing) {
             throw new OperatorError(
-                "This store already holds groups, so nothing was changed. " +
+                "This store already holds data, so nothing was changed. " +
                     "Restore into an empty one, or add --replace to back it up and replace it."
             );
         }

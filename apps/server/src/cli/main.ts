@@ -2,10 +2,9 @@
 import { Command } from "commander";
 import { version } from "../../../../package.json";
 import { loadConfig } from "../config/config";
-import { OperatorError } from "../config/operator-error";
-import { DatabaseUnavailable, StoreTooNew } from "../database/errors";
 import { backup } from "./backup";
 import { demo } from "./demo";
+import { explain } from "./explain";
 import { migrate } from "./migrate";
 import { restore } from "./restore";
 import { serve } from "./serve";
@@ -44,7 +43,7 @@ program
     .command("restore")
     .description("load a backup into the store, SQLite or PostgreSQL alike; stop the server first")
     .argument("<file>", "the backup")
-    .option("--replace", "if the store holds groups, back it up and replace it", false)
+    .option("--replace", "if the store holds data, back it up and replace it", false)
     .action((file: string, options: { replace: boolean }) => restore(config(), file, options.replace));
 
 program
@@ -58,8 +57,6 @@ process.umask(0o077);
 try {
     await program.parseAsync();
 } catch (error) {
-    if (!(error instanceof OperatorError || error instanceof StoreTooNew || error instanceof DatabaseUnavailable))
-        throw error;
-    console.error(error.message);
+    console.error(explain(error) ?? error);
     process.exitCode = 1;
 }

@@ -26,18 +26,19 @@ export async function storedGroup(db: Database, groupId: Id) {
         .select("revision")
         .where("id", "=", groupId)
         .executeTakeFirstOrThrow();
-    const { writeCount } = await db
+    const writes = await db
         .selectFrom("writes")
-        .select((row) => row.fn.countAll<number>().as("writeCount"))
+        .select("cash_in_hand")
         .where("group_id", "=", groupId)
-        .executeTakeFirstOrThrow();
+        .orderBy("revision")
+        .execute();
     const rows = await db
         .selectFrom("records")
         .selectAll()
         .where("group_id", "=", groupId)
         .orderBy("revision")
         .execute();
-    return { revision, writeCount, rows };
+    return { revision, writeCount: writes.length, cashInHand: writes.at(-1)?.cash_in_hand ?? 0, rows };
 }
 
 /** What SQLite finds wrong with its own file. */

@@ -52,7 +52,6 @@ export async function dropEveryTable(db: Database): Promise<void> {
     }
 }
 
-/** For a store that has its tables. */
-export async function holdsGroups(db: Database): Promise<boolean> {
-    return (await db.selectFrom("groups").select("id").limit(1).executeTakeFirst()) !== undefined;
+export async function holdsAny(db: Database, table: "groups" | "users"): Promise<boolean> {
+    return (await db.selectFrom(table).selectAll().limit(1).executeTakeFirst()) !== undefined;
 }

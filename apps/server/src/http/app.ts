@@ -42,7 +42,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
 
     const health = () => checkDatabase(db).then(() => ({ ok: true as const }));
     registerRoute(app, publicRoutes.health, health, { config: { isPublic: true } });
-    registerSignInRoutes(app, { db, clock, config: config.signIn, sendCode });
+    registerSignInRoutes(app, { db, clock, config: config.signIn, sendCode, warn: (message) => app.log.warn(message) });
     registerLedgerRoutes(app, { db, clock, cache: new BooksCache() });
     await serveWebApp(app, config.webDir);
     return app;

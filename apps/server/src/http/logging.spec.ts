@@ -28,3 +28,12 @@ it("lets her retry through a gateway's outage, and logs its cause but no secret"
     expect(logged).toContain("******3210");
     expect(logged).not.toMatch(new RegExp(`9876543210|${token}|\\b${code}\\b|gateway-password`));
 });
+
+it("tells the operator once that the SMS budget is spent", async () => {
+    const gateway = await startMockGateway();
+    const { app, log } = await configuredApp({ SHG_SMS_URL: `http://${gateway.host}/`, SHG_SMS_DAILY_BUDGET: "1" });
+    for (let tries = 0; tries < 3; tries++)
+        await app.inject({ method: "POST", url: "/auth/otp/request", body: { phone } });
+    expect(gateway.requests).toHaveLength(1);
+    expect(log.filter((line) => line.includes("SHG_SMS_DAILY_BUDGET"))).toHaveLength(1);
+});

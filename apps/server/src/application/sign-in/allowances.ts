@@ -10,10 +10,13 @@ export interface Allowance {
     windowMs: number;
     /** If set, the first refusal starts a wait of this length in place of the rest of the window. */
     waitMs?: number;
+    /** Called at the first refusal. */
+    onUsedUp?: () => void;
 }
 
 /** One statement, so that racing requests each get their own count. Gives the time to wait, or 0. */
-async function countUse(db: Database, { key, limit, windowMs, waitMs }: Allowance, now: number): Promise<number> {
+async function countUse(db: Database, allowance: Allowance, now: number): Promise<number> {
+    const { key, limit, windowMs, waitMs, onUsedUp } = allowance;
     const isOver = sql`sign_in_counters.expires_at <= ${now}`;
     const startsWait = waitMs === undefined ? sql`` : sql`when sign_in_counters.uses = ${limit} then ${now + waitMs}`;
     const counter = await db
@@ -27,6 +30,7 @@ async function countUse(db: Database, { key, limit, windowMs, waitMs }: Allowanc
         )
         .returning(["uses", "expires_at"])
         .executeTakeFirstOrThrow();
+    if (counter.uses === limit + 1) onUsedUp?.();
     return counter.uses > limit ? counter.expires_at - now : 0;
 }
 

@@ -28,6 +28,7 @@ export function guessesFrom(address: string, config: SignInConfig): Allowance {
     return { key: `guesses-from:${address}`, limit: 3 * config.codesPerAddressHour, windowMs: HOUR_MS };
 }
 
-export function smsBudget(config: SignInConfig): Allowance {
-    return { key: "sms-budget", limit: config.dailySmsBudget, windowMs: DAY_MS };
+export function smsBudget(config: SignInConfig, warn: (message: string) => void): Allowance {
+    const onUsedUp = () => warn("SHG_SMS_DAILY_BUDGET is spent: no sign-in code is sent until it renews or is raised");
+    return { key: "sms-budget", limit: config.dailySmsBudget, windowMs: DAY_MS, onUsedUp };
 }

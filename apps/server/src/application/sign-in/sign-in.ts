@@ -14,6 +14,8 @@ export interface SignInDependencies {
     clock: () => number;
     config: SignInConfig;
     sendCode: CodeSender;
+    /** Tells the operator. */
+    warn: (message: string) => void;
 }
 
 interface Caller {
@@ -31,7 +33,10 @@ function phoneOf({ phone }: Caller): string {
 }
 
 /** Answers alike for a known and an unknown number. */
-export async function requestCode({ db, clock, config, sendCode }: SignInDependencies, caller: Caller): Promise<void> {
+export async function requestCode(
+    { db, clock, config, sendCode, warn }: SignInDependencies,
+    caller: Caller
+): Promise<void> {
     const phone = phoneOf(caller);
     // Strangers earn money by making servers send SMS to costly numbers abroad.
     if (!config.diallingCodes.some((diallingCode) => phone.startsWith(diallingCode))) {
@@ -39,7 +44,7 @@ export async function requestCode({ db, clock, config, sendCode }: SignInDepende
         throw new Refusal("invalid_request", { field: "phone" }, message);
     }
     const now = clock();
-    const smsAllowances = [resendsTo(phone), dailySendsTo(phone), smsBudget(config)];
+    const smsAllowances = [resendsTo(phone), dailySendsTo(phone), smsBudget(config, warn)];
     await spend(db, [sendsFrom(caller.address, config), ...smsAllowances], now);
     const code = await issueCode(db, phone, now);
     try {
