@@ -28,10 +28,12 @@ export async function startServerProcess({ dataDir, databaseUrl }: StoreLocation
         return found() ?? Promise.reject(new Error(`The server ended:\n${output}`));
     }
     const url = await printed(/running at (\S+)\n/);
+    const codeSentTo = (phone: string) => printed(new RegExp(`\\${phone}: (\\d{6})`));
 
     return {
         url,
-        signIn: () => signInAt(url, newPhone(), (phone) => printed(new RegExp(`\\${phone}: (\\d{6})`))),
+        codeSentTo,
+        signIn: () => signInAt(url, newPhone(), codeSentTo),
         async kill(): Promise<void> {
             child.kill("SIGKILL");
             await exited;

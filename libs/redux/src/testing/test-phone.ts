@@ -25,7 +25,7 @@ export type StorageFault =
     | { delayMs: number };
 
 export const SERVER = "https://shg.test";
-const never = new Promise<never>(() => undefined);
+const forever = () => new Promise<never>(() => undefined);
 
 /** The real store on a device made of maps, which can fail, lose its signal and be switched off at any point. */
 export class TestPhone {
@@ -93,12 +93,12 @@ export class TestPhone {
     ): Promise<Value | undefined> {
         // The first run starts in the constructor, before a test can set its faults.
         await Promise.resolve();
-        if (life.isOver) return never;
+        if (life.isOver) return forever();
         const fault = this.storageFault(call);
         const text = call.text ?? "";
         if (typeof fault === "object") {
             await new Promise<void>((resolve) => void this.clock.schedule(resolve, fault.delayMs));
-            return life.isOver ? never : act(text);
+            return life.isOver ? forever() : act(text);
         }
         if (fault === undefined) return act(text);
         if (fault === "forget") return undefined;
@@ -106,7 +106,7 @@ export class TestPhone {
         if (fault === "crashMidway" && call.area === "books") act(text.slice(0, text.length >> 1));
         if (fault === "fail" || fault === "failAfter") throw new Error("Storage failed");
         life.isOver = true;
-        return never;
+        return forever();
     }
 
     private area(life: { isOver: boolean }, area: StorageCall["area"]) {
@@ -140,10 +140,10 @@ export class TestPhone {
             },
             books: this.area(life, "books"),
             fetch: async (url, request) => {
-                if (life.isOver) return never;
+                if (life.isOver) return forever();
                 if (!this.hasSignal) throw new TypeError("Network request failed");
                 const response = await this.fetch(url, request);
-                return life.isOver ? never : response;
+                return life.isOver ? forever() : response;
             },
             clock: {
                 now: () => clock.now(),

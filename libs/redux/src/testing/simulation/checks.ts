@@ -12,10 +12,9 @@ export function checkNothingVanished({ phone, saved, isReady }: Officer): void {
     if (!isReady || phone.status.queueUnreadable) return;
     const listed = new Set(phone.outbox.map((item) => item.id));
     for (const [id, { command, recordId }] of saved) {
-        assert(
-            recordId === undefined || listed.has(id) || phone.books.record(recordId),
-            `A saved ${command.name} vanished from view`
-        );
+        // Who gets a profit share may be settled only on the server.
+        const isInBooks = phone.books.record(recordId ?? "") || phone.books.entriesOfBatch(id).length > 0;
+        assert(recordId === undefined || listed.has(id) || isInBooks, `A saved ${command.name} vanished from view`);
     }
 }
 

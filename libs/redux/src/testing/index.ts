@@ -1,0 +1,3 @@
+export * from "./commands";
+export * from "./test-phone";
+export { save } from "./village";
