@@ -11,7 +11,7 @@ function hledgerBalances(journal: string, through: string) {
     return (prefix: string, sign = 1) =>
         balances.reduce(
             (sum, [account, amount]) =>
-                sum + (account!.startsWith(prefix) ? sign * Math.round(Number(amount) * 100) : 0),
+                sum + (account.startsWith(prefix) ? sign * Math.round(Number(amount) * 100) : 0),
             0
         );
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 import { formatRupees } from "../money/format";
 import { parseDate } from "./date";
@@ -40,10 +40,9 @@ it.each([
 
 it("reads back every amount that it shows", () => {
     const amounts = fc.integer({ min: 0, max: 10_000_000_000 });
-    const readsBack = (paise: number) => {
+    for (const paise of fc.sample(amounts, { seed: 1, numRuns: 200 })) {
         expect(outcome(parseAmount(formatRupees(paise)))).toBe(paise);
-    };
-    fc.assert(fc.property(amounts, readsBack), { seed: 1 });
+    }
 });
 
 it("reads rates and counts", () => {

@@ -28,6 +28,6 @@ it("gives the next meeting that is neither past nor cancelled", () => {
     const [, cancelled, next] = ["2026-11-19", "2026-11-20", "2026-12-10", "2027-01-10"].map((date) =>
         group.run("addMeeting", { date })
     );
-    group.run("editMeeting", { status: "cancelled" }, { id: cancelled! });
+    group.run("editMeeting", { status: "cancelled" }, { id: cancelled });
     expect(group.summary.nextMeeting?.id).toBe(next);
 });

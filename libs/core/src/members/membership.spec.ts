@@ -72,14 +72,14 @@ describe("phones and office", () => {
     });
 });
 
-describe("leaving", () => {
-    function inDebt() {
-        const group = new TestGroup({ openingCash: rupees(20_000) });
-        const id = group.addMember({ openingSavings: rupees(8000) });
-        const loanId = group.lend(id, { principal: rupees(10_000), annualRatePct: 24, instalments: 10 });
-        return { group, id, loanId, day: { date: group.today, mode: "cash", note: "Moved away", payout: 0 } as const };
-    }
+function inDebt() {
+    const group = new TestGroup({ openingCash: rupees(20_000) });
+    const id = group.addMember({ openingSavings: rupees(8000) });
+    const loanId = group.lend(id, { principal: rupees(10_000), annualRatePct: 24, instalments: 10 });
+    return { group, id, loanId, day: { date: group.today, mode: "cash", note: "Moved away", payout: 0 } as const };
+}
 
+describe("leaving", () => {
     it("is refused with a loan outstanding", () => {
         const { group, id, day } = inDebt();
         expect(group.refusal("editMember", { active: false }, { id }).code).toBe("has_outstanding_loan");

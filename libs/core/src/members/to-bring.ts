@@ -1,9 +1,8 @@
 import type { IsoDate, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { monthOf, monthsFromTo, shiftMonth } from "../dates/months";
-import { meetingDateIn } from "../group/terms";
+import { monthOf, monthsFromTo } from "../dates/months";
 import { openLoansOf, outstandingOf, standingOf } from "../loans/standing";
-import { nextMeetingOf } from "../meetings/calendar";
+import { nextMeetingDayOf, nextMeetingOf } from "../meetings/calendar";
 import { sumOf } from "../money/sum";
 import { arrearsBefore, duesOf, paidFor } from "../savings/dues";
 import { suggestedPenalty } from "../savings/penalties";
@@ -26,16 +25,9 @@ export interface ToBring {
     total: Paise;
 }
 
-/** The next scheduled meeting, or else the next meeting day of a month in which the group has not met yet. */
+/** The next scheduled meeting, or else the coming meeting day. */
 export function nextGatheringOf(books: Books, today: IsoDate): IsoDate {
-    const scheduled = nextMeetingOf(books, today);
-    if (scheduled) return scheduled.date;
-    const month = monthOf(today);
-    const meetingDay = meetingDateIn(books.group, month);
-    const hasMet = [...books.meetings.values()].some(
-        ({ status, date }) => status === "held" && monthOf(date) === month
-    );
-    return meetingDay >= today && !hasMet ? meetingDay : meetingDateIn(books.group, shiftMonth(month, 1));
+    return nextMeetingOf(books, today)?.date ?? nextMeetingDayOf(books, today);
 }
 
 export function toBringOf(books: Books, member: Member, today: IsoDate): ToBring {

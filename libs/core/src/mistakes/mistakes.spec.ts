@@ -103,20 +103,20 @@ it("lets the last edit win field by field, so a stale address cannot bring back 
     });
 });
 
-describe("two officers, one payment", () => {
-    function withExtraSaved() {
-        const group = new TestGroup();
-        const extra = {
-            memberId: group.addMember(),
-            type: "extra",
-            month: "2026-11",
-            amount: rupees(50),
-            date: "2026-11-10",
-            mode: "cash",
-        } as const;
-        return { group, extra, existingId: group.run("addContribution", extra) };
-    }
+function withExtraSaved() {
+    const group = new TestGroup();
+    const extra = {
+        memberId: group.addMember(),
+        type: "extra",
+        month: "2026-11",
+        amount: rupees(50),
+        date: "2026-11-10",
+        mode: "cash",
+    } as const;
+    return { group, extra, existingId: group.run("addContribution", extra) };
+}
 
+describe("two officers, one payment", () => {
     it("holds the second officer's entry, says who recorded what, and saves it when confirmed", () => {
         const { group, extra, existingId } = withExtraSaved();
         group.actor = group.addOfficer();

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { rupees, TestGroup } from "../testing";
 import { sheetRowsOf } from "./sheet";
 
-const rowIn = (group: TestGroup, month: string) => sheetRowsOf(group.books, month, group.today)[0]!;
+const rowIn = (group: TestGroup, month: string) => sheetRowsOf(group.books, month, group.today)[0];
 const inCash = (group: TestGroup) => ({ date: group.today, mode: "cash" }) as const;
 
 describe("dues", () => {
@@ -63,7 +63,7 @@ describe("a sheet", () => {
         const rows = [100, 101].map((amount) => ({ memberId: group.addMember(), amount: rupees(amount) }));
         expect(group.refusal("saveSheet", { ...inCash(group), rows }, { month: "2026-11" }).code).toBe("exceeds_due");
         expect(
-            group.refusal("saveSheet", { ...inCash(group), rows: [rows[0]!, rows[0]!] }, { month: "2026-11" }).field
+            group.refusal("saveSheet", { ...inCash(group), rows: [rows[0], rows[0]] }, { month: "2026-11" }).field
         ).toBe("rows");
         expect(group.books.entries.size).toBe(0);
     });
