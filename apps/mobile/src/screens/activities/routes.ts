@@ -1,9 +1,17 @@
-import type { Id } from "@shg/types";
+import type { EntryOf, Id } from "@shg/types";
+import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
 
 export type ActivitiesParams = {
     Activities: undefined;
     ActivityDetail: { activityId: Id };
+    ActivityForm: { activityId?: Id } | undefined;
+    ActivityEntryForm: { activityId: Id; type: EntryOf<"activityEntry">["type"] };
 };
 
-export const activitiesScreens: ScreenTable<ActivitiesParams> = {};
+export const activitiesScreens: ScreenTable<ActivitiesParams> = {
+    Activities: onDemand(async () => (await import("./Activities")).Activities),
+    ActivityDetail: onDemand(async () => (await import("./ActivityDetail")).ActivityDetail),
+    ActivityForm: onDemand(async () => (await import("./ActivityForm")).ActivityForm),
+    ActivityEntryForm: onDemand(async () => (await import("./ActivityEntryForm")).ActivityEntryForm),
+};

@@ -1,0 +1,78 @@
+import { activityResultOf, byDate } from "@shg/core";
+import { useBooks, useIsOfficer } from "@shg/redux";
+import { formatDate } from "@shg/translations";
+import { useTranslation } from "react-i18next";
+import type { Action } from "../../components/action";
+import { Block } from "../../components/Block";
+import { SpeedDial } from "../../components/Fab";
+import { Hint } from "../../components/Hint";
+import { List } from "../../components/List";
+import { MissingRecord } from "../../components/MissingRecord";
+import { Screen } from "../../components/Screen";
+import { Subheading } from "../../components/Subheading";
+import { ValueRow } from "../../components/ValueRow";
+import type { ScreenProps } from "../../navigation/types";
+import { EntryRow } from "../entries/EntryRow";
+
+export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetail">) {
+    const { activityId } = route.params;
+    const { t } = useTranslation();
+    const isOfficer = useIsOfficer();
+    const { activity, names, result, entries } = useBooks(
+        (books) => ({
+            activity: books.activities.get(activityId),
+            names: books.activities.get(activityId)?.memberIds.map((id) => books.members.get(id)?.name),
+            result: activityResultOf(books, activityId),
+            entries: [...books.entriesOfActivity(activityId)].sort(byDate).reverse(),
+        }),
+        [activityId]
+    );
+    if (!activity) return <MissingRecord title={t("group.sections.activities")} />;
+
+    const adding = (type: "income" | "expense"): Action => ({
+        icon: type === "income" ? "cash-plus" : "cash-minus",
+        label: t(`activities.${type}`),
+        onPress: () => navigation.navigate("ActivityEntryForm", { activityId, type }),
+    });
+    const edit: Action = {
+        icon: "pencil-outline",
+        label: t("common.edit"),
+        onPress: () => navigation.navigate("ActivityForm", { activityId }),
+    };
+    const header = (
+        <>
+            <Block>
+                <Hint>{t("activities.since", { date: formatDate(t, activity.startDate) })}</Hint>
+                {names?.length ? <Hint>{t("activities.runBy", { names: names.join(", ") })}</Hint> : null}
+            </Block>
+            <ValueRow label={t("activities.income")} amount={result.income} flow="in" />
+            <ValueRow label={t("activities.expense")} amount={result.expense} flow="out" />
+            <ValueRow
+                testID="profit"
+                label={t(result.profit < 0 ? "activities.loss" : "activities.profit")}
+                amount={result.profit}
+                tone={result.profit < 0 ? "error" : undefined}
+                strong
+            />
+            {entries.length > 0 && <Subheading>{t("activities.entries")}</Subheading>}
+        </>
+    );
+
+    return (
+        <Screen
+            title={activity.name}
+            subtitle={t(`activities.categories.${activity.category}`)}
+            actions={isOfficer ? [edit] : []}
+            body="list"
+            fab={<SpeedDial label={t("activities.addEntry")} actions={[adding("income"), adding("expense")]} />}
+        >
+            <List
+                items={entries}
+                keyOf={({ id }) => id}
+                renderItem={(entry) => <EntryRow entry={entry} />}
+                header={header}
+                empty={{ icon: "notebook-outline", title: t("activities.noEntries") }}
+            />
+        </Screen>
+    );
+}

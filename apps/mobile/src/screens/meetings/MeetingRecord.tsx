@@ -1,0 +1,52 @@
+import { rosterOf } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { formatDate } from "@shg/translations";
+import { limits, type Meeting } from "@shg/types";
+import { useState } from "react";
+import { FormProvider } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+import { MemberChecklistField } from "../../components/fields/MemberChecklistField";
+import { TextField } from "../../components/fields/TextField";
+import { FormScreen } from "../../components/FormScreen";
+import { MissingRecord } from "../../components/MissingRecord";
+import { changedFields } from "../../forms/changed-fields";
+import { typed } from "../../forms/typed";
+import { useCommandForm } from "../../forms/use-command-form";
+import type { ScreenProps } from "../../navigation/types";
+import { agendaAsTyped, AgendaFields, agendaSchema } from "./AgendaFields";
+
+const schema = z.object({
+    attendeeIds: z.array(z.string()),
+    agenda: agendaSchema,
+    notes: typed.text(limits.minutesLength),
+});
+
+function RecordForm({ meeting }: { meeting: Meeting }) {
+    const { t } = useTranslation();
+    const roster = useBooks((books) => rosterOf(books, meeting), [meeting]);
+    const form = useCommandForm({
+        schema,
+        defaults: { attendeeIds: meeting.attendeeIds, agenda: agendaAsTyped(meeting), notes: meeting.notes },
+        command: (values) => ({
+            name: "editMeeting",
+            params: { id: meeting.id },
+            body: { ...changedFields(meeting, values), status: "held" },
+        }),
+    });
+    return (
+        <FormScreen title={t("meetings.recordTitle")} subtitle={formatDate(t, meeting.date)} form={form}>
+            <FormProvider {...form}>
+                <MemberChecklistField name="attendeeIds" label={t("meetings.whoCame")} members={roster} />
+                <AgendaFields withDecisions />
+            </FormProvider>
+            <TextField control={form.control} name="notes" label={t("meetings.notes")} optional multiline />
+        </FormScreen>
+    );
+}
+
+export function MeetingRecord({ route }: ScreenProps<"MeetingRecord">) {
+    const { t } = useTranslation();
+    const [meeting] = useState(useBooks((books) => books.meetings.get(route.params.meetingId)));
+    return meeting ? <RecordForm meeting={meeting} /> : <MissingRecord title={t("meetings.recordTitle")} />;
+}
