@@ -1,0 +1,64 @@
+import { summaryOf } from "@shg/core";
+import { useBooks, useIsOfficer } from "@shg/redux";
+import { useTranslation } from "react-i18next";
+import type { Action } from "../../components/action";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/types";
+import { PendingTotalsNote } from "../sync/PendingTotalsNote";
+import { SyncNotices } from "../sync/SyncNotices";
+import { SyncStatusLine } from "../sync/SyncStatusLine";
+import { AboutGroup } from "./AboutGroup";
+import { Figures } from "./Figures";
+import { FirstStep } from "./FirstStep";
+import { LoanAlerts } from "./LoanAlerts";
+import { NextMeeting } from "./NextMeeting";
+import { SavingsChart } from "./SavingsChart";
+import { Sections } from "./Sections";
+
+export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
+    const { t } = useTranslation();
+    const group = useBooks((books) => books.group);
+    const summary = useBooks(summaryOf);
+    const isOfficer = useIsOfficer();
+
+    const officerMenu: Action[] = [
+        {
+            icon: "pencil-outline",
+            label: t("group.edit"),
+            onPress: () => navigation.navigate("GroupForm", { edit: true }),
+        },
+        {
+            icon: "book-arrow-right-outline",
+            label: t("group.openingFigures"),
+            onPress: () => navigation.navigate("MoveIn"),
+        },
+    ];
+    const menu: Action[] = [
+        ...(isOfficer ? officerMenu : []),
+        { icon: "history", label: t("group.changes"), onPress: () => navigation.navigate("Changes") },
+        { icon: "swap-horizontal", label: t("group.switch"), onPress: () => navigation.navigate("GroupPicker") },
+        { icon: "cog-outline", label: t("settings.title"), onPress: () => navigation.navigate("Settings") },
+    ];
+
+    return (
+        <Screen
+            title={group.name}
+            subtitle={[group.village, t("group.memberCount", { number: summary.memberCount })]
+                .filter(Boolean)
+                .join(" · ")}
+            menu={menu}
+            refreshable
+        >
+            <SyncStatusLine />
+            <SyncNotices />
+            {isOfficer && <FirstStep group={group} memberCount={summary.memberCount} />}
+            <Figures summary={summary} />
+            <PendingTotalsNote />
+            <Sections />
+            <LoanAlerts />
+            <NextMeeting meeting={summary.nextMeeting} />
+            <SavingsChart months={summary.savingsByMonth} />
+            <AboutGroup group={group} memberCount={summary.memberCount} />
+        </Screen>
+    );
+}
