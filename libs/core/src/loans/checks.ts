@@ -45,16 +45,23 @@ export function checkLoan({ books }: Draft, loan: Loan, isSameBorrower: boolean)
     }
 }
 
+/** The loan that the entry belongs to, which must have started by the entry's date. */
+function startedLoan(books: Books, { loanId, date }: Repayment | InterestAdjustment): Loan {
+    const loan = standingLoan(books, loanId);
+    if (date < loan.date) throw new Refusal("before_start", { field: "date", date: loan.date, loanId });
+    return loan;
+}
+
 export function checkRepayment({ books }: Draft, repayment: Repayment): void {
-    const loan = standingLoan(books, repayment.loanId);
-    if (repayment.date < loan.date) throw new Refusal("before_start", { field: "date", date: loan.date });
+    const loan = startedLoan(books, repayment);
     if (repayment.method === "setOff" && repayment.memberId !== loan.memberId) {
         throw invalidField("loanId", "savings can be set only against the member's own loan");
     }
 }
 
-export function checkAdjustment({ books, today }: Draft, { loanId, index, amount }: InterestAdjustment): void {
-    const { schedule, status } = standingOf(books, standingLoan(books, loanId), today);
+export function checkAdjustment({ books, today }: Draft, adjustment: InterestAdjustment): void {
+    const { loanId, index, amount } = adjustment;
+    const { schedule, status } = standingOf(books, startedLoan(books, adjustment), today);
     const instalment = schedule[index - 1];
     if (!instalment) throw invalidField("index", "the loan has no such instalment");
     if (amount < instalment.interestPaid) throw new Refusal("interest_already_paid", { loanId, field: "interest" });
