@@ -17,6 +17,14 @@ describe("moving in", () => {
         expect(arrearsOfMonths(new TestGroup(sixYearsOld).books.group, 3)).toBe(rupees(300));
     });
 
+    it("does not take an exception that was entered first for everyone's figure", () => {
+        const group = new TestGroup(sixYearsOld);
+        group.addMember({ name: "Exception", openingSavings: rupees(7000) });
+        group.addMember({ name: "Blank" });
+
+        expect(withUsualSavings(openingMembersOf(group.books)).map(({ name }) => name)).toEqual(["Blank"]);
+    });
+
     it("gives the same figure to everyone but exceptions, later joiners and the bookkeeper", () => {
         const group = new TestGroup(sixYearsOld);
         group.addMember({ name: "Exception", openingSavings: rupees(7000) });

@@ -33,23 +33,22 @@ export function arrearsOfMonths(group: Group, months: number): Paise {
     return months * termsIn(group, openingArrearsMonthOf(group)).monthlySaving;
 }
 
-/** The opening savings that most of them have; the rest are the exceptions. Zero until any is entered. */
+/** The opening savings that most of them share; the rest are the exceptions. Zero where no two are alike. */
 export function usualOpeningSavingsOf(members: readonly Member[]): Paise {
     const counts = new Map<Paise, number>();
-    let usual = 0;
-    for (const { openingSavings } of members) {
-        if (openingSavings === 0) continue;
-        const count = (counts.get(openingSavings) ?? 0) + 1;
-        counts.set(openingSavings, count);
-        if (count > (counts.get(usual) ?? 0)) usual = openingSavings;
+    let usual = { amount: 0, count: members.length > 1 ? 1 : 0 };
+    for (const { openingSavings: amount } of members) {
+        const count = (counts.get(amount) ?? 0) + 1;
+        counts.set(amount, count);
+        if (amount > 0 && count > usual.count) usual = { amount, count };
     }
-    return usual;
+    return usual.amount;
 }
 
-/** Those who take a new "same for everyone" figure: an exception keeps her own. */
+/** Those who take a new "same for everyone" figure. An exception keeps her own, and so does someone who has left. */
 export function withUsualSavings(members: readonly Member[]): Member[] {
     const usual = usualOpeningSavingsOf(members);
-    return members.filter(({ openingSavings }) => openingSavings === usual || openingSavings === 0);
+    return members.filter(({ active, openingSavings }) => active && (openingSavings === usual || openingSavings === 0));
 }
 
 /** What she has saved if she differs from the others only by the months that she missed. */

@@ -2,6 +2,7 @@ import type { Entry, Id, IsoDate, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { byCreation, compareText, originOf } from "../books/entries";
 import { mustFind, postingsOf } from "../books/lookup";
+import { OPENING_DAY } from "../books/timeline";
 
 export interface PassbookLine {
     entry: Entry;
@@ -37,8 +38,9 @@ function stepOf(entry: Entry): string {
     return "4";
 }
 
+const dayOf = (entry: Entry) => (entry.kind === "loan" && entry.opening ? OPENING_DAY : entry.date);
+
 function inPassbookOrder(books: Books): (first: Entry, second: Entry) => number {
-    const dayOf = (entry: Entry) => (entry.kind === "loan" && entry.opening ? "" : entry.date);
     // A correction keeps its original's place, so that a corrected loan still comes before its repayments.
     const writtenAt = (entry: Entry) => (books.entries.get(originOf(entry)) ?? entry).createdAt;
     return (first, second) =>

@@ -1,0 +1,20 @@
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { CountField, TextField } from "../../components/fields/TextField";
+import { Subheading } from "../../components/Subheading";
+import type { MemberValues, TypedMember } from "./member-form";
+
+export function FamilyFields({ control }: { control: Control<TypedMember, unknown, MemberValues> }) {
+    const { t } = useTranslation();
+    const field = (name: keyof TypedMember) => ({ control, name, label: t(`members.fields.${name}`) });
+    return (
+        <>
+            <Subheading flush>{t("common.optional", { label: t("members.about") })}</Subheading>
+            <TextField {...field("address")} />
+            <TextField {...field("spouseOrGuardian")} autoCapitalize="words" />
+            <CountField {...field("dependents")} />
+            <TextField {...field("education")} />
+            <TextField {...field("occupation")} />
+        </>
+    );
+}

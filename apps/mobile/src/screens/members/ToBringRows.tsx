@@ -1,0 +1,31 @@
+import type { ToBring } from "@shg/core";
+import { formatDay, formatMonth } from "@shg/translations";
+import { useTranslation } from "react-i18next";
+import { ValueRow } from "../../components/ValueRow";
+
+/** The total for the next meeting, and its parts where there are several or it is not just the saving. */
+export function ToBringRows({ toBring, flush }: { toBring: ToBring; flush?: boolean }) {
+    const { t } = useTranslation();
+    const date = formatDay(t, toBring.date);
+    if (toBring.total === 0) return <ValueRow flush={flush} label={t("members.bring.nothing", { date })} />;
+    const parts = [
+        { label: t("members.bring.saving", { month: formatMonth(t, toBring.date) }), amount: toBring.saving },
+        { label: t("members.profile.arrears"), amount: toBring.arrears },
+        { label: t("members.bring.penalties"), amount: toBring.penalties },
+        { label: t("members.bring.instalments"), amount: toBring.instalments },
+    ].filter(({ amount }) => amount > 0 && toBring.saving !== toBring.total);
+    return (
+        <>
+            <ValueRow
+                strong
+                flush={flush}
+                label={t("members.bring.total", { date })}
+                amount={toBring.total}
+                testID="to-bring"
+            />
+            {parts.map((part) => (
+                <ValueRow key={part.label} flush={flush} {...part} />
+            ))}
+        </>
+    );
+}
