@@ -24,6 +24,8 @@ export interface InputOptions extends Pick<TextInputProps, Passed> {
     compact?: boolean;
     /** The keyboard's Enter. */
     onSubmit?: () => void;
+    /** The keyboard stays open after Enter, for one entry after another. */
+    keepsFocus?: boolean;
 }
 
 export interface InputProps extends InputOptions, FrameProps {
@@ -35,8 +37,21 @@ export interface InputProps extends InputOptions, FrameProps {
 
 /** A filled text field that belongs to no form. In a form, use TextField and its kin. */
 export function Input(props: InputProps) {
-    const { label, value, onChange, prefix, suffix, compact, onSubmit, hint, error, frameRef, inputRef, ...passed } =
-        props;
+    const {
+        label,
+        value,
+        onChange,
+        prefix,
+        suffix,
+        compact,
+        onSubmit,
+        keepsFocus,
+        hint,
+        error,
+        frameRef,
+        inputRef,
+        ...passed
+    } = props;
     const { colors, fonts } = useAppTheme();
     const [isFocused, setFocused] = useState(false);
     const ownRef = useRef<TextInput>(null);
@@ -56,6 +71,8 @@ export function Input(props: InputProps) {
                             value={value}
                             onChangeText={onChange}
                             onSubmitEditing={onSubmit}
+                            // The web build does not know `submitBehavior`.
+                            blurOnSubmit={keepsFocus ? false : undefined}
                             onFocus={() => setFocused(true)}
                             onBlur={() => setFocused(false)}
                             placeholderTextColor={colors.onSurfaceVariant}
