@@ -25,6 +25,7 @@ export * from "./input/phone";
 export * from "./input/text";
 export * from "./loans/alerts";
 export * from "./loans/collection";
+export * from "./loans/form-defaults";
 export * from "./loans/history";
 export * from "./loans/leavers";
 export * from "./loans/list";

@@ -1,19 +1,16 @@
 import type { Entry, Instalment, IsoDate, Loan, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { byDate, originOf } from "../books/entries";
+import { versionsOf } from "../history/entry-facts";
 import { sumOf } from "../money/sum";
 import { standingRepaymentsOf } from "./checks";
 import { unpaidOf } from "./schedule";
 
 /** Its repayments, adjustments and every version of its terms, voided ones too, newest first. */
 export function loanHistoryOf(books: Books, loan: Loan): Entry[] {
-    const entries: Entry[] = [...books.entriesOfLoan(originOf(loan))];
-    let version: Entry | undefined = loan;
-    while (version) {
-        entries.push(version);
-        version = version.replaces ? books.entries.get(version.replaces) : undefined;
-    }
-    return entries.sort((first, second) => byDate(second, first));
+    return [...books.entriesOfLoan(originOf(loan)), ...versionsOf(books, loan)].sort((first, second) =>
+        byDate(second, first)
+    );
 }
 
 /** The first day on which the loan can still be repaid, and the first on which it can be ended. */

@@ -1,6 +1,7 @@
 import type { IsoDate, Loan, LoanDirection, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { byDate, isStanding } from "../books/entries";
+import { byDate } from "../books/entries";
+import { nameBehind } from "../history/entry-facts";
 import { matchesSearch } from "../input/text";
 import { sumOf } from "../money/sum";
 import { type LoanStanding, outstandingOf, standingOf } from "./standing";
@@ -19,11 +20,6 @@ export interface LoanList {
     overdueAmount: Paise;
 }
 
-/** The borrower of an issued loan, or the lender of a received one. */
-export function partyNameOf(books: Books, loan: Loan): string {
-    return loan.lenderName ?? books.members.get(loan.memberId ?? "")?.name ?? "";
-}
-
 /** In no order. Closed loans are passed over without working out their schedules. */
 export function openLoansIn(books: Books, direction: LoanDirection, today: IsoDate): OpenLoan[] {
     const open: OpenLoan[] = [];
@@ -37,7 +33,7 @@ export function openLoansIn(books: Books, direction: LoanDirection, today: IsoDa
 
 /** The totals are of the loans that match the query. */
 export function loanListOf(books: Books, direction: LoanDirection, today: IsoDate, query = ""): LoanList {
-    const matches = (loan: Loan) => query === "" || matchesSearch(`${partyNameOf(books, loan)} ${loan.note}`, query);
+    const matches = (loan: Loan) => query === "" || matchesSearch(`${nameBehind(books, loan)} ${loan.note}`, query);
     const open = openLoansIn(books, direction, today)
         .filter(({ loan }) => matches(loan))
         .sort((first, second) => second.standing.daysLate - first.standing.daysLate || byDate(second.loan, first.loan));
@@ -50,13 +46,4 @@ export function loanListOf(books: Books, direction: LoanDirection, today: IsoDat
         outstanding: sumOf(open, ({ standing }) => standing.outstanding),
         overdueAmount: sumOf(open, ({ standing }) => standing.overdueAmount),
     };
-}
-
-/** The loan whose rate, length and interest basis a new one starts from. */
-export function lastLoanOf(books: Books, direction: LoanDirection): Loan | undefined {
-    let last: Loan | undefined;
-    for (const loan of books.loans.values()) {
-        if (loan.direction === direction && isStanding(loan) && (!last || byDate(last, loan) < 0)) last = loan;
-    }
-    return last;
 }

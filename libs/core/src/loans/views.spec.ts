@@ -1,10 +1,12 @@
+import type { Loan } from "@shg/types";
 import { describe, expect, it } from "vitest";
 import { rupees } from "../testing";
 import { loanAlertsOf } from "./alerts";
 import { loansToCollect, readCollection } from "./collection";
+import { borrowerFiguresOf, lastLoanOf, usualAccountOf } from "./form-defaults";
 import { earliestDatesOf, loanHistoryOf } from "./history";
 import { debtsReopenedByVoiding, leaverDebtsOf } from "./leavers";
-import { lastLoanOf, loanListOf } from "./list";
+import { loanListOf } from "./list";
 import { dueNowOf, mostSetOffOf, previewRepayment } from "./repayment-preview";
 import { lendingGroup } from "./testing/lending-group";
 
@@ -78,6 +80,23 @@ describe("alerts", () => {
     ])("on %s warn of the lender's instalment of 10 February, or not", (today, toPay) => {
         const { group } = lendingGroup({ direction: "received" });
         expect(loanAlertsOf(group.books, today)).toMatchObject({ overdue: { count: 0 }, toPay });
+    });
+});
+
+describe("a loan's form", () => {
+    it("shows the borrower's savings and her other loans", () => {
+        const { group, memberId, loan } = lendingGroup({}, "2026-02-11");
+        const figuresOf = (except?: Loan) => borrowerFiguresOf(group.books, memberId, group.today, except);
+        expect(figuresOf()).toEqual({ savings: rupees(8000), outstanding: rupees(1200), overdueAmount: rupees(412) });
+        expect(figuresOf(loan())).toMatchObject({ outstanding: 0, overdueAmount: 0 });
+    });
+
+    it("offers cash for a member, and for a lender the account last used, or else the bank", () => {
+        const { group, loan } = lendingGroup({ direction: "received" });
+        const bank = group.run("addBankAccount", { bankName: "Gramin Bank", accountLast4: "1234" });
+        expect(usualAccountOf(group.books, "issued")).toBe("cash");
+        expect(usualAccountOf(group.books, "received")).toBe(bank);
+        expect(usualAccountOf(group.books, "received", loan())).toBe("cash");
     });
 });
 

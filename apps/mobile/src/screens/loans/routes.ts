@@ -1,11 +1,30 @@
 import type { Id, LoanDirection } from "@shg/types";
+import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
+import { LoanDetail } from "./detail/LoanDetail";
+import { Loans } from "./list/Loans";
 
+/** A `loanId` or `correctId` may be that of any version of the loan. */
 export type LoansParams = {
-    Loans: undefined;
+    Loans: { direction?: LoanDirection } | undefined;
     LoanForm: { memberId?: Id; opening?: boolean; direction?: LoanDirection; correctId?: Id } | undefined;
     LoanDetail: { loanId: Id };
+    RepaymentForm: { loanId: Id; closeEarly?: boolean };
+    SetOffForm: { loanId: Id };
+    WriteOffForm: { loanId: Id };
+    InterestForm: { loanId: Id };
     Collection: undefined;
 };
 
-export const loansScreens: ScreenTable<LoansParams> = {};
+const repayForms = () => import("./repay");
+
+export const loansScreens: ScreenTable<LoansParams> = {
+    Loans,
+    LoanDetail,
+    LoanForm: onDemand(async () => (await import("./form/LoanForm")).LoanForm),
+    RepaymentForm: onDemand(async () => (await repayForms()).RepaymentForm),
+    SetOffForm: onDemand(async () => (await repayForms()).SetOffForm),
+    WriteOffForm: onDemand(async () => (await repayForms()).WriteOffForm),
+    InterestForm: onDemand(async () => (await repayForms()).InterestForm),
+    Collection: onDemand(async () => (await import("./collection/Collection")).Collection),
+};

@@ -17,7 +17,7 @@ export function lendingGroup(terms: Partial<CommandBody<"addLoan">> = {}, today 
         standing: () => group.standing(group.books.loans.get(loanId)!.id),
         split: (id: string) => splitOf(group.books, group.books.find("repayment", id)!),
         /** Moves today to the date, and pays that many rupees. */
-        payOn(date: string, amount: number, closeEarly = false) {
+        payOn: (date: string, amount: number, closeEarly = false) => {
             if (date > group.today) group.today = date;
             return group.repay(loanId, rupees(amount), date, closeEarly);
         },

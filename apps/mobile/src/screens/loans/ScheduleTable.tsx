@@ -1,0 +1,115 @@
+import { formatRupees, scheduleTotalsOf, unpaidOf } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { formatNumericDate } from "@shg/translations";
+import type { Instalment, Paise } from "@shg/types";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { Block } from "../../components/Block";
+import { Button } from "../../components/Button";
+import { Hint } from "../../components/Hint";
+import { Subheading } from "../../components/Subheading";
+import { type Column, Table, type TableRow } from "../../components/Table";
+import { useTone } from "../../theme";
+
+/** A longer schedule opens at this many rows, from the last one paid. */
+const ROWS_AT_FIRST = 12;
+
+const figure = (amount: Paise) => formatRupees(amount, { alwaysPaise: true, bare: true });
+
+/** Columns share the width by their longest figure, so that lakhs fit on one line too. */
+const widthOf = (total: Paise) => Math.max(figure(total).length, 8);
+
+const tones = {
+    due: "neutral",
+    partial: "warning",
+    paid: "positive",
+    overdue: "error",
+    writtenOff: "warning",
+} as const;
+
+function Status({ state }: { state: keyof typeof tones }) {
+    const { t } = useTranslation();
+    const color = useTone(tones[state]).text;
+    return (
+        <Text variant={state === "due" ? "bodySmall" : "labelMedium"} style={{ color, textAlign: "right" }}>
+            {t(`loans.schedule.state.${state}`)}
+        </Text>
+    );
+}
+
+interface Props {
+    schedule: Instalment[];
+    /** For a loan that is not saved yet: each instalment's sum, in place of what is paid. */
+    isPreview?: boolean;
+}
+
+export function ScheduleTable({ schedule, isPreview }: Props) {
+    const { t } = useTranslation();
+    const [showsAll, setShowsAll] = useState(false);
+    const reasons = useBooks(
+        (books) => schedule.map(({ change }) => change && books.entries.get(change.entryId)?.note),
+        [schedule]
+    );
+    const totals = scheduleTotalsOf(schedule);
+    const firstUnpaid = schedule.findIndex(({ status }) => status !== "paid");
+    const from = Math.max(0, Math.min(firstUnpaid - 1, schedule.length - ROWS_AT_FIRST));
+    const shown = showsAll ? schedule : schedule.slice(from, from + ROWS_AT_FIRST);
+    const isWhole = shown.length === schedule.length;
+
+    const columns: Column[] = [
+        { title: t("loans.schedule.dueDate"), flex: 12 },
+        { title: t("loans.principal"), flex: Math.max(widthOf(totals.principal), 9) },
+        { title: t("loans.interest"), flex: widthOf(totals.interest) },
+        ...(isPreview
+            ? [{ title: t("loans.schedule.instalment"), flex: Math.max(widthOf(totals.total), 10) }]
+            : [
+                  { title: t("loans.schedule.paid"), flex: widthOf(totals.paid) },
+                  { title: t("loans.schedule.status"), flex: 9 },
+              ]),
+    ];
+    const rowOf = (row: Instalment): TableRow => ({
+        key: String(row.index),
+        testID: `instalment-${row.index}`,
+        cells: [
+            `${row.index}. ${formatNumericDate(row.dueDate)}`,
+            figure(row.principalDue),
+            figure(row.interestDue) + (row.projected && !row.change ? "*" : ""),
+            figure(isPreview ? unpaidOf(row) : row.paid),
+            <Status key="status" state={row.change?.cause === "writtenOff" ? "writtenOff" : row.status} />,
+        ],
+        note:
+            row.change &&
+            t(`loans.schedule.change.${row.change.cause}`, {
+                amount: formatRupees(row.change.earlierInterest),
+                reason: reasons[row.index - 1] ?? "",
+            }),
+    });
+    const sums = [totals.principal, totals.interest, isPreview ? totals.total : totals.paid];
+    const totalRow = { key: "total", strong: true, cells: [t("common.total"), ...sums.map(figure)] };
+
+    return (
+        <View>
+            <Subheading trailing={<Hint>{t("loans.schedule.inRupees")}</Hint>}>{t("loans.schedule.title")}</Subheading>
+            <Table
+                label={t("loans.schedule.title")}
+                columns={columns}
+                rows={[...shown.map(rowOf), ...(isWhole ? [totalRow] : [])]}
+            />
+            {shown.some(({ projected }) => projected) && (
+                <Block>
+                    <Hint>{t("loans.schedule.projected")}</Hint>
+                </Block>
+            )}
+            {!isWhole && (
+                <Button
+                    mode="text"
+                    icon="chevron-down"
+                    label={t("loans.schedule.showAll", { number: schedule.length })}
+                    onPress={() => setShowsAll(true)}
+                />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,72 @@
+import { amountAsTyped, formatRupees, nameBehind, type OpenLoan, openLoansOf, originOf } from "@shg/core";
+import { useBooks, useIsOfficer } from "@shg/redux";
+import { formatDate, type Translate } from "@shg/translations";
+import type { Id, LoanFigures } from "@shg/types";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { CheckRow } from "../../../components/CheckRow";
+import { AmountInput } from "../../../components/fields/Input";
+import { ListRow } from "../../../components/ListRow";
+import { hasLargeText, space, useAppTheme } from "../../../theme";
+
+function dueText(t: Translate, { dueThisMonth, overdueAmount }: LoanFigures): string {
+    const amounts = { amount: formatRupees(dueThisMonth), overdue: formatRupees(overdueAmount) };
+    if (overdueAmount === 0) return t("loans.collection.due", amounts);
+    return t(overdueAmount === dueThisMonth ? "loans.collection.allOverdue" : "loans.collection.withOverdue", amounts);
+}
+
+interface Props extends OpenLoan {
+    typed: string;
+    error: string | undefined;
+    onChange: (loanId: Id, typed: string) => void;
+}
+
+export const CollectionRow = memo(function CollectionRow({ loan, standing, typed, error, onChange }: Props) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const isOfficer = useIsOfficer();
+    const name = useBooks((books) => nameBehind(books, loan), [loan]);
+    const hasOtherLoans = useBooks((books) => openLoansOf(books, loan.memberId ?? "").length > 1, [loan]);
+    const which = hasOtherLoans ? `\n${t("loans.collection.loanOf", { date: formatDate(t, loan.date) })}` : "";
+    const description = dueText(t, standing) + which;
+    if (!isOfficer) return <ListRow icon="hand-coin-outline" title={name} description={description} />;
+
+    const change = (text: string) => onChange(originOf(loan), text);
+    return (
+        <View testID="collection-row" style={[styles.row, { borderColor: colors.outlineVariant }]}>
+            <View style={!hasLargeText && styles.side}>
+                <View style={!hasLargeText && styles.tick}>
+                    <CheckRow
+                        flush
+                        label={name}
+                        description={description}
+                        checked={typed.trim() !== ""}
+                        onChange={(checked) => change(checked ? amountAsTyped(standing.dueThisMonth) : "")}
+                    />
+                </View>
+                <View style={!hasLargeText && styles.amount}>
+                    <AmountInput
+                        compact
+                        label={t("loans.collection.amountOf", { name })}
+                        value={typed}
+                        onChange={change}
+                    />
+                </View>
+            </View>
+            {error ? (
+                <Text variant="bodyMedium" style={{ color: colors.error }}>
+                    {error}
+                </Text>
+            ) : null}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+    side: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    tick: { flex: 1 },
+    amount: { width: 112 },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused } from "@react-navigation/native";
+import { formatRupees, previewRepayment } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import type { IsoDate, Loan, Paise } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { Hint } from "../../../components/Hint";
+import { useTone } from "../../../theme";
+import { splitText } from "../words";
+
+interface Props {
+    loan: Loan;
+    method: "payment" | "setOff";
+    /** Undefined while what is typed cannot be read. */
+    amount: Paise | undefined;
+    date: IsoDate;
+    closeEarly?: boolean;
+    isSaving: boolean;
+}
+
+/** Where the money would go, pinned above Save. */
+export function SplitPreview({ loan, method, amount, date, closeEarly = false, isSaving }: Props) {
+    const { t } = useTranslation();
+    const errorColor = useTone("error").text;
+    const preview = useBooks(
+        (books) => (amount && date ? previewRepayment(books, loan, { amount, date, method, closeEarly }) : undefined),
+        [loan, method, amount, date, closeEarly]
+    );
+    // Once it is in the books, this would be the preview of paying the same again.
+    const isLeaving = !useIsFocused() || isSaving;
+    if (!preview || isLeaving) return null;
+    if (!preview.fits) {
+        return (
+            <Text testID="split" variant="titleSmall" style={{ color: errorColor }}>
+                {t("errors.detail.mostPayable", { amount: formatRupees(preview.max) })}
+            </Text>
+        );
+    }
+    const { outstandingAfter, droppedInterest } = preview;
+    const closing = droppedInterest > 0 ? "loans.repay.closesDropping" : "loans.repay.closes";
+    return (
+        <View testID="split">
+            <Text variant="titleSmall">{splitText(t, preview)}</Text>
+            <Hint>
+                {outstandingAfter > 0
+                    ? t("loans.repay.outstandingAfter", { amount: formatRupees(outstandingAfter) })
+                    : t(closing, { amount: formatRupees(droppedInterest) })}
+            </Hint>
+        </View>
+    );
+}
