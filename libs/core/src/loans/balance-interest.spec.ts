@@ -22,8 +22,8 @@ describe("interest on the actual balance: ₹500 lent in August at 2% a month ov
             ["2027-02-01", 104, 4, 0],
         ] as const;
         for (const [date, amount, interest, outstanding] of passbook) {
-            expect(split(payOn(date, amount)).interest, date).toBe(rupees(interest));
-            expect(standing().outstanding, date).toBe(rupees(outstanding));
+            expect(split(payOn(date, amount)).interest).toBe(rupees(interest));
+            expect(standing().outstanding).toBe(rupees(outstanding));
         }
         expect(group.books.balance("interestReceived")).toBe(rupees(34));
         group.today = "2028-01-01";

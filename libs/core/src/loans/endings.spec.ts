@@ -44,7 +44,7 @@ describe("closing ₹24,000 at 24% early, after 6 of 24 instalments", () => {
     it("counts as an ordinary repayment once it no longer clears the loan", () => {
         const { group, standing, payOn, paid } = sixOfTwentyFourPaid();
         payOn("2026-07-25", 18_360, true);
-        group.void(paid[5]!);
+        group.void(paid[5]);
         expect(standing()).toMatchObject({ status: "active", stillPayable: rupees(21_420 + 1380 - 18_360) });
         expect(standing().schedule.filter((row) => row.change)).toEqual([]);
     });

@@ -53,6 +53,12 @@ function play(lent: Lent, step: Step): string | undefined {
 describe.each(["schedule", "balance"] as const)("with interest on the %s", (interestBasis) => {
     const options = { seed: 5, numRuns: 120 };
     const lend = (terms: object) => lendingGroup({ ...terms, interestBasis, startDate: START }, TODAY);
+    const resultOf = (terms: object, steps: Step[]) => {
+        const lent = lend(terms);
+        const ids = steps.map((step) => play(lent, { ...step, action: "pay" }));
+        fc.pre(!ids.includes(undefined));
+        return [lent.standing(), lent.group.summary];
+    };
     const forAnyLoan = (check: (lent: Lent, next: Step) => void) =>
         fc.assert(
             fc.property(someTerms, someSteps, someStep, (terms, steps, next) => {
@@ -104,12 +110,6 @@ describe.each(["schedule", "balance"] as const)("with interest on the %s", (inte
     });
 
     it("the order in which repayments arrive changes nothing", () => {
-        const resultOf = (terms: object, steps: Step[]) => {
-            const lent = lend(terms);
-            const ids = steps.map((step) => play(lent, { ...step, action: "pay" }));
-            fc.pre(!ids.includes(undefined));
-            return [lent.standing(), lent.group.summary];
-        };
         const twoOrders = someSteps.chain((steps) =>
             fc.tuple(fc.constant(steps), fc.shuffledSubarray(steps, { minLength: steps.length }))
         );

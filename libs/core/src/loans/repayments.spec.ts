@@ -76,7 +76,7 @@ describe("mistakes on a loan", () => {
         expect(standing().status).toBe("closed");
     });
 
-    it("it can be voided only once its repayments are", () => {
+    it("the loan can be voided only once its repayments are", () => {
         const { group, loanId, payOn, onLoan } = lendingGroup();
         const repayment = payOn("2026-02-10", 412);
         expect(group.refusal("voidLoan", { reason: "Twice" }, onLoan).code).toBe("has_repayments");
