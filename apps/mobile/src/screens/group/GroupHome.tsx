@@ -5,7 +5,6 @@ import type { Action } from "../../components/action";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
-import { SyncNotices } from "../sync/SyncNotices";
 import { SyncStatusLine } from "../sync/SyncStatusLine";
 import { AboutGroup } from "./AboutGroup";
 import { Figures } from "./Figures";
@@ -50,7 +49,6 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
             refreshable
         >
             <SyncStatusLine />
-            <SyncNotices />
             {isOfficer && <FirstStep group={group} memberCount={summary.memberCount} />}
             <Figures summary={summary} />
             <PendingTotalsNote />
