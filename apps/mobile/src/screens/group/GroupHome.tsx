@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
+import { MyPosition } from "../members/MyPosition";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { SyncStatusLine } from "../sync/SyncStatusLine";
 import { AboutGroup } from "./AboutGroup";
@@ -50,6 +51,7 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
         >
             <SyncStatusLine />
             {isOfficer && <FirstStep group={group} memberCount={summary.memberCount} />}
+            <MyPosition />
             <Figures summary={summary} />
             <PendingTotalsNote />
             <Sections />
