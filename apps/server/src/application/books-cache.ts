@@ -4,9 +4,10 @@ import { LRUCache } from "lru-cache";
 import { beforeFirstWrite, type Head, markAt } from "../database/history";
 import { recordsAfter } from "../database/records";
 import type { Database } from "../database/schema";
+import { shareStrings } from "./books-sharing";
 import { Turns } from "./books-turns";
 
-const CACHED_RECORDS = 100_000;
+const CACHED_RECORDS = 80_000;
 /** What a group's indexes cost when it has no records, counted in records. */
 const GROUP_OVERHEAD = 30;
 
@@ -63,9 +64,13 @@ export class BooksCache {
 }
 
 async function catchUp(db: Database, groupId: Id, books: Books, since: number): Promise<number> {
+    const strings = new Map<string, string>();
     for (let revision = since; ;) {
         const page = await recordsAfter(db, groupId, revision);
-        for (const record of page.records) books.put(record);
+        for (const record of page.records) {
+            shareStrings(record, strings);
+            books.put(record);
+        }
         if (!page.more) return page.revision;
         revision = page.revision;
     }

@@ -1,4 +1,5 @@
 import type { Id } from "@shg/types";
+import { compiledOnce } from "./compiled-once";
 import type { Database, WritesTable } from "./schema";
 
 /** A point in a group's history. The random `mark` tells it from the same revision of a restored store. */
@@ -20,14 +21,17 @@ export async function beginHistory(transaction: Database, groupId: Id, mark: str
     return added && beforeFirstWrite;
 }
 
-/** Takes the group's lock by raising its revision, and gives the head before it; undefined if there is no group. */
-export async function lockHistory(transaction: Database, groupId: Id, mark: string): Promise<Head | undefined> {
-    const raised = await transaction
+const raiseRevision = compiledOnce((db, { groupId, mark }: { groupId: Id; mark: string }) =>
+    db
         .updateTable("groups")
         .set((row) => ({ revision: row("revision", "+", 1), previous_mark: row.ref("mark"), mark }))
         .where("id", "=", groupId)
         .returning(["revision", "previous_mark"])
-        .executeTakeFirst();
+);
+
+/** Takes the group's lock by raising its revision, and gives the head before it; undefined if there is no group. */
+export async function lockHistory(transaction: Database, groupId: Id, mark: string): Promise<Head | undefined> {
+    const [raised] = (await raiseRevision(transaction, { groupId, mark })).rows;
     return raised && { revision: raised.revision - 1, mark: raised.previous_mark };
 }
 
@@ -42,14 +46,16 @@ export async function markAt(db: Database, groupId: Id, revision: number): Promi
     return write?.mark;
 }
 
-/** False if the group already has a write under this key. */
-export async function addWrite(transaction: Database, write: WritesTable): Promise<boolean> {
-    const { numInsertedOrUpdatedRows } = await transaction
+const insertWrite = compiledOnce((db, write: WritesTable) =>
+    db
         .insertInto("writes")
         .values(write)
         .onConflict((conflict) => conflict.columns(["group_id", "key"]).doNothing())
-        .executeTakeFirstOrThrow();
-    return numInsertedOrUpdatedRows === 1n;
+);
+
+/** False if the group already has a write under this key. */
+export async function addWrite(transaction: Database, write: WritesTable): Promise<boolean> {
+    return (await insertWrite(transaction, write)).numAffectedRows === 1n;
 }
 
 export function findWrite(db: Database, groupId: Id, key: Id): Promise<WritesTable | undefined> {

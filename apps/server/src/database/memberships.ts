@@ -1,4 +1,5 @@
 import type { Group, Id, Member, Paise, Role } from "@shg/types";
+import { compiledOnce } from "./compiled-once";
 import type { Head } from "./history";
 import { parseRecord } from "./record-rows";
 import type { Database } from "./schema";
@@ -12,13 +13,16 @@ export interface Membership {
     member: Member;
 }
 
-/** Her place in the group, and where its history stands, without reading its books. */
-export async function findMembership(db: Database, groupId: Id, phone: string): Promise<Membership | undefined> {
-    const row = await activeMembersWith(db, phone)
+const selectMembership = compiledOnce((db, { groupId, phone }: { groupId: Id; phone: string }) =>
+    activeMembersWith(db, phone)
         .innerJoin("groups", "groups.id", "member.group_id")
         .select(["groups.revision", "groups.mark", "member.data"])
         .where("member.group_id", "=", groupId)
-        .executeTakeFirst();
+);
+
+/** Her place in the group, and where its history stands, without reading its books. */
+export async function findMembership(db: Database, groupId: Id, phone: string): Promise<Membership | undefined> {
+    const [row] = (await selectMembership(db, { groupId, phone })).rows;
     return row && { head: { revision: row.revision, mark: row.mark }, member: parseRecord("member", row.data) };
 }
 

@@ -25,16 +25,20 @@ function statementName(text: string): string | undefined {
     return statementNames.get(text);
 }
 
+function queryConfig(text: string, values: unknown[]) {
+    if (values.length > 0) return { text, values, name: statementName(text), query_timeout: QUERY_TIMEOUT_MS };
+    // Any other statement without values is a migration's, and may rightly take long.
+    return { text, query_timeout: /^(begin|commit|rollback)$/.test(text) ? QUERY_TIMEOUT_MS : undefined };
+}
+
 function preparingClient(client: PoolClient): PostgresPoolClient {
     let failure: DatabaseUnavailable | undefined;
     client.on("error", (error) => (failure = new DatabaseUnavailable(error)));
     async function query(text: string, values: unknown[]) {
         // Releasing a broken connection closes it, which rolls back; a rollback sent down it could hang.
         if (failure) throw failure;
-        // A statement without values is a migration's or a transaction's own, and may rightly take long.
-        const prepared = values.length > 0 && { name: statementName(text), query_timeout: QUERY_TIMEOUT_MS };
         try {
-            return await client.query({ text, values, ...prepared });
+            return await client.query(queryConfig(text, values));
         } catch (error) {
             if (isRefusal(error)) throw error;
             failure = new DatabaseUnavailable(error);

@@ -13,6 +13,8 @@ import {
 import { LRUCache } from "lru-cache";
 import { DatabaseUnavailable } from "./errors";
 
+const WAL_RETRY_MS = 20;
+
 const passingFailure = /^SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY|NOMEM)/;
 
 function reportingOutages<Result>(work: () => Result): Result {
@@ -64,12 +66,28 @@ class TransactionalAdapter extends SqliteAdapter {
     }
 }
 
+/** Of two processes that switch a new file at once, SQLite fails one without waiting, lest they deadlock. */
+function switchToWal(file: BetterSqlite.Database, triesLeft = 50): void {
+    try {
+        file.pragma("journal_mode = WAL");
+    } catch (error) {
+        if (triesLeft === 0 || !(error instanceof BetterSqlite.SqliteError) || error.code !== "SQLITE_BUSY")
+            throw error;
+        Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, WAL_RETRY_MS);
+        switchToWal(file, triesLeft - 1);
+    }
+}
+
 export function sqliteDialect(path: string): Dialect {
     const file = new BetterSqlite(path);
-    file.pragma("journal_mode = WAL");
+    reportingOutages(() => switchToWal(file));
     // A WAL file reopens with NORMAL, which can lose commits in a power cut.
     file.pragma("synchronous = FULL");
     file.pragma("foreign_keys = ON");
+    // A statement that a trigger may abort keeps an undo journal, which a large one would spill to a file.
+    file.pragma("temp_store = MEMORY");
+    // In kB. The system's own cache holds the file too.
+    file.pragma("cache_size = -4000");
     return Object.assign(new SqliteDialect({ database: file }), {
         createDriver: () => new LockingDriver(file),
         createAdapter: () => new TransactionalAdapter(),

@@ -98,6 +98,7 @@ test.each([
     ["a poisoned prototype", `{"__proto__":{"a":1},${good.slice(1)}`, {}, 400, "invalid_request"],
     ["deep nesting", `{"a":${"[".repeat(50_000)}${"]".repeat(50_000)},${good.slice(1)}`, {}, 400, "invalid_request"],
     ["a body over the limit", good.padEnd(limits.bodyBytes + 1), {}, 413, "too_large"],
+    ["a header over the limit", good, { cookie: "x".repeat(20_000) }, 413, "too_large"],
     ["a key that is no uuid", good, { "idempotency-key": "1" }, 400, "invalid_request"],
     ["an API version that is no number", good, { "x-api-version": "new" }, 400, "invalid_request"],
     ["an older API version", good, { "x-api-version": "0" }, 426, "update_required"],

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Id, User } from "@shg/types";
+import { compiledOnce } from "../../database/compiled-once";
 import { DatabaseUnavailable } from "../../database/errors";
 import type { Database } from "../../database/schema";
 import { DAY_MS } from "./durations";
@@ -29,15 +30,18 @@ async function prolong(db: Database, tokenHash: string, expiresAt: number): Prom
     }
 }
 
-/** One query, and once a day a write that keeps the session alive. */
-export async function userOfToken(db: Database, token: string, now: number): Promise<User | undefined> {
-    const tokenHash = hashToken(token);
-    const row = await db
+const selectSession = compiledOnce((db, { tokenHash }: { tokenHash: string }) =>
+    db
         .selectFrom("sessions")
         .innerJoin("users", "users.uid", "sessions.uid")
         .select([...userColumns, "expires_at"])
         .where("token_hash", "=", tokenHash)
-        .executeTakeFirst();
+);
+
+/** One query, and once a day a write that keeps the session alive. */
+export async function userOfToken(db: Database, token: string, now: number): Promise<User | undefined> {
+    const tokenHash = hashToken(token);
+    const [row] = (await selectSession(db, { tokenHash })).rows;
     if (!row || row.expires_at <= now) return undefined;
     const renewedExpiry = now + SESSION_LIFETIME_MS;
     if (renewedExpiry - row.expires_at > DAY_MS) await prolong(db, tokenHash, renewedExpiry);
