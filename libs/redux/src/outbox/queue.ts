@@ -17,7 +17,8 @@ export class Queue {
     items: readonly QueuedItem[] = [];
     isRead = false;
     wasDamaged = false;
-    private isAhead = false;
+    /** Whether `items` holds changes that are not stored yet. */
+    isAhead = false;
 
     constructor(
         private readonly storage: QueueStorage,
@@ -59,12 +60,14 @@ export class Queue {
         });
     }
 
-    /** For the server's answers: shown at once and stored after. If one is forgotten, the server gives it again. */
+    /**
+     * For the server's answers: shown at once, and stored at the next `catchUp`, so that sending a long queue does not
+     * rewrite it for every item. If one is forgotten, the server gives it again.
+     */
     note(change: QueueChange): void {
         this.items = change(this.items);
         this.isAhead = true;
         this.onChange();
-        void this.catchUp();
     }
 
     private async read(): Promise<boolean> {

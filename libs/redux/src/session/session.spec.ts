@@ -24,6 +24,19 @@ describe("signing out", () => {
         expect(serverSummary().totalSavings).toBe(5000);
     });
 
+    it("never leaves part of the books, to open later as those of an earlier day", async () => {
+        const { asha, api, commands, members, groupId } = await village();
+        await save(asha, commands.extra(members.rani, 50));
+        await asha.app.refresh();
+        asha.storageFault = ({ operation, name }) =>
+            operation === "remove" && /\.0-\d+$/.test(name) ? "fail" : undefined;
+        await asha.app.signOut();
+        await signIn(api, asha, phones.asha);
+        asha.hasSignal = false;
+        await asha.app.openGroup(groupId);
+        expect(asha.summary.totalSavings).toBe(5000);
+    });
+
     it("ends the token on the server", async () => {
         const { asha, api, clock } = await village();
         const { token } = JSON.parse(asha.stored.tokens.get("token") ?? "");

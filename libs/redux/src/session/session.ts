@@ -1,11 +1,11 @@
 import { parseServerAddress } from "@shg/api";
 import type { Language } from "@shg/types";
+import { removeCopies } from "../books/remove-copies";
 import type { Device } from "../device";
 import { rejected, type Result } from "../errors";
 import { sessionChanged, userLeft } from "../state/session-slice";
 import { succeeds } from "../storage/attempts";
 import { keys, names, ownerOf } from "../storage/names";
-import { removeTexts } from "../storage/remove-texts";
 import { clientOf } from "../sync/link";
 import { StoredSession } from "./stored-session";
 import { type Account, Workspace } from "./workspace";
@@ -65,7 +65,7 @@ export class Session {
             void workspace.syncNow();
         } else {
             this.leave();
-            await this.removeCopies((name) => !name.startsWith(names.copies(owner)));
+            await removeCopies(this.device, (name) => !name.startsWith(names.copies(owner)));
             await this.enter({ user, serverAddress, token });
         }
         return { ok: true };
@@ -82,7 +82,7 @@ export class Session {
             this.stored.change({ account: undefined }),
             this.stored.forgetToken(),
             turns.settings.take(() => succeeds(() => ports.storage.removeItem(keys.groups(workspace.owner)))),
-            this.removeCopies(() => true),
+            removeCopies(this.device, () => true),
         ]);
         this.showSettings();
     }
@@ -139,12 +139,5 @@ export class Session {
         if (!this.stored.settings.languageUnsent) return;
         const outcome = await workspace?.link.ask((client) => client.editMe({ language }));
         if (outcome?.ok && language === this.language) await this.stored.change({ languageUnsent: false });
-    }
-
-    private removeCopies(matches: (name: string) => boolean): Promise<boolean> {
-        const { ports, turns } = this.device;
-        return turns.books.take(() =>
-            removeTexts(ports.books, (name) => name.startsWith(names.allCopies) && matches(name))
-        );
     }
 }

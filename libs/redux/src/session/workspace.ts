@@ -3,6 +3,7 @@ import { type CommandContext, todayInIndia } from "@shg/core";
 import type { BookRecord, Id, User } from "@shg/types";
 import { GroupCopy } from "../books/group-copy";
 import type { OpenGroup } from "../books/open-group";
+import { removeCopies } from "../books/remove-copies";
 import type { Device } from "../device";
 import { Queue } from "../outbox/queue";
 import { QueueStorage } from "../outbox/queue-storage";
@@ -13,7 +14,6 @@ import { rememberedLoaded } from "../state/remembered-slice";
 import { sessionChanged } from "../state/session-slice";
 import { syncChanged } from "../state/sync-slice";
 import { names, type Owner, ownerOf } from "../storage/names";
-import { removeTexts } from "../storage/remove-texts";
 import { Turns } from "../storage/turns";
 import { Link, type LinkStatus } from "../sync/link";
 import { pollingTask } from "../sync/poll";
@@ -107,13 +107,10 @@ export class Workspace {
     /** Clears the group from the phone. Her unsent entries stay, and fail where she can see them. */
     async loseAccess(id: Id): Promise<void> {
         if (this.isClosed) return;
-        const { ports, turns } = this.device;
         this.dispatch(groupsChanged({ lostAccessTo: this.directory.find(id)?.name ?? null }));
         if (this.directory.openId === id) await this.openGroup(null);
         this.queue.note((items) => items.filter((item) => item.command.groupId !== id || !isAcknowledged(item)));
-        await turns.books.take(() =>
-            removeTexts(ports.books, (name) => name.startsWith(names.groupCopies(this.owner, id)))
-        );
+        await removeCopies(this.device, (name) => name.startsWith(names.groupCopies(this.owner, id)));
         this.directory.remove(id);
     }
 
@@ -137,7 +134,7 @@ export class Workspace {
     publish(): void {
         if (this.isClosed) return;
         this.publisher.publish();
-        if (nextToSend(this)) this.sender.nudge();
+        if (this.queue.isAhead || nextToSend(this)) this.sender.nudge();
     }
 
     dispatch(action: UnknownAction): void {

@@ -37,7 +37,7 @@ export function FailedItem({ item, error, isOpenGroup }: { item: OutboxItem; err
 
     const hasRows = command.name === "saveSheet" || command.name === "collectRepayments";
     const isDuplicate = error.code === "possible_duplicate";
-    const hasCollided = hasRows && (isDuplicate || error.code === "exceeds_due" || error.code === "overpayment");
+    const hasCollided = hasRows && (isDuplicate || error.code === "exceeds_due");
     const isPayment = error.duplicates?.some((duplicate) => duplicate.amount !== undefined);
     const choices: (Action | false)[] = [
         hasCollided &&

@@ -3,12 +3,15 @@ import { errorText } from "@shg/translations";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
+import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
+import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { CommandRow } from "./CommandRow";
 import { FailedItem } from "./FailedItem";
+import { hasTrouble, lastSyncedText } from "./status-words";
 import { SyncNotices } from "./SyncNotices";
 
 const sections = ["failed", "waiting", "pending"] as const;
@@ -33,7 +36,7 @@ export function Outbox() {
     const items = useOutbox();
     const refresh = useRefresh();
     const { id: openId, status: openStatus } = useOpenGroup();
-    const { queueUnreadable, queueDamaged, serverRestored } = useSyncStatus();
+    const status = useSyncStatus();
 
     const lines = sections.flatMap((section): Line[] => {
         const inSection = items.filter((item) => item.state === section);
@@ -50,6 +53,19 @@ export function Outbox() {
         title: t("sync.status.allSent"),
         hint: t("sync.emptyHint"),
     } as const;
+    const header = (
+        <>
+            <SyncNotices />
+            <Block>
+                {status.offline && (
+                    <Notice tone="neutral" icon="cloud-off-outline">
+                        {t("sync.notice.offline")}
+                    </Notice>
+                )}
+                {status.lastSyncedAt !== null && <Hint>{lastSyncedText(t, status.lastSyncedAt)}</Hint>}
+            </Block>
+        </>
+    );
 
     return (
         <Screen
@@ -61,8 +77,8 @@ export function Outbox() {
                 items={lines}
                 keyOf={(line) => (typeof line === "string" ? line : line.id)}
                 renderItem={renderLine}
-                header={<SyncNotices />}
-                empty={queueUnreadable || queueDamaged || serverRestored ? undefined : allSent}
+                header={header}
+                empty={hasTrouble(status) ? undefined : allSent}
             />
         </Screen>
     );

@@ -2,10 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useAppStore, useSyncStatus } from "@shg/redux";
 import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
-import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
 import { ExpiredNotice } from "../session/ExpiredNotice";
-import { lastSyncedText } from "./status-words";
+import { hasTrouble } from "./status-words";
 
 /** Whatever keeps the phone from saving or sending, with what to do about it. */
 export function SyncNotices() {
@@ -13,6 +12,7 @@ export function SyncNotices() {
     const app = useAppStore();
     const navigation = useNavigation();
     const status = useSyncStatus();
+    if (!hasTrouble(status)) return <ExpiredNotice />;
     return (
         <>
             <ExpiredNotice />
@@ -45,12 +45,6 @@ export function SyncNotices() {
                     </Notice>
                 )}
                 {status.updateRequired && <Notice tone="warning">{t("sync.notice.update")}</Notice>}
-                {status.offline && (
-                    <Notice tone="neutral" icon="cloud-off-outline">
-                        {t("sync.notice.offline")}
-                    </Notice>
-                )}
-                {status.lastSyncedAt !== null && <Hint>{lastSyncedText(t, status.lastSyncedAt)}</Hint>}
             </Block>
         </>
     );

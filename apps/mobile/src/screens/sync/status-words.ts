@@ -15,8 +15,15 @@ export function lastSyncedText(t: Translate, epochMs: number): string {
     return t("sync.status.lastSynced", { moment: formatMoment(t, new Date(epochMs).toISOString()) });
 }
 
+const hasStorageTrouble = (status: SyncStatus) => status.queueUnreadable || status.queueDamaged || status.booksUnstored;
+
+/** Other than an expired session, which has a notice of its own. */
+export function hasTrouble(status: SyncStatus): boolean {
+    return hasStorageTrouble(status) || status.serverRestored || status.updateRequired;
+}
+
 function troubleOf(t: Translate, status: SyncStatus): string | undefined {
-    if (status.queueUnreadable || status.queueDamaged || status.booksUnstored) return t("sync.status.storage");
+    if (hasStorageTrouble(status)) return t("sync.status.storage");
     if (status.serverRestored) return t("sync.status.restored");
     if (status.updateRequired) return t("errors.code.update_required");
     return status.expired ? t("sync.status.expired") : undefined;
