@@ -30,6 +30,12 @@ export function sharesOf(books: Books, amount: Paise, basis: ShareBasis, date: I
         .filter((share) => share.amount > 0);
 }
 
+export function previewShares(books: Books, amount: Paise, basis: ShareBasis, date: IsoDate) {
+    const shares = sharesOf(books, amount, basis, date);
+    const shared = sumOf(shares, (share) => share.amount);
+    return { shares, shared, leftover: amount - shared };
+}
+
 /** For corrections, which are judged on the net result: one that lowers a share passes whatever the surplus is. */
 export function checkSharesWithinSurplus({ books, entries }: Draft): void {
     const shares = entries.filter((entry) => entry.kind === "profitShare");

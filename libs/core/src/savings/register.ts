@@ -6,7 +6,7 @@ import { membersInOrder } from "../members/savers";
 import { sumOf } from "../money/sum";
 import { duesOf, paidFor } from "./dues";
 
-function cellOf(month: IsoMonth, due: Paise, paid: Paise, today: IsoDate): RegisterCell {
+export function registerCellOf(month: IsoMonth, due: Paise, paid: Paise, today: IsoDate): RegisterCell {
     if (paid > 0) return { month, due, paid, status: paid >= due ? "paid" : "part" };
     return { month, due, paid, status: due > 0 && month <= monthOf(today) ? "unpaid" : "notDue" };
 }
@@ -17,7 +17,9 @@ export function registerOf(books: Books, period: Period, today: IsoDate): Regist
     const rows = membersInOrder(books)
         .map((member): RegisterRow => {
             const dueIn = duesOf(books.group, member);
-            const cells = months.map((month) => cellOf(month, dueIn(month), paidFor(books, member.id, month), today));
+            const cells = months.map((month) =>
+                registerCellOf(month, dueIn(month), paidFor(books, member.id, month), today)
+            );
             return { memberId: member.id, name: member.name, cells, paid: sumOf(cells, ({ paid }) => paid) };
         })
         .filter(({ cells }) => cells.some(({ due, paid }) => due > 0 || paid > 0));

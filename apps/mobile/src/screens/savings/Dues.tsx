@@ -1,0 +1,90 @@
+import { duesListOf, formatRupees } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { formatShortMonth, type Translate } from "@shg/translations";
+import type { DuesRow } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+import { Hint } from "../../components/Hint";
+import { List } from "../../components/List";
+import { ListRow } from "../../components/ListRow";
+import { Screen } from "../../components/Screen";
+import { ValueRow } from "../../components/ValueRow";
+import type { ScreenProps } from "../../navigation/types";
+import { space } from "../../theme";
+
+const MOST_MONTHS_NAMED = 3;
+const parts = [
+    ["arrears", "savings.dues.arrears"],
+    ["thisMonth", "savings.dues.thisMonth"],
+    ["instalments", "savings.instalments"],
+] as const;
+
+function describeUnpaidMonths(t: Translate, { unpaidMonths }: DuesRow): string {
+    const names = unpaidMonths.map(({ month }) => formatShortMonth(t, month));
+    return names.length > MOST_MONTHS_NAMED
+        ? t("savings.dues.manyMonths", { months: names.length, first: names[0] })
+        : names.join(", ");
+}
+
+function DuesItem({ row, onPress }: { row: DuesRow; onPress: () => void }) {
+    const { t } = useTranslation();
+    return (
+        <ListRow
+            icon="account-clock-outline"
+            iconTone={row.arrears > 0 ? "error" : "info"}
+            title={row.name}
+            amount={row.total}
+            onPress={onPress}
+        >
+            {parts.map(
+                ([field, label]) =>
+                    row[field] > 0 && (
+                        <Hint key={field}>
+                            {`${t(label)} ${formatRupees(row[field])}`}
+                            {field === "arrears" && ` (${describeUnpaidMonths(t, row)})`}
+                        </Hint>
+                    )
+            )}
+            {row.penaltiesSuggested > 0 && (
+                <Text variant="bodySmall">
+                    {t("savings.dues.penalties", { amount: formatRupees(row.penaltiesSuggested) })}
+                </Text>
+            )}
+        </ListRow>
+    );
+}
+
+export function Dues({ navigation }: ScreenProps<"Dues">) {
+    const { t } = useTranslation();
+    const { rows, totals } = useBooks(duesListOf);
+    const header = (
+        <View style={{ paddingTop: space.sm }}>
+            {parts.map(([field, label]) => (
+                <ValueRow key={field} label={t(label)} amount={totals[field]} />
+            ))}
+            <ValueRow strong label={t("common.total")} amount={totals.total} testID="dues-total" />
+            <Divider />
+        </View>
+    );
+    return (
+        <Screen title={t("savings.dues.title")} body="list">
+            <List
+                items={rows}
+                keyOf={({ memberId }) => memberId}
+                header={rows.length > 0 ? header : null}
+                renderItem={(row) => (
+                    <DuesItem
+                        row={row}
+                        onPress={() => navigation.navigate("MemberProfile", { memberId: row.memberId })}
+                    />
+                )}
+                empty={{
+                    icon: "check-circle-outline",
+                    title: t("savings.dues.empty"),
+                    hint: t("savings.dues.emptyHint"),
+                }}
+            />
+        </Screen>
+    );
+}

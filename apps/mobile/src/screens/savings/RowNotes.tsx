@@ -1,0 +1,44 @@
+import { formatRupees, type SheetLine } from "@shg/core";
+import type { Paise } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { Badge } from "../../components/Badge";
+import { Hint } from "../../components/Hint";
+import { space, useAppTheme } from "../../theme";
+import { describeMonth, describeSplit } from "./saving-words";
+
+const inRupees = (paise: Paise) => ({ amount: formatRupees(paise) });
+
+/** Under a name on the sheet: due and paid, then only what is out of the ordinary. */
+export function RowNotes({ line, isPending }: { line: SheetLine; isPending: boolean }) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { arrears, undecided, penaltyTaken, hasWaiver, remaining, plan } = line;
+    return (
+        <>
+            <Hint>{describeMonth(t, line)}</Hint>
+            {plan.saving > remaining && (
+                <Text variant="bodyMedium" style={{ color: colors.primary }}>
+                    {describeSplit(t, plan.split)}
+                </Text>
+            )}
+            <View style={styles.badges}>
+                {arrears > 0 && <Badge tone="error" label={t("savings.arrears", inRupees(arrears))} />}
+                {undecided.thisMonth > 0 && (
+                    <Badge tone="warning" label={t("savings.penalty.suggested", inRupees(undecided.thisMonth))} />
+                )}
+                {penaltyTaken > 0 && <Badge icon="check" label={t("savings.penalty.paid", inRupees(penaltyTaken))} />}
+                {hasWaiver && <Badge label={t("savings.penalty.isWaived")} />}
+                {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+            </View>
+            {undecided.earlier > 0 && (
+                <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+                    {t("savings.penalty.earlier", inRupees(undecided.earlier))}
+                </Text>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs } });

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatRupees, monthProgressOf } from "@shg/core";
+import { useBooks, useIsOfficer } from "@shg/redux";
+import { formatMonth } from "@shg/translations";
+import type { IsoMonth } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
+import { Hint } from "../../components/Hint";
+import { Notice } from "../../components/Notice";
+import { space } from "../../theme";
+import { PaymentDetails } from "./PaymentDetails";
+import { useOtherUnsavedMonth, useSheetEditor } from "./sheet-drafts";
+
+export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMonth: (month: IsoMonth) => void }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const isOfficer = useIsOfficer();
+    const { markRows } = useSheetEditor(month);
+    const unsavedMonth = useOtherUnsavedMonth(month);
+    const { due, paid, dueCount, paidCount, unpaidIds } = useBooks((books) => monthProgressOf(books, month), [month]);
+    // An amount that she has typed is kept: "all paid" is for the rest.
+    const tickAll = () => markRows(unpaidIds, (row) => ({ ...row, saving: row.saving || "ticked" }));
+
+    return (
+        <View style={styles.header}>
+            <Hint centred>
+                {dueCount === 0
+                    ? t("savings.nothingDue")
+                    : t("savings.progress", { paidCount, dueCount, paid: formatRupees(paid), due: formatRupees(due) })}
+            </Hint>
+            {isOfficer && unsavedMonth && (
+                <Notice
+                    tone="warning"
+                    action={{
+                        icon: "arrow-right",
+                        label: t("savings.openIt"),
+                        onPress: () => onShowMonth(unsavedMonth),
+                    }}
+                >
+                    {t("savings.unsavedElsewhere", { month: formatMonth(t, unsavedMonth) })}
+                </Notice>
+            )}
+            {isOfficer && (
+                <View style={styles.buttons}>
+                    {unpaidIds.length > 0 && (
+                        <Button
+                            mode="tonal"
+                            icon="check-all"
+                            label={t("savings.allPaid")}
+                            onPress={tickAll}
+                            style={styles.button}
+                        />
+                    )}
+                    <Button
+                        mode="outlined"
+                        icon="hand-coin-outline"
+                        label={t("savings.instalments")}
+                        onPress={() => navigation.navigate("Collection")}
+                        style={styles.button}
+                    />
+                </View>
+            )}
+            {isOfficer && <PaymentDetails month={month} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { paddingHorizontal: space.lg, gap: space.xs },
+    buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    button: { flexGrow: 1 },
+});

@@ -1,0 +1,19 @@
+import { type RowDraft, sheetLineOf } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import type { IsoMonth, Member } from "@shg/types";
+import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
+
+/** A member's row with her marks on it, and the way to change them. */
+export function useSheetLine(member: Member, month: IsoMonth) {
+    const { date, draft } = useSheetDraft(month, (sheet) => ({ date: sheet.date, draft: sheet.rows[member.id] ?? {} }));
+    const { markRows } = useSheetEditor(month);
+    const { line, entries } = useBooks(
+        (books, today) => ({
+            line: sheetLineOf(books, member, { month, date, today }, draft),
+            entries: [...books.entriesCovering(member.id, month)],
+        }),
+        [member, month, date, draft]
+    );
+    const mark = (fields: RowDraft) => markRows([member.id], (row) => ({ ...row, ...fields }));
+    return { line, entries, draft, mark };
+}
