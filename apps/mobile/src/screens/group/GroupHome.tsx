@@ -51,12 +51,14 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
         >
             <SyncStatusLine />
             {isOfficer && <FirstStep group={group} memberCount={summary.memberCount} />}
-            <MyPosition />
+            {!isOfficer && <MyPosition />}
             <Figures summary={summary} />
             <PendingTotalsNote />
             <Sections />
             <LoanAlerts />
             <NextMeeting meeting={summary.nextMeeting} />
+            {/* An officer comes to work, so her own figures must not push the sections off the first screen. */}
+            {isOfficer && <MyPosition />}
             <SavingsChart months={summary.savingsByMonth} />
             <AboutGroup group={group} memberCount={summary.memberCount} />
         </Screen>
