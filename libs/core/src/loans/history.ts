@@ -4,7 +4,6 @@ import { byDate, originOf } from "../books/entries";
 import { versionsOf } from "../history/entry-facts";
 import { sumOf } from "../money/sum";
 import { standingRepaymentsOf } from "./checks";
-import { unpaidOf } from "./schedule";
 
 /** Its repayments, adjustments and every version of its terms, voided ones too, newest first. */
 export function loanHistoryOf(books: Books, loan: Loan): Entry[] {
@@ -21,11 +20,11 @@ export function earliestDatesOf(books: Books, loan: Loan): { repay: IsoDate; end
     return { repay, end };
 }
 
-export type ScheduleTotals = Record<"principal" | "interest" | "total" | "paid" | "unpaid", Paise>;
+export type ScheduleTotals = Record<"principal" | "interest" | "total" | "interestPaid", Paise>;
 
 export function scheduleTotalsOf(schedule: readonly Instalment[]): ScheduleTotals {
     const principal = sumOf(schedule, (row) => row.principalDue);
     const interest = sumOf(schedule, (row) => row.interestDue);
-    const paid = sumOf(schedule, (row) => row.paid);
-    return { principal, interest, total: principal + interest, paid, unpaid: sumOf(schedule, unpaidOf) };
+    const interestPaid = sumOf(schedule, (row) => row.interestPaid);
+    return { principal, interest, total: principal + interest, interestPaid };
 }

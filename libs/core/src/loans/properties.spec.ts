@@ -85,7 +85,7 @@ describe.each(["schedule", "balance"] as const)("with interest on the %s", (inte
             expect(splits.filter(({ interest, principal }) => interest < 0 || principal < 0)).toEqual([]);
             expect(splits.map((each) => each.interest + each.principal)).toEqual(repayments.map((each) => each.amount));
             expect(sumOf(splits, (each) => each.principal)).toBe(loan().amount - standing().outstanding);
-            expect(sumOf(splits, (each) => each.interest)).toBe(sumOf(standing().schedule, (row) => row.interestPaid));
+            expect(sumOf(splits, (each) => each.interest)).toBe(scheduleTotalsOf(standing().schedule).interestPaid);
             expect(verifyBooks(group.books.records())).toEqual([]);
         });
     });

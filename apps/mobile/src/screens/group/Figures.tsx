@@ -39,7 +39,7 @@ export function Figures({ summary }: { summary: Summary }) {
                     testID="group-owes"
                     label={t("group.groupOwes")}
                     amount={summary.loansReceivedOutstanding}
-                    onPress={() => navigation.navigate("Loans")}
+                    onPress={() => navigation.navigate("Loans", { direction: "received" })}
                 />
             )}
         </Tiles>

@@ -11,6 +11,7 @@ import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
 import { Subheading } from "../../components/Subheading";
 import { type Column, Table, type TableRow } from "../../components/Table";
+import { ValueRow } from "../../components/ValueRow";
 import { useTone } from "../../theme";
 
 /** A longer schedule opens at this many rows, from the last one paid. */
@@ -19,7 +20,8 @@ const ROWS_AT_FIRST = 12;
 const figure = (amount: Paise) => formatRupees(amount, { alwaysPaise: true, bare: true });
 
 /** Columns share the width by their longest figure, so that lakhs fit on one line too. */
-const widthOf = (total: Paise) => Math.max(figure(total).length, 8);
+const widthOf = (rows: Instalment[], amountOf: (row: Instalment) => Paise) =>
+    Math.max(8, ...rows.map((row) => figure(amountOf(row)).length));
 
 const tones = {
     due: "neutral",
@@ -60,12 +62,18 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
 
     const columns: Column[] = [
         { title: t("loans.schedule.dueDate"), flex: 12 },
-        { title: t("loans.principal"), flex: Math.max(widthOf(totals.principal), 9) },
-        { title: t("loans.interest"), flex: widthOf(totals.interest) },
+        {
+            title: t("loans.principal"),
+            flex: Math.max(
+                9,
+                widthOf(schedule, (row) => row.principalDue)
+            ),
+        },
+        { title: t("loans.interest"), flex: widthOf(schedule, (row) => row.interestDue) },
         ...(isPreview
-            ? [{ title: t("loans.schedule.instalment"), flex: Math.max(widthOf(totals.total), 10) }]
+            ? [{ title: t("loans.schedule.instalment"), flex: Math.max(10, widthOf(schedule, unpaidOf)) }]
             : [
-                  { title: t("loans.schedule.paid"), flex: widthOf(totals.paid) },
+                  { title: t("loans.schedule.paid"), flex: widthOf(schedule, (row) => row.paid) },
                   { title: t("loans.schedule.status"), flex: 9 },
               ]),
     ];
@@ -86,17 +94,11 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
                 reason: reasons[row.index - 1] ?? "",
             }),
     });
-    const sums = [totals.principal, totals.interest, isPreview ? totals.total : totals.paid];
-    const totalRow = { key: "total", strong: true, cells: [t("common.total"), ...sums.map(figure)] };
 
     return (
         <View>
             <Subheading trailing={<Hint>{t("loans.schedule.inRupees")}</Hint>}>{t("loans.schedule.title")}</Subheading>
-            <Table
-                label={t("loans.schedule.title")}
-                columns={columns}
-                rows={[...shown.map(rowOf), ...(isWhole ? [totalRow] : [])]}
-            />
+            <Table label={t("loans.schedule.title")} columns={columns} rows={shown.map(rowOf)} />
             {shown.some(({ projected }) => projected) && (
                 <Block>
                     <Hint>{t("loans.schedule.projected")}</Hint>
@@ -109,6 +111,14 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
                     label={t("loans.schedule.showAll", { number: schedule.length })}
                     onPress={() => setShowsAll(true)}
                 />
+            )}
+            {isPreview ? (
+                <ValueRow strong label={t("loans.schedule.totalToRepay")} amount={totals.total} />
+            ) : (
+                <>
+                    <ValueRow label={t("loans.form.totalInterest")} amount={totals.interest} />
+                    <ValueRow label={t("loans.schedule.interestPaid")} amount={totals.interestPaid} />
+                </>
             )}
         </View>
     );

@@ -48,7 +48,7 @@ export function LoanFigures({ loan, standing }: { loan: Loan; standing: LoanStan
                 label={t("loans.overdue")}
                 amount={overdueAmount}
                 tone={isLate ? "error" : undefined}
-                note={isLate ? lateText(t, daysLate) : undefined}
+                note={isLate ? lateText(t, daysLate) : t("loans.detail.nothingLate")}
             />
             {nextDue && (
                 <Tile

@@ -58,7 +58,9 @@ export function Loans({ navigation, route }: ScreenProps<"Loans">) {
                     />
                 </Block>
             )}
-            {overdueAmount > 0 && <ValueRow strong label={t("loans.overdue")} amount={overdueAmount} tone="error" />}
+            {overdueAmount > 0 && (
+                <ValueRow strong label={t("loans.list.totalOverdue")} amount={overdueAmount} tone="error" />
+            )}
             {open.length === 0 && ended.length > 0 && (
                 <Block>
                     <Hint centred>{t("loans.list.noneRunning")}</Hint>

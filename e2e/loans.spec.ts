@@ -1,0 +1,235 @@
+import {
+    button,
+    checkScreen,
+    chooseFromMenu,
+    chooseMember,
+    expect,
+    field,
+    goBack,
+    goOffline,
+    goOnline,
+    rupees,
+    t,
+    test,
+    text,
+} from "./support";
+import { instalment, inView, lend, openLoan, openLoans, refusal, save } from "./support/loans";
+
+const oldGroup = { formationDate: "2026-01-01", openingCash: rupees(50_000) };
+
+test.beforeEach(({ phones }) => phones.travelTo("2027-03-15"));
+
+test("acceptance 4 and 5: a loan's schedule, and a repayment that pays its first instalment", async ({
+    seed,
+    phones,
+}) => {
+    const group = await seed({ openingCash: rupees(2000) });
+    const page = await phones.openGroup(group);
+    await openLoans(page);
+    await expect(text(page, t("loans.list.empty.issued"))).toBeVisible();
+    await checkScreen(page, "loans-empty");
+    await button(page, t("loans.list.add")).click();
+    await chooseMember(page, "Asha");
+
+    await field(page, t("loans.form.principal")).fill("2,001");
+    await field(page, t("loans.form.monthlyRate")).fill("-1");
+    await field(page, t("loans.form.instalments")).fill("61");
+    await save(page);
+    await expect(refusal(page)).toHaveText([t("errors.input.negative"), t("errors.field.range", { min: 1, max: 60 })]);
+    await field(page, t("loans.form.monthlyRate")).fill("२");
+    await expect(field(page, t("loans.form.annualRate"))).toHaveValue("24");
+    await field(page, t("loans.form.annualRate")).fill("12");
+    await expect(field(page, t("loans.form.monthlyRate"))).toHaveValue("1");
+    await field(page, t("loans.form.instalments")).fill("3");
+    await save(page);
+    await expect(refusal(page)).toContainText(t("errors.code.insufficient_balance"));
+
+    await field(page, t("loans.form.principal")).fill("1,200");
+    await expect(inView(page, "loan-summary")).toHaveText(/₹412\D+₹24$/);
+    await checkScreen(page, "loan-form");
+    await expect(instalment(page, 1)).toHaveText(["1. 15/04/27", "400.00", "12.00", "412.00"]);
+    await expect(instalment(page, 2)).toHaveText(["2. 15/05/27", "400.00", "8.00", "408.00"]);
+    await expect(instalment(page, 3)).toHaveText(["3. 15/06/27", "400.00", "4.00", "404.00"]);
+    await instalment(page, 3).first().scrollIntoViewIfNeeded();
+    await checkScreen(page, "loan-form-schedule");
+    await save(page);
+
+    await button(page, t("loans.repay.action")).click();
+    await expect(field(page, t("common.amount"))).toHaveValue("412");
+    await field(page, t("common.amount")).fill("1224.01");
+    await save(page);
+    await expect(refusal(page)).toContainText(t("errors.detail.mostPayable", { amount: "₹1,224" }));
+    await field(page, t("common.amount")).fill("412");
+    const split = t("loans.detail.split", { interest: "₹12", principal: "₹400" });
+    await expect(inView(page, "split")).toContainText(split);
+    await checkScreen(page, "repayment");
+    await save(page);
+
+    await expect(inView(page, "outstanding")).toContainText("₹800");
+    await expect(inView(page, "still-payable")).toContainText("₹812");
+    const paid = t("loans.schedule.state.paid");
+    await expect(instalment(page, 1)).toHaveText(["1. 15/04/27", "400.00", "12.00", "412.00", paid]);
+    await checkScreen(page, "loan-detail");
+    await expect(inView(page, "entry-row").first()).toContainText(split);
+    await expect
+        .poll(() => group.get("/summary"))
+        .toMatchObject({ loansIssuedOutstanding: rupees(800), cashInHand: rupees(1212) });
+
+    await goBack(page);
+    await button(page, t("loans.list.add")).click();
+    await expect(field(page, t("loans.form.annualRate"))).toHaveValue("12");
+    await expect(field(page, t("loans.form.instalments"))).toHaveValue("3");
+});
+
+test("instalments are collected together, offline, and the ticks survive leaving", async ({ seed, phones }) => {
+    const group = await seed({ ...oldGroup, members: ["Asha", "सुनंदा बाळासाहेब देशमुख", "Rekha"] });
+    const [, second, third] = group.members;
+    await lend(group, { memberId: second.id });
+    await lend(group, { startDate: "2027-02-20" });
+    const closed = await lend(group, { memberId: third.id });
+    await group.write("addRepayment", { id: closed.id }, { amount: rupees(1224), date: "2027-02-10", mode: "cash" });
+    const page = await phones.openGroup(group);
+    await goOffline(page);
+    await openLoans(page);
+    await expect(inView(page, "loan-row")).toContainText([t("loans.daysLate", { days: 33 }), "Asha"]);
+    await expect(inView(page, "loan-row")).toHaveCount(2);
+    await button(page, t("loans.list.showClosed", { number: 1 })).click();
+    await expect(inView(page, "loan-row").last()).toContainText(t("loans.status.closed"));
+    await checkScreen(page, "loans");
+
+    await button(page, t("loans.collection.title")).click();
+    await save(page);
+    await expect(refusal(page)).toContainText(t("loans.collection.nothingTicked"));
+    await page.getByRole("checkbox", { name: t("loans.collection.tickAll") }).click();
+    await expect(inView(page, "collection-total")).toContainText("₹1,232");
+    const amended = field(page, t("loans.collection.amountOf", { name: second.name }));
+    await amended.fill("5000");
+    await save(page);
+    await expect(refusal(page)).toContainText(t("errors.detail.mostPayable", { amount: "₹1,224" }));
+    await checkScreen(page, "collection-refused");
+    await amended.fill("500");
+    await goBack(page);
+    await button(page, t("loans.collection.title")).click();
+    await expect(inView(page, "collection-total")).toContainText("₹912");
+    await checkScreen(page, "collection");
+    await save(page);
+
+    await expect(inView(page, "loan-row").first()).toContainText(t("common.pending"));
+    await goOnline(page);
+    await expect.poll(() => group.get("/summary")).toMatchObject({ loansIssuedOutstanding: rupees(1520) });
+    await button(page, t("loans.collection.title")).click();
+    await expect(inView(page, "collection-row")).toHaveCount(1);
+    await expect(amended).toHaveValue("");
+});
+
+test("a bank's loan is recorded, matched to its passbook and closed early", async ({ seed, phones }) => {
+    const group = await seed(oldGroup);
+    await group.write("addBankAccount", {}, { bankName: "Gramin Bank", accountLast4: "4821" });
+    const page = await phones.openGroup(group);
+    await openLoans(page);
+    await button(page, t("loans.list.add")).click();
+    await page.getByRole("radio", { name: t("loans.form.to.received") }).click();
+    await field(page, t("loans.form.lender")).fill("Maharashtra Gramin Bank");
+    await field(page, t("loans.form.principal")).fill("10,00,000");
+    await field(page, t("loans.form.annualRate")).fill("12");
+    await field(page, t("loans.form.instalments")).fill("50");
+    await save(page);
+
+    await expect(inView(page, "outstanding")).toContainText("₹10,00,000");
+    await chooseFromMenu(page, t("loans.adjust.action"));
+    await field(page, t("loans.adjust.interest")).fill("10,019");
+    await field(page, t("common.reason")).fill("Passbook");
+    await checkScreen(page, "adjust-interest");
+    await save(page);
+    const why = t("loans.schedule.change.adjusted", { amount: "₹10,000", reason: "Passbook" });
+    await expect(instalment(page, 1).last()).toHaveText(why);
+    await checkScreen(page, "loan-detail-received");
+
+    await chooseFromMenu(page, t("loans.close.action"));
+    await expect(text(page, t("loans.close.tick", { amount: "₹10,10,019" }))).toBeVisible();
+    await save(page);
+    await expect(refusal(page)).toContainText(t("errors.code.insufficient_balance"));
+    await checkScreen(page, "close-early");
+    const [{ id: bank }] = (await group.get("/bank-accounts")).items;
+    const transfer = {
+        kind: "transfer",
+        from: "cash",
+        to: bank,
+        amount: rupees(10_019),
+        date: phones.today(),
+    } as const;
+    await group.write("addTransaction", {}, transfer);
+    await expect(page.getByRole("radio", { name: "₹10,10,019" })).toBeVisible();
+    await save(page);
+
+    await expect(text(page, t("loans.detail.closed"))).toBeVisible();
+    await expect(instalment(page, 2).last()).toHaveText(t("loans.schedule.change.closedEarly", { amount: "₹9,800" }));
+    await checkScreen(page, "loan-detail-closed");
+    await button(page, t("loans.schedule.showAll", { number: 50 })).click();
+    await instalment(page, 50).first().scrollIntoViewIfNeeded();
+    await checkScreen(page, "loan-detail-total");
+    await expect.poll(() => group.get("/summary")).toMatchObject({ loansReceivedOutstanding: 0, bankBalance: 0 });
+});
+
+test("a loan is corrected, paid from savings and written off; another is voided", async ({ seed, phones }) => {
+    const group = await seed({ ...oldGroup, members: [{ name: "Asha", openingSavings: rupees(8000) }, "Meena"] });
+    await lend(group, { principal: rupees(1000), annualRatePct: 24, instalments: 10, startDate: "2027-02-20" });
+    await lend(group, { memberId: group.members[1].id, interestBasis: "balance", startDate: "2027-02-10" });
+    const page = await phones.openGroup(group);
+    await openLoans(page);
+    await openLoan(page, "Asha");
+    await chooseFromMenu(page, t("loans.correct"));
+    await field(page, t("common.reason")).fill("A zero was missed");
+    await save(page);
+    await expect(refusal(page)).toHaveText(t("loans.form.unchanged"));
+    await field(page, t("loans.form.principal")).fill("10000");
+    await save(page);
+    await expect(inView(page, "outstanding")).toContainText("₹10,000");
+
+    await chooseFromMenu(page, t("loans.setOff.action"));
+    await expect(inView(page, "split")).toContainText(t("loans.repay.outstandingAfter", { amount: "₹2,200" }));
+    await checkScreen(page, "set-off");
+    await save(page);
+    await expect(inView(page, "outstanding")).toContainText("₹2,200");
+    await chooseFromMenu(page, t("loans.writeOff.action"));
+    await field(page, t("common.reason")).fill("Moved away");
+    await checkScreen(page, "write-off");
+    await button(page, t("loans.writeOff.confirm", { amount: "₹2,200" })).click();
+    await expect(text(page, t("loans.detail.closed"))).toBeVisible();
+    await inView(page, "entry-row").last().scrollIntoViewIfNeeded();
+    await checkScreen(page, "loan-history");
+
+    await goBack(page);
+    await openLoan(page, "Meena");
+    await checkScreen(page, "loan-detail-overdue");
+    await chooseFromMenu(page, t("loans.void.action"));
+    await field(page, t("common.reason")).fill("Never given");
+    await button(page.getByRole("dialog"), t("loans.void.action")).click();
+    await expect(inView(page, "entry-row")).toContainText(t("common.voided", { reason: "Never given" }));
+    await expect
+        .poll(() => group.get("/summary"))
+        .toMatchObject({ loansIssuedOutstanding: 0, totalSavings: 0, cashInHand: rupees(40_000) });
+});
+
+test("a member finds a loan and sees it, with nothing that writes", async ({ seed, phones }) => {
+    const group = await seed(oldGroup);
+    await lend(group);
+    await lend(group, { memberId: group.members[1].id });
+    const page = await phones.openGroup(group, { as: group.members[2] });
+    await openLoans(page);
+    await expect(button(page, t("loans.list.add"))).toHaveCount(0);
+    await button(page, t("loans.collection.viewTitle")).click();
+    await expect(text(page, t("loans.collection.allOverdue", { amount: "₹820" }))).toHaveCount(2);
+    await expect(page.getByRole("checkbox")).toHaveCount(0);
+    await goBack(page);
+
+    await button(page, t("common.search")).click();
+    await page.getByRole("searchbox").fill("mee");
+    await expect(inView(page, "loan-row")).toHaveCount(1);
+    await openLoan(page, "Meena");
+    await expect(inView(page, "overdue")).toContainText("₹820");
+    await expect(button(page, t("loans.repay.action"))).toHaveCount(0);
+    await button(page, t("common.menu")).click();
+    await expect(page.getByRole("menuitem")).toContainText([t("loans.detail.openMember")]);
+    await expect(page.getByRole("menuitem")).toHaveCount(1);
+});
