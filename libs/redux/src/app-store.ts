@@ -1,10 +1,11 @@
 import { type Books, todayInIndia, withoutCollisions } from "@shg/core";
 import type { Command, Id, Language } from "@shg/types";
 import type { Device } from "./device";
-import { type Rejected, rejected, type Result } from "./errors";
+import type { Rejected, Result } from "./errors";
 import { discard, keepStanding, resend, saveTheRest } from "./outbox/repairs";
 import { type Judgement, preview, refused, submit } from "./outbox/submit";
 import type { Ports } from "./ports";
+import { dismissStranded } from "./recovery/dismiss-stranded";
 import { resendStranded } from "./recovery/resend-stranded";
 import { Session } from "./session/session";
 import type { Workspace } from "./session/workspace";
@@ -81,11 +82,7 @@ export function createAppStore(ports: Ports) {
         saveTheRest: signedIn(saveTheRest),
         keepStanding: signedIn(keepStanding),
         resendStranded: signedIn(resendStranded),
-        dismissStranded: signedIn(async (workspace): Promise<Result> => {
-            const isDismissed = await workspace.copy?.stranded.dismiss();
-            workspace.publish();
-            return isDismissed ? { ok: true } : rejected("storage_failed");
-        }),
+        dismissStranded: signedIn(dismissStranded),
         dismissQueueDamage: signedIn(async (workspace): Promise<Result> => {
             workspace.queue.wasDamaged = false;
             workspace.publish();

@@ -2,10 +2,16 @@ import type { CommandContext } from "@shg/core";
 import type { Id } from "@shg/types";
 import type { Device } from "../device";
 import { StrandedRecords } from "../recovery/stranded-records";
+import type { Stranded } from "../state/sync-slice";
 import { names, type Owner } from "../storage/names";
 import { OpenGroup } from "./open-group";
 import type { Segment } from "./segment";
 import { SegmentLog } from "./segment-log";
+
+/** A group that the server lacks cannot be fetched again after signing out. No server's history continues from this. */
+function standInFor({ records }: Stranded): Segment {
+    return { since: 0, revision: 1, mark: "stranded", role: "officer", whole: true, records };
+}
 
 /** Keeps the open group's books in memory and its stored copy in step. */
 export class GroupCopy {
@@ -33,7 +39,8 @@ export class GroupCopy {
         );
         const stranded = new StrandedRecords(device, names.stranded(owner, id));
         await stranded.read();
-        return new GroupCopy(device, log, new OpenGroup(id, stored, contextAt), stranded);
+        const segments = stored.length === 0 && stranded.current?.gone ? [standInFor(stranded.current)] : stored;
+        return new GroupCopy(device, log, new OpenGroup(id, segments, contextAt), stranded);
     }
 
     get id(): Id {

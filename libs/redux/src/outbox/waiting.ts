@@ -1,5 +1,5 @@
-import { newIdOf } from "@shg/core";
-import type { Id } from "@shg/types";
+import { EXTERNAL, isEntry, isStanding, movesMoney, newIdOf } from "@shg/core";
+import type { BookRecord, Id } from "@shg/types";
 import type { Verdict } from "./overlay";
 import { isAcknowledged, type QueuedItem } from "./queued-item";
 
@@ -14,16 +14,25 @@ function idsCreatedBy({ command, createdId, records = [] }: QueuedItem): Id[] {
     return [newId, createdId ?? newId, ...rows.map((row) => row.id)];
 }
 
+/** False only if it is known to do nothing but spend. */
+function mayBringMoney({ records = [] }: QueuedItem): boolean {
+    const spends = (record: BookRecord) =>
+        isEntry(record) && isStanding(record) && movesMoney(record) && record.to === EXTERNAL;
+    return records.length === 0 || !records.every(spends);
+}
+
 /** The items held back because they name a record of a failed or waiting item before them, or need its money. */
 export function waitingIds(items: readonly QueuedItem[], verdictOn: (id: Id) => Verdict | undefined): Set<Id> {
     const waiting = new Set<Id>();
     const missingIds = new Set<Id>();
     const troubledGroups = new Set<Id>();
+    const shortGroups = new Set<Id>();
 
     function dependsOnTrouble({ command }: QueuedItem): boolean {
         const verdict = verdictOn(command.id);
         if (verdict?.is === "arrived") return false;
-        if (verdict?.is === "refused" && shortfalls.has(verdict.error.code)) return true;
+        const isShort = verdict?.is === "refused" && shortfalls.has(verdict.error.code);
+        if (isShort && shortGroups.has(command.groupId)) return true;
         return (JSON.stringify(command).match(uuids) ?? []).some((id) => missingIds.has(id));
     }
 
@@ -34,6 +43,7 @@ export function waitingIds(items: readonly QueuedItem[], verdictOn: (id: Id) => 
             waiting.add(id);
         }
         troubledGroups.add(groupId);
+        if (mayBringMoney(item)) shortGroups.add(groupId);
         for (const created of idsCreatedBy(item)) missingIds.add(created);
     }
     return waiting;

@@ -82,10 +82,14 @@ describe("a server restored from an older backup", () => {
         expect(serverSummary().totalSavings).toBe(5100);
     });
 
-    it("that lacks the whole group gets it back from the phone", async () => {
-        const { api, asha, clock, serverSummary } = await restored();
+    it("that lacks the whole group gets it back from the phone, even after a sign-out", async () => {
+        const { api, asha, clock, groupId, serverSummary } = await restored();
         const before = asha.summary;
         api.ledger.restore(new Map());
+        await asha.app.refresh();
+        await asha.app.signOut();
+        await signIn(api, asha, phones.asha);
+        await asha.app.openGroup(groupId);
         await asha.app.refresh();
         expect(asha.state).toMatchObject({
             sync: { stranded: { gone: true } },
@@ -95,5 +99,15 @@ describe("a server restored from an older backup", () => {
         expect(await asha.app.resendStranded(false)).toEqual({ ok: true, refusals: new Map() });
         await clock.advance(10_000);
         expect([serverSummary(), asha.summary, asha.status.serverRestored]).toEqual([before, before, false]);
+    });
+
+    it("that lacks the whole group can be let go of, knowingly", async () => {
+        const { api, asha, clock } = await restored();
+        api.ledger.restore(new Map());
+        await asha.app.refresh();
+        await asha.app.dismissStranded();
+        await clock.advance(10_000);
+        expect(asha.state.groups).toMatchObject({ list: [], openStatus: "none", lostAccessTo: null });
+        expect([...asha.stored.books.keys()].filter((name) => !name.startsWith("queue."))).toEqual([]);
     });
 });

@@ -4,8 +4,7 @@ import { removeCopies } from "../books/remove-copies";
 import type { Device } from "../device";
 import { rejected, type Result } from "../errors";
 import { sessionChanged, userLeft } from "../state/session-slice";
-import { succeeds } from "../storage/attempts";
-import { keys, names, ownerOf } from "../storage/names";
+import { names, ownerOf } from "../storage/names";
 import { clientOf } from "../sync/link";
 import { StoredSession } from "./stored-session";
 import { type Account, Workspace } from "./workspace";
@@ -75,13 +74,12 @@ export class Session {
     async signOut(): Promise<void> {
         const { workspace } = this;
         if (!workspace) return;
-        const { ports, turns } = this.device;
         void workspace.link.ask((client) => client.signOut());
         this.leave();
+        workspace.directory.setOpen(null);
         await Promise.all([
             this.stored.change({ account: undefined }),
             this.stored.forgetToken(),
-            turns.settings.take(() => succeeds(() => ports.storage.removeItem(keys.groups(workspace.owner)))),
             removeCopies(this.device, () => true),
         ]);
         this.showSettings();

@@ -104,10 +104,14 @@ export class Workspace {
         void this.puller.wake();
     }
 
-    /** Clears the group from the phone. Her unsent entries stay, and fail where she can see them. */
-    async loseAccess(id: Id): Promise<void> {
-        if (this.isClosed) return;
+    loseAccess(id: Id): Promise<void> {
         this.dispatch(groupsChanged({ lostAccessTo: this.directory.find(id)?.name ?? null }));
+        return this.forgetGroup(id);
+    }
+
+    /** Clears the group from the phone. Her unsent entries stay, and fail where she can see them. */
+    async forgetGroup(id: Id): Promise<void> {
+        if (this.isClosed) return;
         if (this.directory.openId === id) await this.openGroup(null);
         this.queue.note((items) => items.filter((item) => item.command.groupId !== id || !isAcknowledged(item)));
         await removeCopies(this.device, (name) => name.startsWith(names.groupCopies(this.owner, id)));

@@ -38,8 +38,9 @@ export function StrandedRecords({ navigation }: ScreenProps<"StrandedRecords">) 
     async function dismiss(): Promise<void> {
         const result = await app.dismissStranded();
         setAsking(false);
-        if (result.ok) navigation.goBack();
-        else showErrorToast(errorText(t, result.error));
+        if (!result.ok) showErrorToast(errorText(t, result.error));
+        // A group that is let go of takes this screen with it.
+        else if (!stranded?.gone) navigation.goBack();
     }
 
     const renderItem = ({ command, subject }: StrandedItem) => {
@@ -67,7 +68,7 @@ export function StrandedRecords({ navigation }: ScreenProps<"StrandedRecords">) 
                     onPress={() => void resend()}
                 />
             )}
-            {!stranded?.gone && <Button {...forget} mode="text" disabled={isSending} onPress={() => setAsking(true)} />}
+            <Button {...forget} mode="text" disabled={isSending} onPress={() => setAsking(true)} />
         </>
     );
     const nothingMissing = {
