@@ -11,6 +11,7 @@ import { duesListOf } from "../savings/dues-list";
 import { registerOf } from "../savings/register";
 import { sheetRowsOf } from "../savings/sheet";
 import { entryReply, loanDetailReply, loanReply, transactionKindOf, transactionReply } from "./entry-replies";
+import { auditTrailReply, historyFiguresReply, statementsReply } from "./history-replies";
 import { pageOfEntries, pageOfRecords } from "./pages";
 import { passbookReply } from "./passbook-reply";
 import type { Reading, Viewer } from "./reading";
@@ -57,6 +58,9 @@ const readers: Readers = {
         };
         return pageOfEntries(reading.books, query, isListed, (entry) => transactionReply(reading, entry));
     },
+    historyFigures: (reading, _, query) => historyFiguresReply(reading, query),
+    statements: (reading, _, query) => statementsReply(reading, query),
+    auditTrail: (reading, _, query) => auditTrailReply(reading, query),
     entries: (reading, _, query) =>
         pageOfEntries(
             reading.books,

@@ -9,12 +9,15 @@ import {
     memberReplySchema,
     summarySchema,
 } from "../replies/group";
+import { changeReplySchema, historyFiguresSchema } from "../replies/history";
 import { loanDetailReplySchema, loanReplySchema } from "../replies/loans";
 import { passbookLineSchema, passbookOpeningSchema } from "../replies/passbook";
 import { reportSchema } from "../replies/reports";
 import { contributionReplySchema, duesListSchema, registerSchema, sheetRowSchema } from "../replies/savings";
+import { statementsSchema } from "../replies/statements";
 import { transactionQuerySchema } from "../requests/accounts";
 import { pageQuerySchema } from "../requests/common";
+import { auditTrailQuerySchema, historyFiguresQuerySchema, statementsQuerySchema } from "../requests/history";
 import { reportQuerySchema } from "../requests/reports";
 import { registerQuerySchema } from "../requests/savings";
 import { get, nothing, pageOf, type PathParams } from "./route";
@@ -64,6 +67,24 @@ export const readRoutes = {
         "Transactions",
         transactionQuerySchema,
         pageOf(transactionReplySchema)
+    ),
+    historyFigures: get(
+        "/groups/:groupId/history-figures",
+        "Opening, in, out and closing for an account and period",
+        historyFiguresQuerySchema,
+        historyFiguresSchema
+    ),
+    statements: get(
+        "/groups/:groupId/statements",
+        "Receipts and payments, income and expenses, and the balance sheet",
+        statementsQuerySchema,
+        statementsSchema
+    ),
+    auditTrail: get(
+        "/groups/:groupId/audit-trail",
+        "Voids, corrections, back-dated entries and edits, the latest first",
+        auditTrailQuerySchema,
+        pageOf(changeReplySchema)
     ),
     entries: get("/groups/:groupId/entries", "Entries of every kind", pageQuerySchema, pageOf(entryReplySchema)),
 

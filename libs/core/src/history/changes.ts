@@ -1,0 +1,85 @@
+import type { AuditItem, ChangeType, EditableRecord, Entry, Id, Paise } from "@shg/types";
+import type { Books } from "../books/books";
+import { compareText } from "../books/entries";
+import { mustFindEntry } from "../books/lookup";
+
+export type FieldChange = Pick<AuditItem, "field" | "earlier" | "value" | "effectiveMonth">;
+
+interface Stamp {
+    /** Unique, and sorts by time. */
+    key: string;
+    at: string;
+    authorId: Id;
+}
+
+interface BatchChange {
+    type: "void" | "backDated";
+    entry: Entry;
+    /** With the rest of its batch, where they were written or voided together. */
+    entries: Entry[];
+    amount: Paise;
+}
+
+export type Change = Stamp &
+    (
+        | BatchChange
+        | { type: "correction"; entry: Entry; earlier: Entry }
+        | { type: "edit"; record: EditableRecord; fields: FieldChange[] }
+    );
+
+/** A day in India ends at 18:30 UTC. Compared as text, since every entry in the books is asked. */
+function isBackDated(entry: Entry): boolean {
+    if (entry.replaces || (entry.kind === "loan" && entry.opening)) return false;
+    return entry.createdAt >= `${entry.date}T18:30`;
+}
+
+function entryChanges(books: Books): Change[] {
+    const changes: Change[] = [];
+    const batches = new Map<string, BatchChange>();
+    const note = (type: "void" | "backDated", entry: Entry, at: string, authorId: Id) => {
+        // A count and its booked difference are not amounts to add up.
+        const batchId = entry.kind === "balanceCheck" ? undefined : entry.batchId;
+        const key = `${at}_${type}_${batchId ? `batch_${batchId}` : entry.id}`;
+        const batch = batchId === undefined ? undefined : batches.get(key);
+        if (batch) {
+            batch.entries.push(entry);
+            batch.amount += entry.amount;
+        } else {
+            const change = { type, key, at, authorId, entry, entries: [entry], amount: entry.amount };
+            if (batchId) batches.set(key, change);
+            changes.push(change);
+        }
+    };
+    for (const entry of books.entries.values()) {
+        const { createdAt: at, authorId } = entry;
+        if (entry.void && !entry.replacedBy) note("void", entry, entry.void.at, entry.void.authorId);
+        if (isBackDated(entry)) note("backDated", entry, at, authorId);
+        if (entry.replaces) {
+            const earlier = mustFindEntry(books, entry.replaces);
+            changes.push({ type: "correction", key: `${at}_correction_${entry.id}`, at, authorId, entry, earlier });
+        }
+    }
+    return changes;
+}
+
+/** One for each save, with all the fields that it changed. */
+function editsOf(record: EditableRecord): Change[] {
+    const edits = new Map<string, Change & { type: "edit" }>();
+    for (const item of record.audit) {
+        const { at, authorId } = item;
+        const key = `${at}_edit_${record.id}_${authorId}`;
+        const edit = edits.get(key);
+        if (edit) edit.fields.push(item);
+        else edits.set(key, { type: "edit", key, at, authorId, record, fields: [item] });
+    }
+    return [...edits.values()];
+}
+
+/** Every void, correction, back-dated entry and edit, the latest first. */
+export function changesOf(books: Books, type?: ChangeType): Change[] {
+    const { group, members, bankAccounts, meetings, activities } = books;
+    const edited = [group, ...members.values(), ...bankAccounts.values(), ...meetings.values(), ...activities.values()];
+    return [...entryChanges(books), ...edited.flatMap(editsOf)]
+        .filter((change) => type === undefined || change.type === type)
+        .sort((one, other) => compareText(other.key, one.key));
+}
