@@ -28,6 +28,8 @@ function text(max: number) {
 export const typed = {
     /** Paise, above zero. */
     amount: () => parsed(parseAmount).refine((paise) => paise > 0, { error: () => i18n.t("errors.input.zero") }),
+    /** Paise; zero must be typed. */
+    amountFromZero: () => parsed(parseAmount),
     /** Paise; blank is zero. */
     amountOrZero: () => parsed(parseAmount, { value: 0 }),
     rate: () => parsed(parseRate),

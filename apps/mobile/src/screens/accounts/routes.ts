@@ -1,9 +1,19 @@
-import type { Id } from "@shg/types";
+import type { AccountId, Id } from "@shg/types";
+import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
+import { BankAndCash } from "./BankAndCash";
+import type { Move } from "./moves";
 
 export type AccountsParams = {
     BankAndCash: undefined;
     BankAccountForm: { accountId?: Id } | undefined;
+    TransactionForm: { move: Move; account?: AccountId };
+    BalanceCheck: { account?: AccountId } | undefined;
 };
 
-export const accountsScreens: ScreenTable<AccountsParams> = {};
+export const accountsScreens: ScreenTable<AccountsParams> = {
+    BankAndCash,
+    BankAccountForm: onDemand(async () => (await import("./BankAccountForm")).BankAccountForm),
+    TransactionForm: onDemand(async () => (await import("./TransactionForm")).TransactionForm),
+    BalanceCheck: onDemand(async () => (await import("./BalanceCheck")).BalanceCheck),
+};

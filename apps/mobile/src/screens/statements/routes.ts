@@ -1,7 +1,13 @@
+import type { Figure } from "@shg/core";
+import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
 
 export type StatementsParams = {
     Statements: undefined;
+    FigureEntries: Figure & { period: string };
 };
 
-export const statementsScreens: ScreenTable<StatementsParams> = {};
+export const statementsScreens: ScreenTable<StatementsParams> = {
+    Statements: onDemand(async () => (await import("./Statements")).Statements),
+    FigureEntries: onDemand(async () => (await import("./FigureEntries")).FigureEntries),
+};

@@ -1,0 +1,83 @@
+import { CASH } from "@shg/core";
+import { useBooks, useToday } from "@shg/redux";
+import { categorySchema, depositCategorySchema, withdrawalCategorySchema } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import * as z from "zod";
+import { AccountField } from "../../components/fields/AccountField";
+import { ChoiceField } from "../../components/fields/ChoiceField";
+import { DateField } from "../../components/fields/DateField";
+import { AmountField, TextField } from "../../components/fields/TextField";
+import { FormScreen } from "../../components/FormScreen";
+import { Hint } from "../../components/Hint";
+import { typed } from "../../forms/typed";
+import { useCommandForm } from "../../forms/use-command-form";
+import { i18n } from "../../i18n";
+import type { ScreenProps } from "../../navigation/types";
+import { defaultEnds, type End, moves } from "./moves";
+import { useOpenBanks } from "./use-open-banks";
+
+const schema = z
+    .object({
+        amount: typed.amount(),
+        category: categorySchema.optional(),
+        from: typed.chosen(),
+        to: typed.chosen(),
+        date: typed.date(),
+        note: typed.note(),
+    })
+    .refine(({ from, to }) => from !== to, { path: ["to"], error: () => i18n.t("accounts.sameAccount") });
+
+/** A difference is booked only from a count, so those two categories are not offered. */
+const categories = {
+    deposit: { offered: depositCategorySchema.exclude(["countExcess"]).options, usual: "otherIncome" },
+    withdrawal: { offered: withdrawalCategorySchema.exclude(["countShortage"]).options, usual: "otherExpense" },
+    transfer: undefined,
+} as const;
+
+export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
+    const { t } = useTranslation();
+    const { move, account } = route.params;
+    const { kind, from, to } = moves[move];
+    const category = categories[kind];
+    const openBanks = useOpenBanks();
+    const booksStartDate = useBooks((books) => books.group.booksStartDate);
+    const form = useCommandForm({
+        schema,
+        defaults: {
+            amount: "",
+            category: category?.usual,
+            ...defaultEnds(move, openBanks, account),
+            date: useToday(),
+            note: "",
+        },
+        command: (values) => ({ name: "addTransaction", params: {}, body: { kind, ...values } }),
+    });
+    const { control } = form;
+    const endField = (name: "from" | "to", end: End) =>
+        (end === "any" || end === "bank") && (
+            <AccountField
+                control={control}
+                name={name}
+                label={t(`entries.field.${name}`)}
+                except={end === "bank" ? CASH : undefined}
+            />
+        );
+    return (
+        <FormScreen title={t(`accounts.move.${move}`)} form={form}>
+            <Hint>{t(`accounts.hint.${kind}`)}</Hint>
+            <AmountField control={control} name="amount" label={t("common.amount")} autoFocus />
+            {category && (
+                <ChoiceField
+                    control={control}
+                    name="category"
+                    label={t("entries.field.category")}
+                    options={category.offered.map((value) => ({ value, label: t(`entries.category.${value}`) }))}
+                />
+            )}
+            {endField("from", from)}
+            {endField("to", to)}
+            <DateField control={control} name="date" label={t("common.date")} min={booksStartDate} />
+            <TextField control={control} name="note" label={t("common.note")} optional />
+        </FormScreen>
+    );
+}

@@ -1,0 +1,70 @@
+import { accountOf, batchOf, movesMoney } from "@shg/core";
+import { useBooks, useIsOfficer } from "@shg/redux";
+import { accountName, authorName, formatDate, formatMoment } from "@shg/translations";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Button";
+import { List } from "../../components/List";
+import { ListRow } from "../../components/ListRow";
+import { MissingRecord } from "../../components/MissingRecord";
+import { Screen } from "../../components/Screen";
+import { Subheading } from "../../components/Subheading";
+import { ValueRow } from "../../components/ValueRow";
+import type { ScreenProps } from "../../navigation/types";
+import { EntryRow } from "./EntryRow";
+import { VoidDialog } from "./VoidDialog";
+
+export function BatchDetail({ route }: ScreenProps<"BatchDetail">) {
+    const { t } = useTranslation();
+    const { batchId } = route.params;
+    const isOfficer = useIsOfficer();
+    const [isVoiding, setVoiding] = useState(false);
+    const batch = useBooks(
+        (books) => {
+            const found = batchOf(books, batchId);
+            if (!found) return undefined;
+            const accountIds = new Set(found.entries.flatMap((entry) => accountOf(entry) ?? []));
+            const accounts = [...accountIds].map((id) => accountName(t, id, books)).join(", ");
+            return { ...found, accounts, author: authorName(t, books, found.first.authorId) };
+        },
+        [t, batchId]
+    );
+    if (!batch) return <MissingRecord title={t("entries.detail.title")} />;
+
+    const { first, entries } = batch;
+    const header = (
+        <>
+            <ListRow
+                icon="account-edit-outline"
+                title={t("entries.detail.entered", { name: batch.author })}
+                description={formatMoment(t, first.createdAt)}
+            />
+            <ValueRow label={t("common.date")} value={formatDate(t, first.date)} />
+            <ValueRow label={t("common.account")} value={batch.accounts || t("entries.detail.noMoney")} />
+            {entries.some(movesMoney) && (
+                <ValueRow strong label={t("common.total")} amount={batch.net} flow="signed" testID="batch-total" />
+            )}
+            <Subheading>{t("entries.count", { number: entries.length })}</Subheading>
+        </>
+    );
+    const voidAll = isOfficer && batch.hasStanding && (
+        <Button
+            mode="outlined"
+            destructive
+            icon="cancel"
+            label={t("entries.void.all")}
+            onPress={() => setVoiding(true)}
+        />
+    );
+    return (
+        <Screen title={t(`entries.batch.${batch.kind}`)} body="list" footer={voidAll}>
+            <List
+                items={entries}
+                keyOf={(entry) => entry.id}
+                renderItem={(entry) => <EntryRow entry={entry} hideDate={entry.date === first.date} />}
+                header={header}
+            />
+            {isVoiding && <VoidDialog target={{ batchId }} onClose={() => setVoiding(false)} />}
+        </Screen>
+    );
+}

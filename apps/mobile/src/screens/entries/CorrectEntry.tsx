@@ -1,0 +1,45 @@
+import { correctionFrom } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { describeEntry } from "@shg/translations";
+import type { Entry, Id } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { TextField } from "../../components/fields/TextField";
+import { FormScreen } from "../../components/FormScreen";
+import { Hint } from "../../components/Hint";
+import { MissingRecord } from "../../components/MissingRecord";
+import { useCommandForm } from "../../forms/use-command-form";
+import type { ScreenProps } from "../../navigation/types";
+import { correctionDefaults, correctionFormSchema } from "./correction-form";
+import { CorrectionFields } from "./CorrectionFields";
+
+function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacementId: Id) => void }) {
+    const { t } = useTranslation();
+    const { text } = useBooks((books) => describeEntry(t, books, entry), [t, entry]);
+    const form = useCommandForm({
+        schema: correctionFormSchema(entry),
+        defaults: correctionDefaults(entry),
+        command: ({ reason, ...edited }) => ({
+            name: "correctEntry",
+            params: { id: entry.id },
+            body: { ...correctionFrom(entry, edited), reason },
+        }),
+        savedText: t("entries.correct.done"),
+        onSaved,
+    });
+    return (
+        <FormScreen title={t("entries.correct.title")} subtitle={text} form={form}>
+            <Hint>{t("entries.correct.hint")}</Hint>
+            <CorrectionFields entry={entry} control={form.control} />
+            <TextField control={form.control} name="reason" label={t("entries.correct.reason")} />
+        </FormScreen>
+    );
+}
+
+/** Correct, for every kind of entry but a loan. */
+export function CorrectEntry({ route, navigation }: ScreenProps<"CorrectEntry">) {
+    const { t } = useTranslation();
+    const { entryId } = route.params;
+    const entry = useBooks((books) => books.entries.get(entryId), [entryId]);
+    if (!entry) return <MissingRecord title={t("entries.correct.title")} />;
+    return <CorrectionForm entry={entry} onSaved={(id) => navigation.popTo("EntryDetail", { entryId: id })} />;
+}

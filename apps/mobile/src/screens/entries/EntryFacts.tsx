@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { accountOf, batchKindOf, loanBehind, memberBehind, nameBehind } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { accountName, describeCheck, formatDate } from "@shg/translations";
+import type { Entry } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { ValueRow } from "../../components/ValueRow";
+
+/** An entry's label and value rows, each leading on to what it names. */
+export function EntryFacts({ entry }: { entry: Entry }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { batchId } = entry;
+    const { name, memberId, loan, split, batchKind, account, destination } = useBooks(
+        (books) => {
+            const accountId = entry.kind === "balanceCheck" ? entry.accountId : accountOf(entry);
+            return {
+                name: nameBehind(books, entry),
+                memberId: memberBehind(books, entry),
+                loan: loanBehind(books, entry),
+                split: entry.kind === "repayment" ? books.replayOf(entry.loanId)?.splits.get(entry) : undefined,
+                batchKind: batchId && batchKindOf(books, batchId),
+                account: accountId ? accountName(t, accountId, books) : t("entries.detail.noMoney"),
+                destination: entry.kind === "transfer" && accountName(t, entry.to, books),
+            };
+        },
+        [t, entry]
+    );
+    return (
+        <>
+            {memberId && (
+                <ValueRow
+                    label={t("common.member")}
+                    value={name}
+                    onPress={() => navigation.navigate("MemberProfile", { memberId })}
+                />
+            )}
+            {loan?.direction === "received" && <ValueRow label={t("entries.field.lenderName")} value={name} />}
+            {entry.kind === "activityEntry" && (
+                <ValueRow
+                    label={t("entries.field.activityId")}
+                    value={name}
+                    onPress={() => navigation.navigate("ActivityDetail", { activityId: entry.activityId })}
+                />
+            )}
+            <ValueRow label={t("common.date")} value={formatDate(t, entry.date)} />
+            <ValueRow label={t(destination ? "entries.field.from" : "common.account")} value={account} />
+            {destination && <ValueRow label={t("entries.field.to")} value={destination} />}
+            {entry.kind === "balanceCheck" && (
+                <>
+                    <ValueRow label={t("accounts.check.books")} amount={entry.expected} />
+                    <ValueRow label={t("accounts.check.real")} value={describeCheck(t, entry)} />
+                </>
+            )}
+            {split && (
+                <>
+                    <ValueRow label={t("entries.detail.interest")} amount={split.interest} />
+                    <ValueRow label={t("entries.detail.principal")} amount={split.principal} />
+                </>
+            )}
+            {entry.kind === "repayment" && entry.closeEarly && (
+                <ValueRow label={t("entries.field.closeEarly")} value={t("entries.value.yes")} />
+            )}
+            {entry.note !== "" && <ValueRow label={t("common.note")} value={entry.note} />}
+            {loan && (
+                <ValueRow
+                    label={t("entries.detail.seeLoan")}
+                    amount={loan.amount}
+                    onPress={() => navigation.navigate("LoanDetail", { loanId: loan.id })}
+                />
+            )}
+            {batchId && batchKind && (
+                <ValueRow
+                    label={t("entries.detail.partOf")}
+                    value={t(`entries.batch.${batchKind}`)}
+                    onPress={() => navigation.navigate("BatchDetail", { batchId })}
+                />
+            )}
+        </>
+    );
+}

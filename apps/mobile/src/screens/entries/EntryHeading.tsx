@@ -1,0 +1,54 @@
+import { flowOf } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { describeEntry } from "@shg/translations";
+import type { Entry } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { Icon } from "../../components/Icon";
+import { Money } from "../../components/Money";
+import { PendingBadge } from "../../components/PendingBadge";
+import { space, useAppTheme } from "../../theme";
+import { entryIcon } from "./entry-icon";
+
+export function EntryHeading({ entry }: { entry: Entry }) {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const { what } = useBooks((books) => describeEntry(t, books, entry), [t, entry]);
+    const voided = entry.void !== undefined;
+    return (
+        <View style={styles.heading}>
+            <View style={[styles.disc, { backgroundColor: colors.secondaryContainer }]}>
+                <Icon name={entryIcon(entry)} size={28} color={colors.primary} />
+            </View>
+            <View style={styles.words}>
+                <Text variant="titleMedium" style={voided && styles.voided}>
+                    {what}
+                </Text>
+                {entry.kind !== "penaltyWaiver" && (
+                    <Money
+                        amount={entry.amount}
+                        flow={flowOf(entry)}
+                        voided={voided}
+                        variant="headlineMedium"
+                        testID="entry-amount"
+                    />
+                )}
+                <PendingBadge recordId={entry.id} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: space.lg,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+    },
+    disc: { width: 56, height: 56, borderRadius: 28, alignItems: "center", justifyContent: "center" },
+    words: { flex: 1 },
+    voided: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,57 @@
+import { entriesBehind, formatRupees, parsePeriod } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { figureName, formatPeriod } from "@shg/translations";
+import { useTranslation } from "react-i18next";
+import { List } from "../../components/List";
+import { ListRow } from "../../components/ListRow";
+import { Screen } from "../../components/Screen";
+import { ValueRow } from "../../components/ValueRow";
+import type { ScreenProps } from "../../navigation/types";
+import { EntryRow } from "../entries/EntryRow";
+import { useRowsWanted } from "../entries/use-rows-wanted";
+
+/** The entries behind one figure of a statement, each with its part in it. */
+export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {
+    const { t } = useTranslation();
+    const { section, head, period } = route.params;
+    const [rowsWanted, wantMore] = useRowsWanted();
+    const title = useBooks((books) => figureName(t, books, { section, head }), [t, section, head]);
+    const { total, atStart, parts, hasMore } = useBooks(
+        (books) => entriesBehind(books, { section, head }, parsePeriod(period), rowsWanted),
+        [section, head, period, rowsWanted]
+    );
+    // In a list of payments or expenses each amount adds to the figure, but a green plus would read as money in.
+    const isSum = ["receipts", "payments", "income", "expenses"].includes(section);
+    return (
+        <Screen
+            title={title}
+            subtitle={`${t(`statements.section.${section}`)} · ${formatPeriod(t, period)}`}
+            body="list"
+        >
+            <List
+                items={parts}
+                keyOf={({ entry }) => entry.id}
+                renderItem={({ entry, amount }) => (
+                    <EntryRow
+                        entry={entry}
+                        amount={amount}
+                        flow={isSum ? "none" : "signed"}
+                        amountNote={
+                            Math.abs(amount) === entry.amount
+                                ? undefined
+                                : t("statements.outOf", { amount: formatRupees(entry.amount) })
+                        }
+                    />
+                )}
+                onEndReached={hasMore ? wantMore : undefined}
+                header={<ValueRow strong label={t("common.total")} amount={total} testID="figure-total" />}
+                footer={
+                    atStart !== 0 && !hasMore ? (
+                        <ListRow icon="flag-outline" title={t("statements.atStart")} amount={atStart} />
+                    ) : null
+                }
+                empty={atStart === 0 ? { icon: "book-open-outline", title: t("statements.noEntries") } : undefined}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,70 @@
+import {
+    parsePeriod,
+    periodContaining,
+    type PeriodKind,
+    sectionsOf,
+    type StatementKind,
+    statementKinds,
+} from "@shg/core";
+import { useBooks, useRemembered, useToday } from "@shg/redux";
+import { formatDate } from "@shg/translations";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Block } from "../../components/Block";
+import { Chips } from "../../components/Chips";
+import { Hint } from "../../components/Hint";
+import { PeriodStepper } from "../../components/PeriodStepper";
+import { Screen } from "../../components/Screen";
+import { Tabs } from "../../components/Tabs";
+import { PendingTotalsNote } from "../sync/PendingTotalsNote";
+import { SectionRows } from "./SectionRows";
+
+const periodKinds: PeriodKind[] = ["month", "financialYear", "calendarYear"];
+
+export function Statements() {
+    const { t } = useTranslation();
+    const today = useToday();
+    const booksStartDate = useBooks((books) => books.group.booksStartDate);
+    const [kind, setKind] = useState<StatementKind>("receiptsAndPayments");
+    const [periodKind, setPeriodKind] = useRemembered<PeriodKind>("statements.period", "month");
+    // Any day of the period, so that switching between a month and a year stays near it.
+    const [day, setDay] = useState(today);
+    const period = periodContaining(periodKind, day < booksStartDate ? booksStartDate : day);
+    const lastDay = period.to < today ? period.to : today;
+    const sections = useBooks((books) => sectionsOf(books, kind, period), [kind, period.key]);
+    const step = (key: string) => {
+        const { to } = parsePeriod(key);
+        setDay(to < today ? to : today);
+    };
+    return (
+        <Screen title={t("statements.title")} refreshable>
+            <Tabs
+                options={statementKinds.map((value) => ({ value, label: t(`statements.${value}`) }))}
+                value={kind}
+                onChange={setKind}
+            />
+            <Block>
+                <Chips
+                    label={t("common.period.label")}
+                    options={periodKinds.map((value) => ({ value, label: t(`common.period.${value}`) }))}
+                    value={periodKind}
+                    onChange={setPeriodKind}
+                />
+            </Block>
+            <PeriodStepper
+                value={period.key}
+                onChange={step}
+                min={periodContaining(periodKind, booksStartDate).key}
+                max={periodContaining(periodKind, today).key}
+            />
+            {kind === "balanceSheet" && <Hint centred>{t("statements.asOn", { date: formatDate(t, lastDay) })}</Hint>}
+            {sections.map(([name, section]) => (
+                <SectionRows key={name} name={name} section={section} period={period.key} />
+            ))}
+            <PendingTotalsNote />
+            <Block>
+                <Hint>{t("statements.tapHint")}</Hint>
+            </Block>
+        </Screen>
+    );
+}
