@@ -52,6 +52,14 @@ export class LoanAccount {
         if (terms.interestBasis === "schedule") while (this.chargedRows < terms.instalments) this.chargeNextRow(0);
     }
 
+    copy(): LoanAccount {
+        const copy = new LoanAccount(this.terms, this.adjustments);
+        this.rows.forEach((row, position) => (copy.rows[position] = { ...row }));
+        copy.outstanding = this.outstanding;
+        copy.chargedRows = this.chargedRows;
+        return copy;
+    }
+
     /** Adds a month's interest on `principal` to the next row, past the last instalment if need be. */
     chargeNextRow(principal: Paise): void {
         const row = (this.rows[this.chargedRows++] ??= unpaidRow(0, 0));

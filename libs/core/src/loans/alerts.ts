@@ -5,6 +5,7 @@ import { addDays } from "../dates/days";
 import { sumOf } from "../money/sum";
 import { openLoansIn } from "./list";
 import { unpaidOf } from "./schedule";
+import { standingOf } from "./standing";
 
 const WARNING_DAYS = 7;
 
@@ -27,8 +28,9 @@ export interface LoanAlerts {
 export function loanAlertsOf(books: Books, today: IsoDate): LoanAlerts {
     const behind = openLoansIn(books, "issued", today).filter(({ standing }) => standing.status === "overdue");
     const lastDay = addDays(today, WARNING_DAYS);
-    const toPay = openLoansIn(books, "received", today).flatMap(({ loan, standing }): InstalmentToPay[] => {
-        const unpaid = standing.schedule.filter(({ status, dueDate }) => status !== "paid" && dueDate <= lastDay);
+    const toPay = openLoansIn(books, "received", today).flatMap(({ loan }): InstalmentToPay[] => {
+        const { schedule } = standingOf(books, loan, today);
+        const unpaid = schedule.filter(({ status, dueDate }) => status !== "paid" && dueDate <= lastDay);
         const dueDate = unpaid[0]?.dueDate;
         return dueDate ? [{ loan, dueDate, amount: sumOf(unpaid, unpaidOf), isOverdue: dueDate < today }] : [];
     });

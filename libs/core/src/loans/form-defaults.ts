@@ -2,7 +2,7 @@ import type { AccountId, Id, IsoDate, Loan, LoanDirection, Paise } from "@shg/ty
 import type { Books } from "../books/books";
 import { accountOf, byDate, CASH, isStanding, originOf } from "../books/entries";
 import { sumOf } from "../money/sum";
-import { openLoansOf, standingOf } from "./standing";
+import { loanFiguresOf, openLoansOf } from "./standing";
 
 /** The loan whose rate, length and interest basis a new one starts from. */
 export function lastLoanOf(books: Books, direction: LoanDirection): Loan | undefined {
@@ -30,7 +30,7 @@ export function borrowerFiguresOf(
 ): Record<"savings" | "outstanding" | "overdueAmount", Paise> {
     const standings = openLoansOf(books, memberId)
         .filter((loan) => !except || originOf(loan) !== originOf(except))
-        .map((loan) => standingOf(books, loan, today));
+        .map((loan) => loanFiguresOf(books, loan, today));
     return {
         savings: books.balance(memberId),
         outstanding: sumOf(standings, (standing) => standing.outstanding),

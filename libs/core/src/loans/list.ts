@@ -1,14 +1,14 @@
-import type { IsoDate, Loan, LoanDirection, Paise } from "@shg/types";
+import type { IsoDate, Loan, LoanDirection, LoanFigures, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { byDate } from "../books/entries";
 import { nameBehind } from "../history/entry-facts";
 import { matchesSearch } from "../input/text";
 import { sumOf } from "../money/sum";
-import { type LoanStanding, outstandingOf, standingOf } from "./standing";
+import { loanFiguresOf, outstandingOf } from "./standing";
 
 export interface OpenLoan {
     loan: Loan;
-    standing: LoanStanding;
+    standing: LoanFigures;
 }
 
 export interface LoanList {
@@ -20,12 +20,12 @@ export interface LoanList {
     overdueAmount: Paise;
 }
 
-/** In no order. Closed loans are passed over without working out their schedules. */
+/** In no order. */
 export function openLoansIn(books: Books, direction: LoanDirection, today: IsoDate): OpenLoan[] {
     const open: OpenLoan[] = [];
     for (const loan of books.loans.values()) {
         if (loan.direction === direction && outstandingOf(books, loan) > 0) {
-            open.push({ loan, standing: standingOf(books, loan, today) });
+            open.push({ loan, standing: loanFiguresOf(books, loan, today) });
         }
     }
     return open;

@@ -6,6 +6,7 @@ import { sumOf } from "../money/sum";
 import { standingRepaymentsOf } from "./checks";
 import { scheduleTotalsOf } from "./history";
 import { previewRepayment } from "./repayment-preview";
+import { unpaidOf } from "./schedule";
 import { closingAmountOf } from "./standing";
 import { lendingGroup } from "./testing/lending-group";
 
@@ -75,6 +76,15 @@ describe.each(["schedule", "balance"] as const)("with interest on the %s", (inte
             expect(scheduleTotalsOf(schedule).principal).toBe(loan().amount);
             expect(status === "closed").toBe(stillPayable === 0);
             expect(schedule.filter((row) => row.interestPaid > row.interestDue)).toEqual([]);
+        });
+    });
+
+    it("the figures at the top agree with the schedule", () => {
+        forAnyLoan(({ standing }) => {
+            const { schedule, overdueAmount, nextDue } = standing();
+            const next = schedule.find(({ status }) => status === "due" || status === "partial");
+            expect(overdueAmount).toBe(sumOf(schedule, (row) => (row.status === "overdue" ? unpaidOf(row) : 0)));
+            expect(nextDue).toEqual(next ? { date: next.dueDate, amount: unpaidOf(next) } : null);
         });
     });
 

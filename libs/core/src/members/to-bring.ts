@@ -1,7 +1,7 @@
 import type { IsoDate, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { monthOf, monthsFromTo } from "../dates/months";
-import { openLoansOf, outstandingOf, standingOf } from "../loans/standing";
+import { loanFiguresOf, openLoansOf, outstandingOf } from "../loans/standing";
 import { nextMeetingDayOf, nextMeetingOf } from "../meetings/calendar";
 import { sumOf } from "../money/sum";
 import { arrearsBefore, duesOf, paidFor } from "../savings/dues";
@@ -41,7 +41,7 @@ export function toBringOf(books: Books, member: Member, today: IsoDate): ToBring
         penalties: sumOf(monthsFromTo(group.booksStartDate, today), (each) =>
             suggestedPenalty(books, member, each, today)
         ),
-        instalments: sumOf(loans, (loan) => standingOf(books, loan, date).dueThisMonth),
+        instalments: sumOf(loans, (loan) => loanFiguresOf(books, loan, date).dueThisMonth),
     };
     return {
         saved: books.balance(member.id),

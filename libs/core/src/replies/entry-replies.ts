@@ -1,6 +1,6 @@
 import type { Entry, Id, Loan, Repayment, TransactionKind, TransactionReply } from "@shg/types";
 import { accountOf, byDate, CASH, movesMoney, originOf } from "../books/entries";
-import { splitOf, standingOf } from "../loans/standing";
+import { loanFiguresOf, splitOf, standingOf } from "../loans/standing";
 import type { Reading } from "./reading";
 
 function voidFieldsOf(entry: Entry) {
@@ -73,7 +73,7 @@ export function repaymentReply(reading: Reading, repayment: Repayment) {
 }
 
 export function loanReply(reading: Reading, loan: Loan) {
-    const { schedule: _schedule, ...figures } = standingOf(reading.books, loan, reading.viewer.today);
+    const figures = loanFiguresOf(reading.books, loan, reading.viewer.today);
     return { ...entryReply(reading, loan), principal: loan.amount, startDate: loan.date, ...figures };
 }
 

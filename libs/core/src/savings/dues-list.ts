@@ -1,7 +1,7 @@
 import type { DuesList, DuesRow, IsoDate, Member } from "@shg/types";
 import type { Books } from "../books/books";
 import { monthOf } from "../dates/months";
-import { openLoansOf, standingOf } from "../loans/standing";
+import { loanFiguresOf, openLoansOf } from "../loans/standing";
 import { isSaver, membersInOrder } from "../members/savers";
 import { sumOf } from "../money/sum";
 import { remainingFor, unpaidMonthsBefore } from "./dues";
@@ -12,7 +12,7 @@ function duesRowOf(books: Books, member: Member, today: IsoDate): DuesRow {
     const unpaidMonths = unpaidMonthsBefore(books, member, month);
     const arrears = sumOf(unpaidMonths, ({ unpaid }) => unpaid);
     const thisMonth = isSaver(member) ? remainingFor(books, member, month) : 0;
-    const instalments = sumOf(openLoansOf(books, member.id), (loan) => standingOf(books, loan, today).dueThisMonth);
+    const instalments = sumOf(openLoansOf(books, member.id), (loan) => loanFiguresOf(books, loan, today).dueThisMonth);
     return {
         memberId: member.id,
         name: member.name,
