@@ -100,7 +100,7 @@ test("instalments are collected together, offline, and the ticks survive leaving
     await button(page, t("loans.collection.title")).click();
     await save(page);
     await expect(refusal(page)).toContainText(t("loans.collection.nothingTicked"));
-    await page.getByRole("checkbox", { name: t("loans.collection.tickAll") }).click();
+    await button(page, t("loans.collection.tickAll")).click();
     await expect(inView(page, "collection-total")).toContainText("₹1,232");
     const amended = field(page, t("loans.collection.amountOf", { name: second.name }));
     await amended.fill("5000");

@@ -4,11 +4,9 @@ import type { IsoMonth } from "@shg/types";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
-import { Button } from "../../components/Button";
-import { Money } from "../../components/Money";
 import { Notice } from "../../components/Notice";
 import { showToast } from "../../components/toast";
+import { TotalAndSave } from "../../components/TotalAndSave";
 import { useSave } from "../../forms/use-save";
 import { space } from "../../theme";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
@@ -38,29 +36,16 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
     return (
         <View testID="sheet-footer" style={styles.footer}>
             {error ? <Notice tone="error">{error}</Notice> : null}
-            <View style={styles.row}>
-                <View aria-live="polite" style={styles.total}>
-                    <Text variant="bodySmall" maxFontSizeMultiplier={1.4}>
-                        {t(account === CASH ? "savings.cashToHold" : "savings.toBank")}
-                    </Text>
-                    <Money amount={plan.total} variant="titleLarge" testID="sheet-total" />
-                </View>
-                <Button
-                    icon="check"
-                    label={t("common.save")}
-                    busy={isSaving}
-                    onPress={() => void saveSheet()}
-                    style={styles.save}
-                />
-            </View>
+            <TotalAndSave
+                testID="sheet-total"
+                label={t(account === CASH ? "savings.cashToHold" : "savings.toBank")}
+                total={plan.total}
+                isSaving={isSaving}
+                onSave={() => void saveSheet()}
+            />
             {dialog}
         </View>
     );
 }
 
-const styles = StyleSheet.create({
-    footer: { gap: space.xs },
-    row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-    total: { flex: 1 },
-    save: { minWidth: "45%", maxWidth: "60%" },
-});
+const styles = StyleSheet.create({ footer: { gap: space.xs } });

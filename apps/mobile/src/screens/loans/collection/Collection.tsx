@@ -1,18 +1,16 @@
 import { nameBehind, originOf } from "@shg/core";
 import { useBooks, useIsOfficer, useToday } from "@shg/redux";
-import { accountName, formatDate, formatMonth } from "@shg/translations";
-import { useState } from "react";
+import { formatMonth } from "@shg/translations";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
-import { CheckRow } from "../../../components/CheckRow";
-import { Dialog } from "../../../components/Dialog";
-import { AccountInput } from "../../../components/fields/AccountField";
-import { DateInput } from "../../../components/fields/DateField";
+import { DateAndAccount } from "../../../components/DateAndAccount";
 import { List } from "../../../components/List";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
-import { ValueRow } from "../../../components/ValueRow";
+import { TotalAndSave } from "../../../components/TotalAndSave";
 import type { ScreenProps } from "../../../navigation/types";
+import { space } from "../../../theme";
 import { CollectionRow } from "./CollectionRow";
 import { useCollection } from "./use-collection";
 
@@ -20,30 +18,23 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
     const { t } = useTranslation();
     const today = useToday();
     const isOfficer = useIsOfficer();
-    const [isChoosing, setChoosing] = useState(false);
     const collection = useCollection(() => {
         if (navigation.isFocused()) navigation.goBack();
     });
-    const { due, amounts, account, date, paidCount, fault } = collection;
-    const accountLabel = useBooks((books) => accountName(t, account, books), [t, account]);
+    const { due, amounts, paidCount, fault } = collection;
     const faultyName = useBooks((books) => fault.loan && nameBehind(books, fault.loan), [fault.loan]);
-    const booksStartDate = useBooks((books) => books.group.booksStartDate);
     const isEditable = isOfficer && due.length > 0;
-    const stopChoosing = () => setChoosing(false);
 
     const header = (
-        <>
-            <ValueRow
-                label={t("loans.collection.dateAndAccount")}
-                value={`${date === today ? t("common.today") : formatDate(t, date)} · ${accountLabel}`}
-                onPress={() => setChoosing(true)}
+        <View style={styles.header}>
+            <Button mode="tonal" icon="check-all" label={t("loans.collection.tickAll")} onPress={collection.tickAll} />
+            <DateAndAccount
+                title={t("loans.collection.dateAndAccount")}
+                date={collection.date}
+                account={collection.account}
+                onChange={collection.setDetails}
             />
-            <CheckRow
-                label={t("loans.collection.tickAll")}
-                checked={paidCount === due.length}
-                onChange={collection.tickAll}
-            />
-        </>
+        </View>
     );
     const footer = (
         <>
@@ -52,14 +43,13 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
                     {fault.text}
                 </Notice>
             )}
-            <ValueRow
-                flush
-                strong
+            <TotalAndSave
                 testID="collection-total"
                 label={t("loans.collection.total", { paid: paidCount, all: due.length })}
-                amount={collection.total}
+                total={collection.total}
+                isSaving={collection.isSaving}
+                onSave={collection.submit}
             />
-            <Button icon="check" label={t("common.save")} busy={collection.isSaving} onPress={collection.submit} />
         </>
     );
 
@@ -94,22 +84,9 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
                     },
                 }}
             />
-            {isChoosing && (
-                <Dialog
-                    title={t("loans.collection.dateAndAccount")}
-                    onDismiss={stopChoosing}
-                    actions={<Button icon="check" label={t("common.done")} onPress={stopChoosing} />}
-                >
-                    <DateInput
-                        label={t("common.date")}
-                        value={date}
-                        onChange={collection.setDate}
-                        min={booksStartDate}
-                    />
-                    <AccountInput label={t("common.account")} value={account} onChange={collection.setAccount} />
-                </Dialog>
-            )}
             {collection.dialog}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.xs } });

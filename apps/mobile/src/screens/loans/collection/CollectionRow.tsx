@@ -33,16 +33,21 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
     const description = dueText(t, standing) + which;
     if (!isOfficer) return <ListRow icon="hand-coin-outline" title={name} description={description} />;
 
+    const isTicked = typed.trim() !== "";
+    const tint = isTicked ? colors.elevation.level2 : undefined;
     const change = (text: string) => onChange(originOf(loan), text);
     return (
-        <View testID="collection-row" style={[styles.row, { borderColor: colors.outlineVariant }]}>
+        <View
+            testID="collection-row"
+            style={[styles.row, { borderColor: colors.outlineVariant, backgroundColor: tint }]}
+        >
             <View style={!hasLargeText && styles.side}>
                 <View style={!hasLargeText && styles.tick}>
                     <CheckRow
                         flush
                         label={name}
                         description={description}
-                        checked={typed.trim() !== ""}
+                        checked={isTicked}
                         onChange={(checked) => change(checked ? amountAsTyped(standing.dueThisMonth) : "")}
                     />
                 </View>
@@ -65,7 +70,7 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
 });
 
 const styles = StyleSheet.create({
-    row: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+    row: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderTopWidth: StyleSheet.hairlineWidth },
     side: { flexDirection: "row", alignItems: "center", gap: space.sm },
     tick: { flex: 1 },
     amount: { width: 112 },

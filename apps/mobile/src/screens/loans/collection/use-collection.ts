@@ -13,9 +13,12 @@ import { problemText } from "@shg/translations";
 import type { AccountId, Id, IsoDate, IsoMonth } from "@shg/types";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { v4 as uuid } from "uuid";
 import { useSave } from "../../../forms/use-save";
 
 interface Unsaved {
+    /** Of the batch that it becomes, so that it is known as saved even if the app is killed before it is forgotten. */
+    id: Id;
     month: IsoMonth;
     /** As typed, by the loan's origin id. */
     amounts: Partial<Record<Id, string>>;
@@ -24,7 +27,7 @@ interface Unsaved {
     date?: IsoDate;
 }
 
-const blankOf = (month: IsoMonth): Unsaved => ({ month, amounts: {}, account: CASH });
+const blankOf = (month: IsoMonth): Unsaved => ({ id: uuid(), month, amounts: {}, account: CASH });
 
 /** This month's collection as far as she has filled it in. It is kept on the phone until it is saved. */
 export function useCollection(onSaved: () => void) {
@@ -32,40 +35,46 @@ export function useCollection(onSaved: () => void) {
     const today = useToday();
     const month = monthOf(today);
     const due = useBooks((books) => loansToCollect(books, today));
-    const [kept, keep, forget] = useRemembered("collection", blankOf(month));
+    const [kept, keep, forget] = useRemembered<Unsaved | null>("collection", null);
     const { save, isSaving, refusal, error, clearError, dialog } = useSave();
     const [hasTried, setTried] = useState(false);
-    const [sent, setSent] = useState<Unsaved>();
+    const [sent, setSent] = useState<Unsaved | null>();
 
-    // Last month's ticks must not pass for this month's.
-    const { amounts, account, date = today } = kept.month === month ? kept : blankOf(month);
+    const savedId = useBooks((books) => kept && books.entriesOfBatch(kept.id).length > 0 && kept.id, [kept?.id]);
+    // Neither last month's ticks nor those already saved may pass for new ones.
+    const current = useCallback(
+        (unsaved: Unsaved | null) => (unsaved?.month === month && unsaved.id !== savedId ? unsaved : blankOf(month)),
+        [month, savedId]
+    );
+    const { id, amounts, account, date = today } = useMemo(() => current(kept), [current, kept]);
     const { rows, total, problems } = useMemo(() => readCollection(due, amounts), [due, amounts]);
     const update = useCallback(
         (changeOf: (unsaved: Unsaved) => Partial<Unsaved>) =>
             keep((previous) => {
-                const unsaved = previous.month === month ? previous : blankOf(month);
+                const unsaved = current(previous);
                 return { ...unsaved, ...changeOf(unsaved) };
             }),
-        [keep, month]
+        [keep, current]
     );
     const setAmount = useCallback(
         (loanId: Id, text: string) => update((unsaved) => ({ amounts: { ...unsaved.amounts, [loanId]: text } })),
         [update]
     );
 
-    function tickAll(isTicked: boolean): void {
+    /** An amount that she has typed is kept. */
+    function tickAll(): void {
         const ticks = due.map(({ loan, standing }) => [
             originOf(loan),
             amounts[originOf(loan)]?.trim() || amountAsTyped(standing.dueThisMonth),
         ]);
-        update(() => ({ amounts: isTicked ? Object.fromEntries(ticks) : {} }));
+        update(() => ({ amounts: Object.fromEntries(ticks) }));
     }
 
     async function submit(): Promise<void> {
         setTried(true);
         setSent(kept);
         if (rows.length === 0 || problems.size > 0) return clearError();
-        const body = { date, ...modeOfAccount(account), rows };
+        const body = { id, date, ...modeOfAccount(account), rows };
         const savedText = t("loans.collection.saved", { amount: formatRupees(total) });
         if (!(await save({ name: "collectRepayments", params: {}, body }, { savedText }))) return;
         setTried(false);
@@ -81,7 +90,7 @@ export function useCollection(onSaved: () => void) {
         return refusal?.loanId === loanId ? refused : undefined;
     }
     const faulty = due.find(({ loan }) => errorOf(originOf(loan)))?.loan;
-    const nothingTicked = hasTried && rows.length === 0 ? t("loans.collection.nothingTicked") : undefined;
+    const nothingTicked = hasTried && !isSaving && rows.length === 0 ? t("loans.collection.nothingTicked") : undefined;
 
     return {
         due,
@@ -97,8 +106,7 @@ export function useCollection(onSaved: () => void) {
         paidCount: rows.length,
         /** What stops it being saved, and the first loan at fault, whose row may be out of view. */
         fault: { loan: faulty, text: faulty ? errorOf(originOf(faulty)) : (refused ?? nothingTicked) },
-        setDate: (chosen: IsoDate) => update(() => ({ date: chosen === today ? undefined : chosen })),
-        setAccount: (chosen: AccountId) => update(() => ({ account: chosen })),
+        setDetails: (details: Partial<Pick<Unsaved, "date" | "account">>) => update(() => details),
         submit: () => void submit(),
     };
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatRupees, type LoanStanding, nameBehind, originOf } from "@shg/core";
+import { formatRupees, nameBehind, originOf } from "@shg/core";
 import { useBooks, useIsAnyPending } from "@shg/redux";
 import { formatDate, formatDay } from "@shg/translations";
-import type { Loan } from "@shg/types";
+import type { Loan, LoanFigures } from "@shg/types";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,7 +11,7 @@ import { ListRow } from "../../../components/ListRow";
 import { space } from "../../../theme";
 import { lateText } from "../words";
 
-function StatusBadges({ standing }: { standing: LoanStanding | undefined }) {
+function StatusBadges({ standing }: { standing: LoanFigures | undefined }) {
     const { t } = useTranslation();
     if (!standing) return <Badge tone="positive" icon="check" label={t("loans.status.closed")} />;
     const { status, overdueAmount, daysLate, nextDue } = standing;
@@ -25,7 +25,7 @@ function StatusBadges({ standing }: { standing: LoanStanding | undefined }) {
 }
 
 /** Without a `standing`, the loan is closed or voided. */
-export const LoanRow = memo(function LoanRow({ loan, standing }: { loan: Loan; standing?: LoanStanding }) {
+export const LoanRow = memo(function LoanRow({ loan, standing }: { loan: Loan; standing?: LoanFigures }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { party, hasLeft, recordIds } = useBooks(

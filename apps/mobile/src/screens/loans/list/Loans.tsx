@@ -1,6 +1,6 @@
-import { formatRupees, type LoanStanding, loanListOf, positionOf } from "@shg/core";
+import { formatRupees, loanListOf, positionOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import type { Loan, LoanDirection } from "@shg/types";
+import type { Loan, LoanDirection, LoanFigures } from "@shg/types";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Block } from "../../../components/Block";
@@ -15,7 +15,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { LoanRow } from "./LoanRow";
 
 const CLOSED_SWITCH = "closed";
-type Item = { loan: Loan; standing?: LoanStanding } | typeof CLOSED_SWITCH;
+type Item = { loan: Loan; standing?: LoanFigures } | typeof CLOSED_SWITCH;
 
 export function Loans({ navigation, route }: ScreenProps<"Loans">) {
     const { t } = useTranslation();

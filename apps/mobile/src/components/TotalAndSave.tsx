@@ -1,0 +1,38 @@
+import type { Paise } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { space } from "../theme";
+import { Button } from "./Button";
+import { Money } from "./Money";
+
+interface Props {
+    label: string;
+    total: Paise;
+    isSaving: boolean;
+    onSave: () => void;
+    /** Of the total. */
+    testID?: string;
+}
+
+/** The footer of a list that is ticked and saved together. */
+export function TotalAndSave({ label, total, isSaving, onSave, testID }: Props) {
+    const { t } = useTranslation();
+    return (
+        <View style={styles.row}>
+            <View aria-live="polite" style={styles.total}>
+                <Text variant="bodySmall" maxFontSizeMultiplier={1.4}>
+                    {label}
+                </Text>
+                <Money amount={total} variant="titleLarge" testID={testID} />
+            </View>
+            <Button icon="check" label={t("common.save")} busy={isSaving} onPress={onSave} style={styles.save} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+    total: { flex: 1 },
+    save: { minWidth: "45%", maxWidth: "60%" },
+});
