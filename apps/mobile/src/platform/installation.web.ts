@@ -7,19 +7,30 @@ export function keepStorage(): void {
     if (isSecureContext) navigator.storage.persist().catch(ignore);
 }
 
-function restartInto(worker: ServiceWorker): void {
-    navigator.serviceWorker.addEventListener("controllerchange", () => location.reload(), { once: true });
+function activate(worker: ServiceWorker): void {
     worker.postMessage({ type: "SKIP_WAITING" }, []);
 }
 
+/** A new version waits until nothing typed can be lost: the app has just started, or is put away while idle. */
 async function install(isIdle: () => boolean): Promise<void> {
+    let hasVersion = navigator.serviceWorker.controller !== null;
+    let isOutdated = false;
+    // The browser may take minutes to switch, by when she could be typing again.
+    navigator.serviceWorker.addEventListener("controllerchange", () => {
+        isOutdated = hasVersion;
+        hasVersion = true;
+        if (isOutdated && isIdle()) location.reload();
+    });
+
     const registration = await navigator.serviceWorker.register("/service-worker.js");
-    // A new version waits until nothing typed can be lost: the app has just started, or is put away while idle.
-    const restartIfIdle = () =>
-        registration.waiting && registration.active && isIdle() && restartInto(registration.waiting);
-    restartIfIdle();
+    function moveOnIfIdle() {
+        if (!isIdle()) return;
+        if (isOutdated) location.reload();
+        else if (registration.waiting) activate(registration.waiting);
+    }
+    moveOnIfIdle();
     document.addEventListener("visibilitychange", () => {
-        if (document.hidden) restartIfIdle();
+        if (document.hidden) moveOnIfIdle();
         else registration.update().catch(ignore);
     });
 }
@@ -33,6 +44,10 @@ export async function updateNow(): Promise<void> {
     await registration?.update().catch(ignore);
     const worker = registration?.installing ?? registration?.waiting;
     if (!worker) return location.reload();
-    if (worker.state === "installed") return restartInto(worker);
-    worker.addEventListener("statechange", () => worker.state === "installed" && restartInto(worker));
+    const advance = () => {
+        if (worker.state === "installed") activate(worker);
+        if (worker.state === "activated") location.reload();
+    };
+    worker.addEventListener("statechange", advance);
+    advance();
 }

@@ -61,7 +61,7 @@ export function Input(props: InputProps) {
             <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()}>
                 <FieldBox label={compact ? undefined : label} hasError={Boolean(error)} isFocused={isFocused}>
                     <View style={styles.row}>
-                        {prefix ? <Text variant="bodyLarge">{prefix}</Text> : null}
+                        {prefix && !value.startsWith(prefix) ? <Text variant="bodyLarge">{prefix}</Text> : null}
                         <TextInput
                             autoComplete="off"
                             {...passed}

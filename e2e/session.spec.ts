@@ -1,0 +1,63 @@
+import { addMonths } from "@shg/core";
+import { headerNames } from "@shg/types";
+import { button, checkScreen, chooseFromMenu, expect, field, newPhone, t, test, text } from "./support";
+
+test("a first download waits for signal, and a member who is removed loses the books", async ({ phones, seed }) => {
+    const group = await seed();
+    const [asha] = group.members;
+    const page = await phones.signIn(asha.phone ?? "");
+    await button(page, group.name).waitFor();
+    await checkScreen(page, "group-picker");
+
+    await page.context().setOffline(true);
+    await button(page, group.name).click();
+    await expect(text(page, t("auth.download.waiting"))).toBeVisible();
+    await checkScreen(page, "download-waiting");
+    await page.context().setOffline(false);
+    await expect(page.getByRole("heading", { name: group.name })).toBeVisible();
+
+    await group.write("editMember", { id: asha.id }, { phone: newPhone() });
+    await expect(text(page, t("auth.accessLost", { name: group.name }))).toBeVisible();
+    await expect(text(page, t("auth.groups.empty"))).toBeVisible();
+    await checkScreen(page, "access-lost");
+});
+
+test("an app that is too old says so and keeps the entry, which signing out warns of", async ({ phones, seed }) => {
+    const group = await seed();
+    const page = await phones.openGroup(group);
+    await page.route("**/groups**", (route) =>
+        route.continue({ headers: { ...route.request().headers(), [headerNames.apiVersion]: "0" } })
+    );
+    await page.evaluate(() => dispatchEvent(new Event("online")));
+    await expect(text(page, t("auth.update.body"))).toBeVisible();
+    await checkScreen(page, "update-required");
+    await button(page, t("auth.update.later")).click();
+
+    await chooseFromMenu(page, t("group.edit"));
+    await field(page, t("group.fields.village")).fill("Shirur");
+    await button(page, t("common.save")).dblclick();
+    await chooseFromMenu(page, t("settings.title"));
+    await button(page, t("settings.signOut")).click();
+    await expect(text(page, t("settings.unsent", { total: 1 }))).toBeVisible();
+
+    await page.unrouteAll();
+    await page.reload();
+    await expect.poll(async () => (await group.get("")).village).toBe("Shirur");
+});
+
+test("after years unused, she signs in again in place", async ({ phones, seed, server }) => {
+    const group = await seed();
+    const page = await phones.openGroup(group);
+    await phones.travelTo(addMonths(phones.today(), 36));
+    await page
+        .getByTestId("sync-status")
+        .filter({ hasText: t("sync.status.expired") })
+        .click();
+    await button(page, t("auth.signIn")).click();
+    await checkScreen(page, "sign-in-again");
+    await button(page, t("auth.sendCode")).click();
+    await field(page, t("auth.code")).waitFor();
+    await field(page, t("auth.code")).fill(server.sms.codeFor(group.officer.phone));
+    await expect(page.getByRole("heading", { name: t("sync.title") })).toBeVisible();
+    await expect(button(page, t("auth.signIn"))).toBeHidden();
+});
