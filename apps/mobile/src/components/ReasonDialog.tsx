@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -10,6 +11,8 @@ import { TextField } from "./fields/TextField";
 interface Props {
     title: string;
     message?: string;
+    /** Above the reason. */
+    children?: ReactNode;
     confirm: Omit<Action, "onPress">;
     onConfirm: (reason: string) => unknown;
     onDismiss: () => void;
@@ -19,12 +22,13 @@ interface Props {
 
 const schema = z.object({ reason: typed.reason() });
 
-export function ReasonDialog({ confirm, onConfirm, ...dialog }: Props) {
+export function ReasonDialog({ confirm, onConfirm, children, ...dialog }: Props) {
     const { t } = useTranslation();
     const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: "" } });
     const submit = () => void handleSubmit(({ reason }) => onConfirm(reason))();
     return (
         <ConfirmDialog {...dialog} confirm={{ destructive: true, ...confirm, onPress: submit }}>
+            {children}
             <TextField control={control} name="reason" label={t("common.reason")} autoFocus onSubmit={submit} />
         </ConfirmDialog>
     );

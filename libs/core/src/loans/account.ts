@@ -17,7 +17,6 @@ export type Payment = Pick<Repayment, "id" | "amount" | "date" | "method" | "clo
 type Cause = NonNullable<Instalment["change"]>["cause"];
 
 function setInterest(row: Row, interest: Paise, cause: Cause, entryId: Id): void {
-    if (interest === row.interestDue) return;
     row.change = { cause, earlierInterest: row.change?.earlierInterest ?? row.interestDue, entryId };
     row.interestDue = interest;
 }
@@ -65,7 +64,8 @@ export class LoanAccount {
         const row = (this.rows[this.chargedRows++] ??= unpaidRow(0, 0));
         row.interestDue += interestForMonth(principal, this.terms.annualRatePct);
         const adjustment = this.adjustments.get(this.chargedRows);
-        if (adjustment) setInterest(row, adjustment.amount, "adjusted", adjustment.id);
+        if (adjustment && adjustment.amount !== row.interestDue)
+            setInterest(row, adjustment.amount, "adjusted", adjustment.id);
     }
 
     /** How many instalments fall due up to the end of the date's month. */
@@ -116,7 +116,8 @@ export class LoanAccount {
         this.outstanding = sumOf(this.rows, unpaidPrincipalOf);
         if (this.outstanding === 0) {
             const cause = method === "writeOff" ? "writtenOff" : "closedEarly";
-            for (const row of this.rows) setInterest(row, row.interestPaid, cause, payment.id);
+            for (const row of this.rows)
+                if (unpaidInterestOf(row) > 0) setInterest(row, row.interestPaid, cause, payment.id);
         }
         return before - this.outstanding;
     }
@@ -125,7 +126,9 @@ export class LoanAccount {
         let rest = amount;
         for (const row of this.rows) {
             if (rest === 0) return;
+            if (unpaidOf(row) === 0) continue;
             rest = payPrincipal(row, rest);
+            // Marked even where there was no interest to drop, or the row would read as paid.
             if (unpaidPrincipalOf(row) === 0) setInterest(row, row.interestPaid, "writtenOff", id);
         }
     }

@@ -114,6 +114,15 @@ describe("a write-off", () => {
         expect({ standing: standing(), summary: group.summary }).toEqual(before);
     });
 
+    it.each([{ annualRatePct: 0 }, { interestBasis: "balance" as const }])(
+        "marks every instalment that it takes (%o)",
+        (terms) => {
+            const { group, standing, onLoan } = lendingGroup(terms);
+            group.run("writeOffLoan", { date: group.today, reason: "She has died" }, onLoan);
+            expect(standing().schedule.map((row) => row.change?.cause)).toEqual(Array(3).fill("writtenOff"));
+        }
+    );
+
     it.each(["writeOffLoan", "setOffLoan"] as const)("%s bars voiding the loan", (name) => {
         const { group, onLoan } = lendingGroup();
         group.run(name, { date: group.today, reason: "Agreed", amount: rupees(1200) }, onLoan);

@@ -11,6 +11,7 @@ import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import type { ScreenProps } from "../../navigation/types";
+import { LeaverNotice } from "../loans/LeaverNotice";
 import { EntryRow } from "./EntryRow";
 import { VoidDialog } from "./VoidDialog";
 
@@ -34,6 +35,7 @@ export function BatchDetail({ route }: ScreenProps<"BatchDetail">) {
     const { first, entries } = batch;
     const header = (
         <>
+            <LeaverNotice linked entries={entries} />
             <ListRow
                 icon="account-edit-outline"
                 title={t("entries.detail.entered", { name: batch.author })}

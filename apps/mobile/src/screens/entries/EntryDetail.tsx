@@ -10,6 +10,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { space, textScale } from "../../theme";
+import { LeaverNotice } from "../loans/LeaverNotice";
 import { EntryFacts } from "./EntryFacts";
 import { EntryHeading } from "./EntryHeading";
 import { EntryStory } from "./EntryStory";
@@ -63,6 +64,7 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
     return (
         <Screen title={t("entries.detail.title")} footer={actions} refreshable>
             <EntryHeading entry={entry} />
+            <LeaverNotice linked entries={versions} />
             {entry.void && (
                 <Block>
                     <Notice

@@ -1,7 +1,9 @@
+import { useBooks } from "@shg/redux";
 import type { Id } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { ReasonDialog } from "../../components/ReasonDialog";
 import { useSave } from "../../forms/use-save";
+import { ReopeningWarning } from "../loans/LeaverNotice";
 
 interface Props {
     target: { entryId: Id } | { batchId: Id };
@@ -13,6 +15,10 @@ export function VoidDialog({ target, onClose }: Props) {
     const { t } = useTranslation();
     const { save, error } = useSave();
     const isBatch = "batchId" in target;
+    const entries = useBooks(
+        (books) => (isBatch ? books.entriesOfBatch(target.batchId) : [books.entries.get(target.entryId) ?? []].flat()),
+        [target]
+    );
     const voidFor = async (reason: string) => {
         const voidedId = await save(
             isBatch
@@ -30,6 +36,8 @@ export function VoidDialog({ target, onClose }: Props) {
             error={error}
             onConfirm={voidFor}
             onDismiss={onClose}
-        />
+        >
+            <ReopeningWarning entries={entries} />
+        </ReasonDialog>
     );
 }

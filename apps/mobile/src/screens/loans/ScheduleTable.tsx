@@ -1,6 +1,6 @@
 import { formatRupees, scheduleTotalsOf, unpaidOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { formatNumericDate } from "@shg/translations";
+import { formatNumericDate, type Translate } from "@shg/translations";
 import type { Instalment, Paise } from "@shg/types";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -39,6 +39,13 @@ function Status({ state }: { state: keyof typeof tones }) {
             {t(`loans.schedule.state.${state}`)}
         </Text>
     );
+}
+
+function changeText(t: Translate, { change, interestDue }: Instalment, reason = ""): string | undefined {
+    if (!change) return undefined;
+    const why = t(`loans.schedule.change.${change.cause}`, { reason });
+    if (change.earlierInterest === interestDue) return why;
+    return `${t("loans.schedule.interestWas", { amount: formatRupees(change.earlierInterest) })} ${why}`;
 }
 
 interface Props {
@@ -87,12 +94,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
             figure(isPreview ? unpaidOf(row) : row.paid),
             <Status key="status" state={row.change?.cause === "writtenOff" ? "writtenOff" : row.status} />,
         ],
-        note:
-            row.change &&
-            t(`loans.schedule.change.${row.change.cause}`, {
-                amount: formatRupees(row.change.earlierInterest),
-                reason: reasons[row.index - 1] ?? "",
-            }),
+        note: changeText(t, row, reasons[row.index - 1]),
     });
 
     return (
