@@ -13,6 +13,7 @@ import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
+import { UnsentNotes } from "../sync/UnsentNotes";
 
 export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetail">) {
     const { activityId } = route.params;
@@ -70,7 +71,12 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
                 items={entries}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <EntryRow entry={entry} />}
-                header={header}
+                header={
+                    <>
+                        <UnsentNotes />
+                        {header}
+                    </>
+                }
                 empty={{ icon: "notebook-outline", title: t("activities.noEntries") }}
             />
         </Screen>

@@ -10,6 +10,7 @@ import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
 import { EntryRow } from "../entries/EntryRow";
+import { UnsentNotes } from "../sync/UnsentNotes";
 
 /** The sign is that of her savings, not of the group's cash: repaying a loan makes her no richer. */
 function Line({ line: { entry, savingsChange, loanChange, savings, loan } }: { line: PassbookLine }) {
@@ -64,6 +65,7 @@ export function Passbook({ memberId, header }: { memberId: Id; header: ReactNode
             header={
                 <>
                     {header}
+                    <UnsentNotes />
                     <Subheading>{t("members.passbook.entries")}</Subheading>
                 </>
             }

@@ -9,6 +9,7 @@ import { List } from "../../components/List";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
+import { UnsentNotes } from "../sync/UnsentNotes";
 import { RowDialog } from "./RowDialog";
 import { useSheetEditor } from "./sheet-drafts";
 import { SheetFooter } from "./SheetFooter";
@@ -68,7 +69,14 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
                 items={savers.filter(({ name }) => matchesSearch(name, query))}
                 keyOf={({ id }) => id}
                 query={query}
-                header={savers.length > 0 && !query ? <SheetHeader month={month} onShowMonth={showMonth} /> : null}
+                header={
+                    savers.length > 0 && !query ? (
+                        <>
+                            <SheetHeader month={month} onShowMonth={showMonth} />
+                            <UnsentNotes />
+                        </>
+                    ) : null
+                }
                 renderItem={(member) => (
                     <SheetRow member={member} month={month} canEdit={isOfficer} onOpen={setOpened} />
                 )}

@@ -12,6 +12,7 @@ import { Screen } from "../../../components/Screen";
 import { Tabs } from "../../../components/Tabs";
 import { ValueRow } from "../../../components/ValueRow";
 import type { ScreenProps } from "../../../navigation/types";
+import { UnsentNotes } from "../../sync/UnsentNotes";
 import { LoanRow } from "./LoanRow";
 
 const CLOSED_SWITCH = "closed";
@@ -90,7 +91,12 @@ export function Loans({ navigation, route }: ScreenProps<"Loans">) {
                 items={items}
                 keyOf={(item) => (item === CLOSED_SWITCH ? item : item.loan.id)}
                 renderItem={(item) => (item === CLOSED_SWITCH ? closedSwitch : <LoanRow {...item} />)}
-                header={header}
+                header={
+                    <>
+                        {header}
+                        <UnsentNotes />
+                    </>
+                }
                 query={query}
                 empty={{
                     icon: direction === "issued" ? "hand-coin-outline" : "bank-outline",
