@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, View, type
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ModalLayer } from "../platform/ModalLayer";
 import { COLUMN_WIDTH, space } from "../theme";
+import { useSettled } from "./use-settled";
 
 interface Props {
     label: string;
@@ -15,6 +16,7 @@ interface Props {
 /** The dimmed layer under a dialog, menu or speed dial. Back, Escape and a tap outside dismiss it. */
 export function Overlay({ label, onDismiss, style, children }: Props) {
     const insets = useSafeAreaInsets();
+    const isSettled = useSettled(true);
     return (
         <ModalLayer label={label} onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
@@ -25,7 +27,7 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
                     aria-hidden
                     accessible={false}
                     tabIndex={-1}
-                    onPress={onDismiss}
+                    onPress={() => isSettled && onDismiss()}
                     style={StyleSheet.absoluteFill}
                 />
             </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, space, useAppTheme } from "../theme";
 import { AppBar, type AppBarProps } from "./AppBar";
+import { Footer } from "./Footer";
 import { BottomClearance } from "./screen-context";
 import { ScrollBody } from "./ScrollBody";
 import { keepToastsAbove } from "./toast";
@@ -63,12 +64,9 @@ export function Screen({ children, body = "scroll", refreshable, header, footer,
                     ) : null}
                 </View>
                 {footer ? (
-                    <View
-                        style={[styles.footer, { borderColor: colors.outlineVariant }]}
-                        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                    >
+                    <Footer isFocused={isFocused} onHeight={setFooterHeight}>
                         {footer}
-                    </View>
+                    </Footer>
                 ) : null}
             </KeyboardAvoidingView>
         </View>
@@ -85,11 +83,5 @@ const styles = StyleSheet.create({
         bottom: space.lg,
         alignItems: "flex-end",
         pointerEvents: "box-none",
-    },
-    footer: {
-        gap: space.xs,
-        paddingHorizontal: space.lg,
-        paddingVertical: space.sm,
-        borderTopWidth: StyleSheet.hairlineWidth,
     },
 });

@@ -54,3 +54,16 @@ test("a reload asks first while a form holds typed work", async ({ phones }) => 
     expect(await asked).toBe("beforeunload");
     await expect(field(page, t("group.fields.name"))).toHaveValue("Jijau");
 });
+
+test("the second half of a double tap does not press the Save that has just appeared", async ({ phones }) => {
+    const page = await phones.signIn(newPhone());
+    await page.clock.install();
+    await button(page, t("auth.groups.create")).click({ trial: true });
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await button(page, t("auth.groups.create")).dblclick();
+    await expect(field(page, t("group.fields.name"))).toHaveAttribute("aria-invalid", "false");
+
+    await page.clock.resume();
+    await button(page, t("common.save")).click();
+    await expect(field(page, t("group.fields.name"))).toHaveAttribute("aria-invalid", "true");
+});

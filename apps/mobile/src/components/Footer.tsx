@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space, useAppTheme } from "../theme";
+import { useSettled } from "./use-settled";
+
+interface Props {
+    isFocused: boolean;
+    onHeight: (height: number) => void;
+    children: ReactNode;
+}
+
+/** A Screen's pinned bottom. */
+export function Footer({ isFocused, onHeight, children }: Props) {
+    const { colors } = useAppTheme();
+    const isSettled = useSettled(isFocused);
+    return (
+        <View
+            style={[styles.footer, { borderColor: colors.outlineVariant }]}
+            onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+        >
+            {children}
+            {!isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: {
+        gap: space.xs,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm,
+        borderTopWidth: StyleSheet.hairlineWidth,
+    },
+});
