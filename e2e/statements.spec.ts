@@ -1,0 +1,57 @@
+import { addMonths } from "@shg/core";
+import { button, checkScreen, expect, goBack, rupees, t, test, text } from "./support";
+
+test("a member reads the three statements and opens the entries behind a figure", async ({ seed, phones }) => {
+    const date = phones.today();
+    const startDate = addMonths(date, -1);
+    const group = await seed({ formationDate: startDate, openingCash: rupees(2000) });
+    const memberId = group.members[0].id;
+    await group.write(
+        "addBankAccount",
+        {},
+        { bankName: "Bank of Maharashtra", accountLast4: "4821", openingBalance: rupees(1_40_000) }
+    );
+    const terms = { principal: rupees(1200), annualRatePct: 12, instalments: 3, startDate, mode: "cash" } as const;
+    const loan = await group.write("addLoan", {}, { direction: "issued", memberId, ...terms });
+    await group.write("addRepayment", { id: loan.id }, { amount: rupees(412), date, mode: "cash" });
+    await group.write("addContribution", {}, { memberId, type: "saving", amount: rupees(100), date, mode: "cash" });
+    await group.write(
+        "addTransaction",
+        {},
+        { kind: "withdrawal", category: "travel", from: "cash", to: "external", amount: rupees(5), date }
+    );
+
+    const page = await phones.openGroup(group, { as: group.members[1] });
+    const shown = (testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
+    await page
+        .getByRole("navigation")
+        .getByRole("button", { name: t("group.sections.statements") })
+        .click();
+    await expect(shown(/-total$/)).toContainText(["₹1,40,800", "₹512", "₹5", "₹1,41,307"]);
+    await checkScreen(page, "receipts-and-payments");
+
+    await shown("receipts-interestReceived").click();
+    await expect(shown("entry-row")).toContainText([t("statements.outOf", { amount: "₹412" })]);
+    await expect(shown("figure-total")).toContainText("₹12");
+    await checkScreen(page, "figure");
+    await button(page, "Asha").click();
+    await expect(text(page, "₹400")).toBeVisible();
+    await checkScreen(page, "entry-repayment");
+    await goBack(page);
+    await goBack(page);
+
+    await page.getByRole("tab", { name: t("statements.incomeAndExpenses") }).click();
+    await expect(shown("surplus-profit")).toContainText("₹7");
+    await checkScreen(page, "income-and-expenses");
+
+    await page.getByRole("tab", { name: t("statements.balanceSheet") }).click();
+    await expect(shown(/-total$/)).toContainText(["₹1,42,107", "₹1,42,107"]);
+    await checkScreen(page, "balance-sheet");
+    await button(page, t("common.previousMonth")).click();
+    await expect(shown("assets-loansIssued")).toContainText("₹1,200");
+    await expect(button(page, t("common.previousMonth"))).toBeDisabled();
+    await page.getByRole("radio", { name: t("common.period.financialYear") }).click();
+    await shown("assets-cash").click();
+    await expect(text(page, t("statements.atStart"))).toBeVisible();
+    await checkScreen(page, "figure-cash");
+});
