@@ -64,7 +64,8 @@ export function FailedItem({ item, error, isOpenGroup }: { item: OutboxItem; err
                 label: t("sync.fix"),
                 onPress: () => navigation.navigate("FixItem", { itemId: id }),
             },
-        !isDuplicate && { icon: "send-outline", label: t("sync.sendAgain"), onPress: resend() },
+        !isDuplicate &&
+            !(hasCollided && isOpenGroup) && { icon: "send-outline", label: t("sync.sendAgain"), onPress: resend() },
     ];
     const discard = { icon: "delete-outline", label: t("sync.discard.action"), destructive: true } as const;
 

@@ -1,0 +1,143 @@
+import { expect, type Page } from "@playwright/test";
+import {
+    ApiUser,
+    button,
+    checkScreen,
+    field,
+    goBack,
+    goOffline,
+    goOnline,
+    newPhone,
+    rupees,
+    type SeededGroup,
+    t,
+    test,
+    text,
+} from "./support";
+
+const status = (page: Page) => page.getByTestId("sync-status").filter({ visible: true });
+
+async function addDairy(group: SeededGroup, startDate: string): Promise<string> {
+    return (await group.write("addActivity", {}, { name: "Milk", category: "dairy", startDate })).id;
+}
+
+/** From Group home and back. */
+async function enterExpenses(page: Page, amounts: string[]) {
+    await button(page, t("group.sections.activities")).click();
+    await button(page, "Milk").click();
+    for (const amount of amounts) {
+        await button(page, t("activities.addEntry")).click();
+        await page.getByRole("dialog").getByText(t("activities.expense"), { exact: true }).click();
+        await field(page, t("common.amount")).fill(amount);
+        await button(page, t("common.save")).click();
+        await expect(page.getByTestId("profit")).toBeVisible();
+    }
+    await goBack(page);
+    await goBack(page);
+}
+
+test("a refused entry stays in view until she fixes or discards it", async ({ phones, seed }) => {
+    const group = await seed();
+    const date = phones.today();
+    await addDairy(group, date);
+    const page = await phones.openGroup(group);
+    await goOffline(page);
+    await enterExpenses(page, ["600", "350"]);
+    await expect(status(page)).toContainText(t("sync.status.pending", { total: 2 }));
+    await expect(text(page, t("sync.totalsIncludePending"))).toBeVisible();
+    await checkScreen(page, "home-offline");
+    await status(page).click();
+    await checkScreen(page, "outbox-pending");
+
+    await group.write(
+        "addTransaction",
+        {},
+        { kind: "withdrawal", from: "cash", to: "external", amount: rupees(700), date }
+    );
+    await goOnline(page);
+    const failed = page.getByTestId("failed-item");
+    await expect(failed).toHaveCount(2);
+    await checkScreen(page, "outbox-failed");
+
+    await button(failed.first(), t("sync.fix")).click();
+    await field(page, t("common.amount")).fill("301");
+    await button(page, t("sync.sendAgain")).click();
+    await expect(page.getByRole("alert")).toContainText("₹300");
+    await checkScreen(page, "outbox-fix");
+    await field(page, t("common.amount")).fill("250");
+    await button(page, t("sync.sendAgain")).click();
+
+    await expect(failed).toHaveText([/₹350/]);
+    await goBack(page);
+    await expect(page.getByTestId("cash-in-hand")).toContainText("₹50");
+    await checkScreen(page, "home-failed");
+    await status(page).click();
+    await button(failed, t("sync.discard.action")).click();
+    await checkScreen(page, "outbox-discard");
+    await button(page.getByRole("dialog"), t("sync.discard.action")).click();
+    await expect(text(page, t("sync.emptyHint"))).toBeVisible();
+    await checkScreen(page, "outbox-empty");
+    expect((await group.get("/summary")).cashInHand).toBe(rupees(50));
+});
+
+test("she sees who else recorded a payment, and says whether it is the same", async ({ phones, seed, server }) => {
+    const phone = newPhone();
+    const group = await seed({ members: [{ name: "Meena", phone, role: "officer" }] });
+    const date = phones.today();
+    const id = await addDairy(group, date);
+    const page = await phones.openGroup(group);
+    await goOffline(page);
+    await enterExpenses(page, ["100", "30"]);
+    const meena = await ApiUser.signIn(server, phone);
+    for (const amount of [100, 30]) {
+        await meena.write("addActivityEntry", { id }, { type: "expense", amount: rupees(amount), date, mode: "cash" });
+    }
+    await goOnline(page);
+
+    await status(page).click();
+    const failed = page.getByTestId("failed-item");
+    await expect(failed).toHaveText([/Meena/, /Meena/]);
+    await checkScreen(page, "outbox-duplicate");
+    await button(failed.first(), t("common.duplicate.samePayment")).click();
+    await expect(failed).toHaveCount(1);
+    await button(failed, t("common.duplicate.recordToo")).click();
+    await expect(text(page, t("sync.emptyHint"))).toBeVisible();
+    expect((await group.get("/summary")).cashInHand).toBe(rupees(840));
+});
+
+test("a server that went back to a backup is noticed, and gets the missing entry again", async ({ phones, seed }) => {
+    const group = await seed();
+    await addDairy(group, phones.today());
+    const backup = await group.get("/changes?since=0");
+    const page = await phones.openGroup(group);
+    await enterExpenses(page, ["400"]);
+    await expect(status(page)).toContainText(t("sync.status.allSent"));
+    await page.reload();
+    await expect(page.getByTestId("cash-in-hand")).toContainText("₹600");
+
+    // Answers as the restored server would, until the entry is sent again.
+    let isRestored = true;
+    page.on("request", (request) => (isRestored &&= request.method() !== "POST"));
+    await page.route("**/changes?*", (route) => {
+        const since = Number(new URL(route.request().url()).searchParams.get("since"));
+        if (!isRestored) return route.continue();
+        if (since > backup.revision)
+            return route.fulfill({ status: 409, json: { code: "history_diverged", message: "" } });
+        return route.fulfill({ json: { ...backup, records: since === 0 ? backup.records : [] } });
+    });
+    await page.reload();
+    await expect(page.getByTestId("cash-in-hand")).toContainText("₹1,000");
+    await checkScreen(page, "home-restored");
+
+    await status(page).click();
+    await checkScreen(page, "outbox-restored");
+    await button(page, t("sync.banner.open")).click();
+    await expect(text(page, "₹400")).toBeVisible();
+    await checkScreen(page, "stranded-records");
+    await button(page, t("sync.restored.resend")).click();
+    await button(page, t("sync.understood")).click();
+    await expect(text(page, t("sync.emptyHint"))).toBeVisible();
+    await goBack(page);
+    await expect(page.getByTestId("cash-in-hand")).toContainText("₹600");
+    await expect(status(page)).toContainText(t("sync.status.allSent"));
+});
