@@ -80,5 +80,6 @@ it("works behind nginx with the example files", async () => {
 
     const requestFrom = (address: string) => send("/auth/otp/request", { phone }, { "x-forwarded-for": address });
     expect([(await requestFrom("192.0.2.1")).status, (await requestFrom("192.0.2.2")).status]).toEqual([200, 429]);
-    expect((await send("/auth/otp/verify", { phone, code: "0".repeat(1_100_000) })).status).toBe(413);
+    const tooLarge = await send("/auth/otp/verify", { phone, code: "0".repeat(1_100_000) });
+    expect([tooLarge.status, JSON.parse(tooLarge.text).code]).toEqual([413, "too_large"]);
 });
