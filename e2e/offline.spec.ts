@@ -79,8 +79,8 @@ test("a sheet that collides with another officer's names the rows, and the rest 
     await expect(pendingBadge(page)).toHaveCount(3);
 
     const date = phones.today();
-    const other = await ApiUser.signIn(server, meena!.phone!);
-    const rows = [{ memberId: asha!.id, amount: rupees(100) }];
+    const other = await ApiUser.signIn(server, meena.phone!);
+    const rows = [{ memberId: asha.id, amount: rupees(100) }];
     await other.write("saveSheet", { groupId: group.id, month: date.slice(0, 7) }, { date, mode: "cash", rows });
     await goOnline(page);
     await expect(text(page, t("sync.banner.text", { total: 1 }))).toBeVisible();

@@ -14,10 +14,11 @@ function idsCreatedBy({ command, createdId, records = [] }: QueuedItem): Id[] {
     return [newId, createdId ?? newId, ...rows.map((row) => row.id)];
 }
 
+const spends = (record: BookRecord) =>
+    isEntry(record) && isStanding(record) && movesMoney(record) && record.to === EXTERNAL;
+
 /** False only if it is known to do nothing but spend. */
 function mayBringMoney({ records = [] }: QueuedItem): boolean {
-    const spends = (record: BookRecord) =>
-        isEntry(record) && isStanding(record) && movesMoney(record) && record.to === EXTERNAL;
     return records.length === 0 || !records.every(spends);
 }
 
