@@ -2,6 +2,7 @@ import { type Books, CREDITED_TO_SAVINGS, type FieldChange, formatRupees, nameBe
 import type { EditableRecord, Id } from "@shg/types";
 import { accountName } from "./account-name";
 import { formatDate, formatMonth, formatTime } from "./dates";
+import { placeName } from "./describe-entry";
 import { en } from "./en";
 import { isKeyOf } from "./is-key-of";
 import type { Translate } from "./translator";
@@ -32,7 +33,7 @@ function wordsText(t: Translate, books: Books, field: string, value: string): st
         case "account":
         case "from":
         case "to":
-            return value === CREDITED_TO_SAVINGS ? t("entries.correct.toSavings") : accountName(t, value, books);
+            return value === CREDITED_TO_SAVINGS ? t("entries.correct.toSavings") : placeName(t, books, value);
         case "memberId":
         case "memberIds":
         case "attendeeIds":

@@ -1,5 +1,6 @@
 import { type Books, CASH, differenceOf, formatRupees, loanBehind, movesMoney, nameBehind } from "@shg/core";
-import type { Entry, EntryOf, Id, Loan, Paise, Repayment } from "@shg/types";
+import type { AccountId, Entry, EntryOf, Id, Loan, Paise, Repayment } from "@shg/types";
+import { accountName } from "./account-name";
 import { formatShortMonth } from "./dates";
 import type { Translate } from "./translator";
 
@@ -67,6 +68,11 @@ export function describeCheck(t: Translate, check: { amount: Paise; expected: Pa
     const difference = differenceOf(check);
     if (difference === 0) return t("entries.matched");
     return t(difference > 0 ? "entries.over" : "entries.short", { amount: formatRupees(Math.abs(difference)) });
+}
+
+/** Where money went: "Cash", which `accountName` words as a balance, or the bank account. */
+export function placeName(t: Translate, books: Books, accountId: AccountId): string {
+    return accountId === CASH ? t("common.cash") : accountName(t, accountId, books);
 }
 
 export function authorName(t: Translate, books: Books, authorId: Id): string {

@@ -21,21 +21,15 @@ interface TileProps {
     value?: string;
     note?: string;
     tone?: Tone;
-    /** For tiles of which one can be chosen. */
-    selected?: boolean;
     onPress?: () => void;
     testID?: string;
 }
 
-export function Tile({ label, icon, amount, flow, value, note, tone, selected, onPress, testID }: TileProps) {
+export function Tile({ label, icon, amount, flow, value, note, tone, onPress, testID }: TileProps) {
     const { colors } = useAppTheme();
     const { text } = useTone(tone ?? "neutral");
     const hasFigure = amount !== undefined || value !== undefined;
-    const frame = [
-        styles.tile,
-        { backgroundColor: selected ? colors.secondaryContainer : colors.elevation.level2 },
-        selected !== undefined && { borderWidth: 2, borderColor: selected ? colors.primary : "transparent" },
-    ];
+    const frame = [styles.tile, { backgroundColor: colors.elevation.level2 }];
     const content = (
         <View style={styles.content} testID={testID}>
             <View style={styles.heading}>
@@ -54,14 +48,7 @@ export function Tile({ label, icon, amount, flow, value, note, tone, selected, o
         </View>
     );
     return onPress ? (
-        <TouchableRipple
-            borderless
-            role="button"
-            aria-current={selected}
-            accessibilityState={{ selected }}
-            onPress={onPress}
-            style={frame}
-        >
+        <TouchableRipple borderless role="button" onPress={onPress} style={frame}>
             {content}
         </TouchableRipple>
     ) : (

@@ -4,9 +4,11 @@ import { useBooks, useIsOfficer } from "@shg/redux";
 import { accountName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import { useTranslation } from "react-i18next";
-import { Block } from "../../components/Block";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
-import { Tile, Tiles } from "../../components/Tiles";
+import { ListRow } from "../../components/ListRow";
+import { radius, space, useAppTheme } from "../../theme";
 
 interface Props {
     chosen: AccountId | undefined;
@@ -16,6 +18,7 @@ interface Props {
 /** Every account with its balance. Tapping one shows only its history, and tapping it again shows all. */
 export function AccountList({ chosen, onChoose }: Props) {
     const { t } = useTranslation();
+    const { colors } = useAppTheme();
     const navigation = useNavigation();
     const isOfficer = useIsOfficer();
     const accounts = useBooks(
@@ -28,52 +31,49 @@ export function AccountList({ chosen, onChoose }: Props) {
             })),
         [t]
     );
-    const bankId = chosen === CASH ? undefined : chosen;
     return (
-        <>
-            <Tiles>
-                {accounts.map(({ id, name, balance, closed }) => (
-                    <Tile
-                        key={id}
-                        testID={`account-${id}`}
-                        icon={id === CASH ? "wallet-outline" : "bank-outline"}
-                        label={name}
-                        amount={balance}
-                        note={closed ? t("accounts.closed") : undefined}
-                        selected={id === chosen}
-                        onPress={() => onChoose(id === chosen ? undefined : id)}
-                    />
-                ))}
-                {isOfficer && accounts.length === 1 && (
-                    <Tile
-                        icon="bank-plus"
-                        label={t("accounts.form.add")}
-                        onPress={() => navigation.navigate("BankAccountForm")}
-                    />
-                )}
-            </Tiles>
-            <Block row>
-                {isOfficer && bankId && (
-                    <Button
-                        mode="tonal"
-                        icon="pencil-outline"
-                        label={t("accounts.form.edit")}
-                        onPress={() => navigation.navigate("BankAccountForm", { accountId: bankId })}
-                    />
-                )}
+        <View style={[styles.card, { backgroundColor: colors.elevation.level2 }]}>
+            {accounts.map(({ id, name, balance, closed }) => {
+                const isChosen = id === chosen;
+                const icon = id === CASH ? "wallet-outline" : "bank-outline";
+                return (
+                    <View key={id} style={isChosen && { backgroundColor: colors.primaryContainer }}>
+                        <ListRow
+                            testID={`account-${id}`}
+                            icon={isChosen ? "check-circle" : icon}
+                            title={name}
+                            amount={balance}
+                            recordId={id}
+                            onPress={() => onChoose(isChosen ? undefined : id)}
+                        >
+                            {closed && <Badge icon="lock-outline" label={t("accounts.closed")} />}
+                        </ListRow>
+                        {isOfficer && isChosen && id !== CASH && (
+                            <Button
+                                mode="text"
+                                icon="pencil-outline"
+                                label={t("accounts.form.edit")}
+                                onPress={() => navigation.navigate("BankAccountForm", { accountId: id })}
+                                style={styles.action}
+                            />
+                        )}
+                    </View>
+                );
+            })}
+            {isOfficer && accounts.length === 1 && (
                 <Button
-                    mode="outlined"
-                    icon="file-chart-outline"
-                    label={t("statements.title")}
-                    onPress={() => navigation.navigate("Statements")}
+                    mode="text"
+                    icon="bank-plus"
+                    label={t("accounts.form.add")}
+                    onPress={() => navigation.navigate("BankAccountForm")}
+                    style={styles.action}
                 />
-                <Button
-                    mode="outlined"
-                    icon="history"
-                    label={t("entries.changes.title")}
-                    onPress={() => navigation.navigate("Changes")}
-                />
-            </Block>
-        </>
+            )}
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    card: { marginHorizontal: space.sm, marginTop: space.sm, borderRadius: radius.md, overflow: "hidden" },
+    action: { alignSelf: "flex-start" },
+});

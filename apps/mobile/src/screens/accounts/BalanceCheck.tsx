@@ -15,6 +15,7 @@ import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import { i18n } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
+import { useRecheck } from "../entries/use-recheck";
 import { useOpenBanks } from "./use-open-banks";
 
 const fields = z.object({
@@ -52,6 +53,7 @@ export function BalanceCheck({ route }: ScreenProps<"BalanceCheck">) {
             return { name: "checkBalance", params: {}, body: { accountId, counted, date, note, bookDifference } };
         },
     });
+    useRecheck(form, "note");
     const { control } = form;
     const [account, typedCount, date, book] = useWatch({ control, name: ["account", "counted", "date", "book"] });
     const expected = balanceOn(account, date || today);

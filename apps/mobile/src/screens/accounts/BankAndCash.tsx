@@ -45,6 +45,11 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
         [account, period, type, search, rowsWanted]
     );
 
+    const statements: Action = {
+        icon: "scale-balance",
+        label: t("statements.title"),
+        onPress: () => navigation.navigate("Statements"),
+    };
     const addAccount: Action = {
         icon: "bank-plus",
         label: t("accounts.form.add"),
@@ -60,7 +65,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
                 choice={choice}
                 onFilter={() => setFiltering(true)}
                 onClear={() => setChoice({})}
-                hideFigures={search !== ""}
+                isSearching={search !== ""}
             />
             {!search && <PendingTotalsNote />}
         </>
@@ -70,7 +75,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
             title={t("accounts.title")}
             body="list"
             search={{ value: query, onChange: setQuery, placeholder: t("accounts.history.search") }}
-            menu={isOfficer ? [addAccount] : []}
+            menu={isOfficer ? [statements, addAccount] : [statements]}
             fab={<AddEntryDial account={account} />}
         >
             <List

@@ -1,14 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
 import { historyFiguresOf, parsePeriod } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatPeriod } from "@shg/translations";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
-import { Hint } from "../../components/Hint";
+import { IconButton } from "../../components/IconButton";
 import { type Flow, Money } from "../../components/Money";
-import { Subheading } from "../../components/Subheading";
 import { radius, space, textScale, useAppTheme } from "../../theme";
 import type { HistoryChoice } from "./history-choice";
 
@@ -16,14 +15,15 @@ interface Props {
     choice: HistoryChoice;
     onFilter: () => void;
     onClear: () => void;
-    /** While searching, the keyboard leaves room for nothing but the results. */
-    hideFigures: boolean;
+    /** The keyboard then leaves room for little but the results. */
+    isSearching: boolean;
 }
 
 /** Which history is shown, and its opening, in, out and closing. */
-export function HistoryHeader({ choice: { account, period, type }, onFilter, onClear, hideFigures }: Props) {
+export function HistoryHeader({ choice: { account, period, type }, onFilter, onClear, isSearching }: Props) {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const navigation = useNavigation();
     const { scope, figures } = useBooks(
         (books) => ({
             scope: [
@@ -34,24 +34,44 @@ export function HistoryHeader({ choice: { account, period, type }, onFilter, onC
         }),
         [t, account, period]
     );
+    const isFiltered = (account ?? period ?? type) !== undefined;
+    if (isSearching && !isFiltered) return null;
+
     const figure = (name: keyof typeof figures, flow?: Flow) => (
         <View style={styles.figure} testID={`history-${name}`}>
-            <Hint>{t(`accounts.history.${name}`)}</Hint>
+            <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
+                {t(`accounts.history.${name}`)}
+            </Text>
             <Money amount={figures[name]} flow={flow} />
         </View>
     );
     return (
         <>
-            <Subheading
-                trailing={
-                    <Button mode="text" icon="filter-variant" label={t("accounts.history.filter")} onPress={onFilter} />
-                }
-            >
-                {t("accounts.history.title")}
-            </Subheading>
-            <View style={[styles.card, { borderColor: colors.outlineVariant }]}>
-                <Text variant="titleSmall">{scope}</Text>
-                {!hideFigures && (
+            <View style={styles.heading}>
+                <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
+                    {t("accounts.history.title")}
+                </Text>
+                <Button
+                    mode="text"
+                    icon="history"
+                    label={t("entries.changes.title")}
+                    onPress={() => navigation.navigate("Changes")}
+                />
+                <Button mode="text" icon="filter-variant" label={t("accounts.history.filter")} onPress={onFilter} />
+            </View>
+            <View style={[styles.card, { borderColor: isFiltered ? colors.primary : colors.outlineVariant }]}>
+                <View style={styles.scope}>
+                    <View style={styles.words}>
+                        <Text variant="titleSmall">{scope}</Text>
+                        {type && (
+                            <Text variant="bodyMedium">
+                                {t("accounts.history.only", { type: t(`accounts.type.${type}`) })}
+                            </Text>
+                        )}
+                    </View>
+                    {isFiltered && <IconButton icon="close" label={t("accounts.history.clear")} onPress={onClear} />}
+                </View>
+                {!isSearching && (
                     <View style={styles.figures}>
                         {figure("opening")}
                         {figure("moneyIn", "in")}
@@ -60,29 +80,28 @@ export function HistoryHeader({ choice: { account, period, type }, onFilter, onC
                     </View>
                 )}
             </View>
-            {(account ?? period ?? type) && (
-                <Block row>
-                    {type && <Text variant="titleSmall">{t(`accounts.type.${type}`)}</Text>}
-                    <Button
-                        mode="text"
-                        icon="filter-remove-outline"
-                        label={t("accounts.history.clear")}
-                        onPress={onClear}
-                    />
-                </Block>
-            )}
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    heading: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        paddingLeft: space.lg,
+        paddingTop: space.xs,
+    },
+    title: { flexGrow: 1 },
     card: {
-        marginHorizontal: space.lg,
-        paddingHorizontal: space.md,
-        paddingVertical: space.sm,
+        marginHorizontal: space.sm,
+        paddingLeft: space.lg,
+        paddingVertical: space.xs,
         borderWidth: 1,
         borderRadius: radius.md,
     },
+    scope: { flexDirection: "row", alignItems: "center" },
+    words: { flex: 1 },
     figures: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
     figure: { flexGrow: 1, flexBasis: "40%", minWidth: 120 * textScale },
 });

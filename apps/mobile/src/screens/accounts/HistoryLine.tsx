@@ -1,6 +1,6 @@
 import { accountOf, CASH, formatRupees, type HistoryRow } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { accountName, formatDate } from "@shg/translations";
+import { formatDate, placeName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,12 +23,12 @@ export const HistoryLine = memo(function HistoryLine({ row, account, startsDay }
             if (entry.kind === "transfer") {
                 return [entry.from, entry.to]
                     .filter((id) => id !== CASH && id !== account)
-                    .map((id) => accountName(t, id, books))
+                    .map((id) => placeName(t, books, id))
                     .join(" › ");
             }
             const id = entry.kind === "balanceCheck" ? entry.accountId : accountOf(entry);
             if (!id || account || books.bankAccounts.size === 0) return undefined;
-            return id === CASH ? t("common.cash") : accountName(t, id, books);
+            return placeName(t, books, id);
         },
         [t, entry, account]
     );

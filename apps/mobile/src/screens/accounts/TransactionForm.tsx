@@ -9,10 +9,12 @@ import { DateField } from "../../components/fields/DateField";
 import { AmountField, TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import { Hint } from "../../components/Hint";
+import { ValueRow } from "../../components/ValueRow";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import { i18n } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
+import { useRecheck } from "../entries/use-recheck";
 import { defaultEnds, type End, moves } from "./moves";
 import { useOpenBanks } from "./use-open-banks";
 
@@ -41,6 +43,7 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
     const category = categories[kind];
     const openBanks = useOpenBanks();
     const booksStartDate = useBooks((books) => books.group.booksStartDate);
+    const cashInHand = useBooks((books) => books.balance(CASH));
     const form = useCommandForm({
         schema,
         defaults: {
@@ -52,6 +55,7 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
         },
         command: (values) => ({ name: "addTransaction", params: {}, body: { kind, ...values } }),
     });
+    useRecheck(form, "to");
     const { control } = form;
     const endField = (name: "from" | "to", end: End) =>
         (end === "any" || end === "bank") && (
@@ -74,6 +78,7 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
                     options={category.offered.map((value) => ({ value, label: t(`entries.category.${value}`) }))}
                 />
             )}
+            {from === CASH && <ValueRow flush label={t("common.cashInHand")} amount={cashInHand} />}
             {endField("from", from)}
             {endField("to", to)}
             <DateField control={control} name="date" label={t("common.date")} min={booksStartDate} />

@@ -1,6 +1,6 @@
 import { accountOf, batchOf, movesMoney } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { accountName, authorName, formatDate, formatMoment } from "@shg/translations";
+import { authorName, formatDate, formatMoment, placeName } from "@shg/translations";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
@@ -25,7 +25,7 @@ export function BatchDetail({ route }: ScreenProps<"BatchDetail">) {
             const found = batchOf(books, batchId);
             if (!found) return undefined;
             const accountIds = new Set(found.entries.flatMap((entry) => accountOf(entry) ?? []));
-            const accounts = [...accountIds].map((id) => accountName(t, id, books)).join(", ");
+            const accounts = [...accountIds].map((id) => placeName(t, books, id)).join(", ");
             return { ...found, accounts, author: authorName(t, books, found.first.authorId) };
         },
         [t, batchId]

@@ -11,6 +11,7 @@ import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
 import { correctionDefaults, correctionFormSchema } from "./correction-form";
 import { CorrectionFields } from "./CorrectionFields";
+import { useRecheck } from "./use-recheck";
 
 function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacementId: Id) => void }) {
     const { t } = useTranslation();
@@ -26,6 +27,8 @@ function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacemen
         savedText: t("entries.correct.done"),
         onSaved,
     });
+    useRecheck(form, "reason");
+    useRecheck(form, "to");
     return (
         <FormScreen title={t("entries.correct.title")} subtitle={text} form={form}>
             <Hint>{t("entries.correct.hint")}</Hint>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { accountOf, batchKindOf, loanBehind, memberBehind, nameBehind } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { accountName, describeCheck, formatDate } from "@shg/translations";
+import { describeCheck, formatDate, placeName } from "@shg/translations";
 import type { Entry } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../components/ValueRow";
@@ -20,8 +20,8 @@ export function EntryFacts({ entry }: { entry: Entry }) {
                 loan: loanBehind(books, entry),
                 split: entry.kind === "repayment" ? books.replayOf(entry.loanId)?.splits.get(entry) : undefined,
                 batchKind: batchId && batchKindOf(books, batchId),
-                account: accountId ? accountName(t, accountId, books) : t("entries.detail.noMoney"),
-                destination: entry.kind === "transfer" && accountName(t, entry.to, books),
+                account: accountId ? placeName(t, books, accountId) : t("entries.detail.noMoney"),
+                destination: entry.kind === "transfer" && placeName(t, books, entry.to),
             };
         },
         [t, entry]

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
-import { ValueRow } from "../../components/ValueRow";
+import { Tile, Tiles } from "../../components/Tiles";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
 import { useRowsWanted } from "../entries/use-rows-wanted";
@@ -44,7 +44,11 @@ export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {
                     />
                 )}
                 onEndReached={hasMore ? wantMore : undefined}
-                header={<ValueRow strong label={t("common.total")} amount={total} testID="figure-total" />}
+                header={
+                    <Tiles>
+                        <Tile label={t("common.total")} amount={total} testID="figure-total" />
+                    </Tiles>
+                }
                 footer={
                     atStart !== 0 && !hasMore ? (
                         <ListRow icon="flag-outline" title={t("statements.atStart")} amount={atStart} />

@@ -1,4 +1,5 @@
 import {
+    incomeAndExpensesOf,
     parsePeriod,
     periodContaining,
     type PeriodKind,
@@ -16,12 +17,14 @@ import { Hint } from "../../components/Hint";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import { Tabs } from "../../components/Tabs";
+import { Tile, Tiles } from "../../components/Tiles";
+import type { ScreenProps } from "../../navigation/types";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { SectionRows } from "./SectionRows";
 
 const periodKinds: PeriodKind[] = ["month", "financialYear", "calendarYear"];
 
-export function Statements() {
+export function Statements({ navigation }: ScreenProps<"Statements">) {
     const { t } = useTranslation();
     const today = useToday();
     const booksStartDate = useBooks((books) => books.group.booksStartDate);
@@ -32,6 +35,7 @@ export function Statements() {
     const period = periodContaining(periodKind, day < booksStartDate ? booksStartDate : day);
     const lastDay = period.to < today ? period.to : today;
     const sections = useBooks((books) => sectionsOf(books, kind, period), [kind, period.key]);
+    const profit = useBooks((books) => incomeAndExpensesOf(books, period).profit, [period.key]);
     const step = (key: string) => {
         const { to } = parsePeriod(key);
         setDay(to < today ? to : today);
@@ -58,6 +62,22 @@ export function Statements() {
                 max={periodContaining(periodKind, today).key}
             />
             {kind === "balanceSheet" && <Hint centred>{t("statements.asOn", { date: formatDate(t, lastDay) })}</Hint>}
+            {kind === "incomeAndExpenses" && (
+                <Tiles>
+                    <Tile
+                        label={t(profit < 0 ? "statements.loss" : "statements.profit")}
+                        amount={profit}
+                        flow="signed"
+                        onPress={() =>
+                            navigation.navigate("FigureEntries", {
+                                section: "surplus",
+                                head: "profit",
+                                period: period.key,
+                            })
+                        }
+                    />
+                </Tiles>
+            )}
             {sections.map(([name, section]) => (
                 <SectionRows key={name} name={name} section={section} period={period.key} />
             ))}

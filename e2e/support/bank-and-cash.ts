@@ -1,0 +1,26 @@
+import { expect, type Page } from "@playwright/test";
+import { monthOf } from "@shg/core";
+import { button, t } from "./controls";
+import { rupees, type SeededGroup } from "./seed";
+
+export const shown = (page: Page, testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
+export const save = (page: Page) => button(page, t("common.save")).click();
+
+export async function openBankAndCash(page: Page): Promise<Page> {
+    await page
+        .getByRole("navigation")
+        .getByRole("button", { name: t("group.sections.bankAndCash") })
+        .click();
+    await expect(page.getByRole("heading", { name: t("accounts.history.title") })).toBeVisible();
+    return page;
+}
+
+export async function addEntry(page: Page, name: string): Promise<void> {
+    await button(page, t("accounts.addEntry")).click();
+    await button(page.getByRole("dialog"), name).click();
+}
+
+export function saveSheet(group: SeededGroup, date: string) {
+    const rows = group.members.map(({ id }) => ({ memberId: id, amount: rupees(100) }));
+    return group.write("saveSheet", { month: monthOf(date) }, { date, mode: "cash", rows });
+}
