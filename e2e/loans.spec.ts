@@ -104,7 +104,9 @@ test("instalments are collected together, offline, and the ticks survive leaving
     const amended = field(page, t("loans.collection.amountOf", { name: second.name }));
     await amended.fill("5000");
     await save(page);
-    await expect(refusal(page)).toContainText(t("errors.detail.mostPayable", { amount: "₹1,224" }));
+    await expect(refusal(page)).toContainText(t("loans.collection.check", { name: second.name }));
+    const most = t("errors.detail.mostPayable", { amount: "₹1,224" });
+    await expect(inView(page, "collection-row").last()).toContainText(most);
     await checkScreen(page, "collection-refused");
     await amended.fill("500");
     await goBack(page);

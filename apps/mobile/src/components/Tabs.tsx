@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET,
         justifyContent: "center",
         paddingHorizontal: space.sm,
+        paddingVertical: space.xs,
         borderBottomWidth: 3,
     },
     label: { textAlign: "center" },

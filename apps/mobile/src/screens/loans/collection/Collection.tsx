@@ -1,5 +1,5 @@
-import { nameBehind, originOf } from "@shg/core";
-import { useBooks, useIsOfficer, useToday } from "@shg/redux";
+import { originOf } from "@shg/core";
+import { useIsOfficer, useToday } from "@shg/redux";
 import { formatMonth } from "@shg/translations";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,7 +22,6 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
         if (navigation.isFocused()) navigation.goBack();
     });
     const { due, amounts, paidCount, fault } = collection;
-    const faultyName = useBooks((books) => fault.loan && nameBehind(books, fault.loan), [fault.loan]);
     const isEditable = isOfficer && due.length > 0;
 
     const header = (
@@ -38,11 +37,7 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
     );
     const footer = (
         <>
-            {fault.text && (
-                <Notice tone="error" title={faultyName}>
-                    {fault.text}
-                </Notice>
-            )}
+            {fault && <Notice tone="error">{fault}</Notice>}
             <TotalAndSave
                 testID="collection-total"
                 label={t("loans.collection.total", { paid: paidCount, all: due.length })}

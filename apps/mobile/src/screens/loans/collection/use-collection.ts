@@ -5,6 +5,7 @@ import {
     loansToCollect,
     modeOfAccount,
     monthOf,
+    nameBehind,
     originOf,
     readCollection,
 } from "@shg/core";
@@ -90,6 +91,7 @@ export function useCollection(onSaved: () => void) {
         return refusal?.loanId === loanId ? refused : undefined;
     }
     const faulty = due.find(({ loan }) => errorOf(originOf(loan)))?.loan;
+    const name = useBooks((books) => faulty && nameBehind(books, faulty), [faulty]);
     const nothingTicked = hasTried && !isSaving && rows.length === 0 ? t("loans.collection.nothingTicked") : undefined;
 
     return {
@@ -104,8 +106,8 @@ export function useCollection(onSaved: () => void) {
         tickAll,
         errorOf,
         paidCount: rows.length,
-        /** What stops it being saved, and the first loan at fault, whose row may be out of view. */
-        fault: { loan: faulty, text: faulty ? errorOf(originOf(faulty)) : (refused ?? nothingTicked) },
+        /** What stops it being saved. It names the first row at fault, which may be out of view. */
+        fault: name === undefined ? (refused ?? nothingTicked) : t("loans.collection.check", { name }),
         setDetails: (details: Partial<Pick<Unsaved, "date" | "account">>) => update(() => details),
         submit: () => void submit(),
     };

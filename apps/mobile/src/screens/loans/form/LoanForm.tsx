@@ -10,6 +10,7 @@ import { MissingRecord } from "../../../components/MissingRecord";
 import { Notice } from "../../../components/Notice";
 import { useCommandForm } from "../../../forms/use-command-form";
 import type { ScreenProps } from "../../../navigation/types";
+import { hasLargeText } from "../../../theme";
 import { findLoan } from "../with-loan";
 import { BorrowerField } from "./BorrowerField";
 import { changesTo, loanCommandOf } from "./loan-command";
@@ -70,13 +71,10 @@ function Form({ navigation, route: { params }, earlier }: ScreenProps<"LoanForm"
             form.reset(defaults[next], { keepDirtyValues: true });
     };
     const newTitle = isOpening ? "loans.form.openingTitle" : "loans.list.add";
+    const summary = <PreviewSummary control={control} isOpening={isOpening} />;
 
     return (
-        <FormScreen
-            title={t(earlier ? "loans.correct" : newTitle)}
-            form={form}
-            footer={<PreviewSummary control={control} isOpening={isOpening} />}
-        >
+        <FormScreen title={t(earlier ? "loans.correct" : newTitle)} form={form} footer={!hasLargeText && summary}>
             {isOpening && <Notice>{t("loans.form.openingNotice", { date: formatDate(t, booksStartDate) })}</Notice>}
             {earlier && !isOpening && <Notice>{t("loans.form.correctNotice")}</Notice>}
             {!earlier && (
@@ -98,6 +96,7 @@ function Form({ navigation, route: { params }, earlier }: ScreenProps<"LoanForm"
             <TermsFields control={control} kind={kind} />
             <TextField control={control} name="note" label={t("common.note")} optional />
             {earlier && <TextField control={control} name="reason" label={t("common.reason")} />}
+            {hasLargeText && summary}
             <PreviewTable control={control} isOpening={isOpening} />
         </FormScreen>
     );

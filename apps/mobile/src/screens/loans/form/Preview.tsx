@@ -30,7 +30,7 @@ function useSchedule({ control, isOpening }: Props): Instalment[] | undefined {
     );
 }
 
-/** Pinned above Save, where it stays in view as she types. */
+/** Pinned above Save to stay in view as she types, unless large text would leave no room for the fields. */
 export function PreviewSummary(props: Props) {
     const { t } = useTranslation();
     const schedule = useSchedule(props);

@@ -20,6 +20,7 @@ import { FormScreen } from "../../../components/FormScreen";
 import { typed } from "../../../forms/typed";
 import { useCommandForm } from "../../../forms/use-command-form";
 import type { ScreenProps } from "../../../navigation/types";
+import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
 import { SplitPreview } from "./SplitPreview";
 
@@ -58,13 +59,14 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const closingAmount: number = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
     const amount = closeEarly ? closingAmount : amountSchema.safeParse(amountText).data;
+    const split = <SplitPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />;
 
     return (
         <FormScreen
             title={t(closeEarly ? "loans.close.action" : "loans.repay.action")}
             subtitle={party}
             form={form}
-            footer={<SplitPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />}
+            footer={!hasLargeText && split}
         >
             {!closeEarly && (
                 <AmountField
@@ -82,6 +84,7 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
                 checked={closeEarly}
                 onChange={setCloseEarly}
             />
+            {hasLargeText && split}
             <DateField
                 control={control}
                 name="date"

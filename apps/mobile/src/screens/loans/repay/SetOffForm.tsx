@@ -11,6 +11,7 @@ import { ValueRow } from "../../../components/ValueRow";
 import { typed } from "../../../forms/typed";
 import { useCommandForm } from "../../../forms/use-command-form";
 import type { ScreenProps } from "../../../navigation/types";
+import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
 import { SplitPreview } from "./SplitPreview";
 
@@ -36,18 +37,15 @@ export const SetOffForm = withLoan<ScreenProps<"SetOffForm">>(function SetOffFor
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const debt = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
     const amount = schema.shape.amount.safeParse(amountText).data;
+    const split = <SplitPreview method="setOff" {...{ loan, amount, date, isSaving }} />;
 
     return (
-        <FormScreen
-            title={t("loans.setOff.action")}
-            subtitle={party}
-            form={form}
-            footer={<SplitPreview method="setOff" {...{ loan, amount, date, isSaving }} />}
-        >
+        <FormScreen title={t("loans.setOff.action")} subtitle={party} form={form} footer={!hasLargeText && split}>
             <Notice>{t("loans.setOff.notice")}</Notice>
             <ValueRow flush label={t("loans.setOff.savings")} amount={savings} />
             <ValueRow flush label={t("loans.setOff.debt")} amount={debt} />
             <AmountField control={control} name="amount" label={t("common.amount")} />
+            {hasLargeText && split}
             <DateField control={control} name="date" label={t("common.date")} min={earliest.repay} />
             <TextField control={control} name="note" label={t("common.note")} optional />
         </FormScreen>

@@ -19,7 +19,7 @@ interface Props {
     isSaving: boolean;
 }
 
-/** Where the money would go, pinned above Save. */
+/** Where the money would go, pinned above Save unless large text would leave no room for the fields. */
 export function SplitPreview({ loan, method, amount, date, closeEarly = false, isSaving }: Props) {
     const { t } = useTranslation();
     const errorColor = useTone("error").text;
