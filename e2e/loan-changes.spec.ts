@@ -113,7 +113,7 @@ test("the officer is told when a void or a correction reopens the loan of a memb
     await checkScreen(page, "void-reopens");
     await button(page.getByRole("dialog"), t("common.cancel")).click();
     await button(page, t("entries.correct.action")).click();
-    await field(page, t("common.amount")).fill("412");
+    await field(page, t("entries.field.amount")).fill("412");
     await field(page, t("entries.correct.reason")).fill("Only one instalment");
     await save(page);
     const owes = t("loans.leaver.owes", { amount: "₹800" });
