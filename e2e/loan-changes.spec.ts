@@ -119,7 +119,7 @@ test("the officer is told when a void or a correction reopens the loan of a memb
     const owes = t("loans.leaver.owes", { amount: "₹800" });
     await expect(text(page, owes)).toBeVisible();
 
-    await button(page, t("loans.leaver.open")).click();
+    await page.getByRole("button", { name: t("loans.leaver.open"), exact: true }).click();
     await expect(inView(page, "outstanding")).toContainText("₹800");
     await expect(text(page, owes)).toBeVisible();
     await checkScreen(page, "loan-of-leaver");
