@@ -50,7 +50,7 @@ test("a member reads the three statements and opens the entries behind a figure"
     await button(page, t("common.previousMonth")).click();
     await expect(shown("assets-loansIssued")).toContainText("₹1,200");
     await expect(button(page, t("common.previousMonth"))).toBeDisabled();
-    await page.getByRole("radio", { name: t("common.period.financialYear") }).click();
+    await page.getByRole("radio", { name: t("statements.period.financialYear") }).click();
     await shown("assets-cash").click();
     await expect(text(page, t("statements.atStart"))).toBeVisible();
     await checkScreen(page, "figure-cash");

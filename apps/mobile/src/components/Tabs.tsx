@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { space, TOUCH_TARGET, useAppTheme } from "../theme";
+import { space, textScale, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { ChoiceProps } from "./option";
 
 export function Tabs<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
@@ -41,7 +41,9 @@ const styles = StyleSheet.create({
     tabs: { flexDirection: "row", flexWrap: "wrap", borderBottomWidth: StyleSheet.hairlineWidth },
     tab: {
         flexGrow: 1,
-        maxWidth: "100%",
+// Long labels wrap inside their tabs; only large text sends a tab to the next row.
+flexBasis: 96 * textScale,
+maxWidth: "100%",
         minHeight: TOUCH_TARGET,
         justifyContent: "center",
         paddingHorizontal: space.sm,

@@ -8,9 +8,9 @@ export type MoneyFlow = "in" | "out";
 
 /** As one account sees it, or as the whole group does, for which a transfer is neither in nor out. */
 export function flowOf({ from, to }: Movement, account?: AccountId): MoneyFlow | undefined {
-    const isInside = (place: string) => (account === undefined ? place !== EXTERNAL : place === account);
-    if (isInside(from) === isInside(to)) return undefined;
-    return isInside(to) ? "in" : "out";
+    if (from === to) return undefined;
+    if (account === undefined ? from === EXTERNAL : to === account) return "in";
+    return (account === undefined ? to === EXTERNAL : from === account) ? "out" : undefined;
 }
 
 /** Money in less money out, leaving out what is voided. */
