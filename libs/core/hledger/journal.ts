@@ -25,6 +25,7 @@ function counterpart(entry: Entry, loans: Map<string, Loan>, principalPartOf: (e
     if (entry.kind !== "repayment") return [];
     const loan = loans.get(entry.loanId)!;
     const lines: Line[] = [[principal(loan), principalPartOf(entry) * (loan.direction === "issued" ? -1 : 1)]];
+    if (entry.method === "writeOff" && loan.direction === "received") lines.push(["equity:grants", -entry.amount]);
     return entry.method === "setOff" ? [...lines, [savings(loan.memberId!), entry.amount]] : lines;
 }
 

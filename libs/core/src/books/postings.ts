@@ -70,6 +70,7 @@ export function postRecord(record: BookRecord, post: Post): void {
 export function postSplit(loan: Loan, { date, method }: Repayment, { interest, principal }: Split, post: Post): void {
     const isIssued = loan.direction === "issued";
     post(principalHeadOf(loan), -principal, date);
-    if (method === "writeOff") post(isIssued ? "writtenOff" : "otherIncome", principal, date);
+    // Principal is never income, so a debt that the lender forgives becomes capital, like a grant.
+    if (method === "writeOff") post(isIssued ? "writtenOff" : "grants", principal, date);
     else post(isIssued ? "interestReceived" : "interestPaid", interest, date);
 }

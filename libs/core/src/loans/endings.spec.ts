@@ -114,6 +114,13 @@ describe("a write-off", () => {
         expect({ standing: standing(), summary: group.summary }).toEqual(before);
     });
 
+    it("by a lender turns the debt into a grant, not income", () => {
+        const { group, onLoan } = lendingGroup({ direction: "received", memberId: null, lenderName: "Gram Sangh" });
+        const before = group.summary;
+        group.run("writeOffLoan", { date: group.today, reason: "Loan waiver" }, onLoan);
+        expect(group.summary).toEqual({ ...before, grants: rupees(1200), loansReceivedOutstanding: 0 });
+    });
+
     it.each([{ annualRatePct: 0 }, { interestBasis: "balance" as const }])(
         "marks every instalment that it takes (%o)",
         (terms) => {
