@@ -62,7 +62,7 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
     await button(failed.first(), t("sync.fix")).click();
     await field(page, t("common.amount")).fill("301");
     await button(page, t("sync.sendAgain")).click();
-    await expect(page.getByRole("alert")).toContainText("₹300");
+    await expect(page.getByRole("main").getByRole("alert")).toContainText("₹300");
     await checkScreen(page, "outbox-fix");
     await field(page, t("common.amount")).fill("250");
     await button(page, t("sync.sendAgain")).click();

@@ -119,7 +119,7 @@ test("a full phone says that the entry is not saved, and signing out warns of wh
     });
     await page.getByRole("checkbox", { name: "Meena" }).click();
     await saveButton(page).click();
-    await expect(page.getByRole("alert")).toContainText(t("errors.code.storage_failed"));
+    await expect(page.getByRole("main").getByRole("alert")).toContainText(t("errors.code.storage_failed"));
     await expect(page.getByTestId("sheet-total")).toHaveText("₹100");
 
     await page.reload();

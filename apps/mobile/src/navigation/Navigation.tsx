@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useOpenGroup, useSession } from "@shg/redux";
+import { type Focus, ScreenStore, useOpenGroup, useSession } from "@shg/redux";
+import type { ReactNode } from "react";
 import { reportOpenScreens } from "../platform/back-button";
 import { useAppTheme } from "../theme";
 import { screensOnEntering } from "./enter-group";
@@ -36,6 +37,10 @@ function reportDepth(): void {
     );
 }
 
+function withOwnStore({ navigation, children }: { navigation: Focus; children: ReactNode }) {
+    return <ScreenStore focus={navigation}>{children}</ScreenStore>;
+}
+
 export function Navigation() {
     const { colors, dark } = useAppTheme();
     const { key, first, only } = useStage();
@@ -54,7 +59,7 @@ export function Navigation() {
             onReady={reportDepth}
             onStateChange={reportDepth}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+            <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={withOwnStore}>
                 {(only ?? everyScreen).map(declare)}
             </Stack.Navigator>
         </NavigationContainer>

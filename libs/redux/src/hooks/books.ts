@@ -1,20 +1,8 @@
 import type { Books } from "@shg/core";
 import type { Id, IsoDate, Member } from "@shg/types";
 import { type DependencyList, useState } from "react";
-import { shallowEqual } from "react-redux";
+import { type IsSame, isSameUnchanging, Reading } from "./reading";
 import { useAppSelector, useAppStore } from "./StoreProvider";
-
-/** One component's last result. */
-class Reading<Value> {
-    private last: { deps: DependencyList; value: Value } | undefined;
-
-    of(books: Books | undefined, deps: DependencyList, read: (books: Books) => Value): Value {
-        // A screen may draw once more while it is being closed along with its group.
-        if (books?.hasGroup && !shallowEqual(deps, this.last?.deps)) this.last = { deps, value: read(books) };
-        if (!this.last) throw new Error("useBooks needs an open group that is ready");
-        return this.last.value;
-    }
-}
 
 /** Today in India. */
 export function useToday(): IsoDate {
@@ -23,14 +11,18 @@ export function useToday(): IsoDate {
 
 /**
  * Something worked out from the open group's books, with her unsent entries in them. It is worked out again when
- * the books, the day or `deps` change. The books are mutable, so return values from them and not their own maps.
+ * the books, the day or `deps` change. A row among many can pass `isSameJson`, to be drawn again only if it differs.
  */
-export function useBooks<Value>(read: (books: Books, today: IsoDate) => Value, deps: DependencyList = []): Value {
+export function useBooks<Value>(
+    read: (books: Books, today: IsoDate) => Value,
+    deps: DependencyList = [],
+    isSame: IsSame<NoInfer<Value>> = isSameUnchanging
+): Value {
     const app = useAppStore();
-    const today = useToday();
-    const version = useAppSelector((state) => state.groups.booksVersion);
     const [reading] = useState(() => new Reading<Value>());
-    return reading.of(app.books(), [version, today, ...deps], (books) => read(books, today));
+    return useAppSelector(({ groups: { booksVersion }, session: { today } }) =>
+        reading.of(app.books(), [booksVersion, today, ...deps], (books) => read(books, today), isSame)
+    ).value;
 }
 
 export function useGroupId(): Id {

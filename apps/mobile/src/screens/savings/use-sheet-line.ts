@@ -1,5 +1,5 @@
 import { type RowDraft, sheetLineOf } from "@shg/core";
-import { useBooks } from "@shg/redux";
+import { isSameJson, useBooks } from "@shg/redux";
 import type { IsoMonth, Member } from "@shg/types";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 
@@ -12,7 +12,8 @@ export function useSheetLine(member: Member, month: IsoMonth) {
             line: sheetLineOf(books, member, { month, date, today }, draft),
             entries: [...books.entriesCovering(member.id, month)],
         }),
-        [member, month, date, draft]
+        [member, month, date, draft],
+        isSameJson
     );
     const mark = (fields: RowDraft) => markRows([member.id], (row) => ({ ...row, ...fields }));
     return { line, entries, draft, mark };
