@@ -30,23 +30,25 @@ export type Change = Stamp &
 /** A day in India ends at 18:30 UTC. Compared as text, since every entry in the books is asked. */
 function isBackDated(entry: Entry): boolean {
     if (entry.replaces || (entry.kind === "loan" && entry.opening)) return false;
-    return entry.createdAt >= `${entry.date}T18:30`;
+    const { createdAt, date } = entry;
+    return createdAt.startsWith(date) ? createdAt.slice(11) >= "18:30" : createdAt > date;
 }
 
 function entryChanges(books: Books): Change[] {
     const changes: Change[] = [];
-    const batches = new Map<string, BatchChange>();
-    const note = (type: "void" | "backDated", entry: Entry, at: string, authorId: Id) => {
+    const ofBatches = new Map<Id, (Stamp & BatchChange)[]>();
+    const note = (type: BatchChange["type"], entry: Entry, at: string, authorId: Id) => {
         // A count and its booked difference are not amounts to add up.
         const batchId = entry.kind === "balanceCheck" ? undefined : entry.batchId;
-        const key = `${at}_${type}_${batchId ? `batch_${batchId}` : entry.id}`;
-        const batch = batchId === undefined ? undefined : batches.get(key);
-        if (batch) {
-            batch.entries.push(entry);
-            batch.amount += entry.amount;
+        const ofBatch = (batchId && ofBatches.get(batchId)) || [];
+        const shared = ofBatch.find((change) => change.type === type && change.at === at);
+        if (shared) {
+            shared.entries.push(entry);
+            shared.amount += entry.amount;
         } else {
+            const key = `${at}_${type}_${batchId ? `batch_${batchId}` : entry.id}`;
             const change = { type, key, at, authorId, entry, entries: [entry], amount: entry.amount };
-            if (batchId) batches.set(key, change);
+            if (batchId) ofBatches.set(batchId, [...ofBatch, change]);
             changes.push(change);
         }
     };

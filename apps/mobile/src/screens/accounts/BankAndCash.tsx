@@ -79,6 +79,8 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
             fab={<AddEntryDial account={account} />}
         >
             <List
+                // Results start at their top, wherever the history was scrolled to.
+                key={search ? "results" : "history"}
                 testID="history"
                 items={lines}
                 keyOf={({ row }) => row.entry.id}

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
         borderRadius: radius.md,
     },
     scope: { flexDirection: "row", alignItems: "center" },
-    words: { flex: 1 },
+    words: { flex: 1, paddingRight: space.sm },
     figures: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
     figure: { flexGrow: 1, flexBasis: "40%", minWidth: 120 * textScale },
 });

@@ -47,7 +47,14 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
                 value={kind}
                 onChange={setKind}
             />
-            <Block><Chips label={t("common.period.label")} options={periodKinds.map((value) => ({ value, label: t(`statements.period.${value}`) }))} value={periodKind} onChange={setPeriodKind} /></Block>
+            <Block>
+                <Chips
+                    label={t("common.period.label")}
+                    options={periodKinds.map((value) => ({ value, label: t(`statements.period.${value}`) }))}
+                    value={periodKind}
+                    onChange={setPeriodKind}
+                />
+            </Block>
             <PeriodStepper
                 value={period.key}
                 onChange={step}
