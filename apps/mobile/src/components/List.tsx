@@ -15,10 +15,22 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "extraData" | "onEndReac
     empty?: EmptyStateProps;
     /** The search text: while there is one, an empty list says that nothing matches. */
     query?: string;
+    /** How many rows fill the screen, where tall rows or a header leave room for only a few. */
+    rowsInView?: number;
 }
 
 /** A virtualised list for `<Screen body="list">`. Subheadings are items like any other. */
-export function List<Item>({ items, keyOf, renderItem, header, footer, empty, query, ...rest }: Props<Item>) {
+export function List<Item>({
+    items,
+    keyOf,
+    renderItem,
+    header,
+    footer,
+    empty,
+    query,
+    rowsInView = 12,
+    ...rest
+}: Props<Item>) {
     const { t } = useTranslation();
     const paddingBottom = useContext(BottomClearance);
     const refreshControl = useRefreshControl();
@@ -34,7 +46,8 @@ export function List<Item>({ items, keyOf, renderItem, header, footer, empty, qu
             ListFooterComponent={footer}
             ListEmptyComponent={emptyState && <EmptyState {...emptyState} />}
             refreshControl={refreshControl}
-            initialNumToRender={12}
+            initialNumToRender={rowsInView}
+            maxToRenderPerBatch={rowsInView}
             windowSize={7}
             // Android would otherwise drop the keyboard when a row's field scrolls out of view.
             removeClippedSubviews={false}

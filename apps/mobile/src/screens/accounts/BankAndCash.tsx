@@ -83,6 +83,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
                 key={search ? "results" : "history"}
                 testID="history"
                 items={lines}
+                rowsInView={5}
                 keyOf={({ row }) => row.entry.id}
                 renderItem={(line) => <HistoryLine {...line} account={account} />}
                 onEndReached={hasMore ? wantMore : undefined}

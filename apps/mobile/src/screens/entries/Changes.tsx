@@ -23,6 +23,7 @@ export function Changes() {
         <Screen title={t("entries.changes.title")} body="list">
             <List
                 items={changes}
+                rowsInView={5}
                 keyOf={(change) => change.key}
                 renderItem={(change) => (
                     <>
