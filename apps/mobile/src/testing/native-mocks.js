@@ -14,3 +14,8 @@ jest.mock("expo-secure-store", () => {
         deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
     };
 });
+jest.mock("@react-native-community/datetimepicker", () => ({
+    __esModule: true,
+    default: () => null,
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
