@@ -43,17 +43,18 @@ export async function revisionOf(client: TestClient, groupPath: string): Promise
     return (await client.get(`${groupPath}/changes`)).latestRevision;
 }
 
-/** A group with one record of every kind that a route can name. Gives their ids. */
-export async function furnishGroup(officer: TestClient) {
-    const group: string = (await officer.post("/groups", groupForm)).id;
+/** Gives a group, a new one by default, one record of every kind that a route can name. Gives their ids. */
+export async function furnishGroup(officer: TestClient, existingId?: string) {
+    const group: string = existingId ?? (await officer.post("/groups", groupForm)).id;
+    const joinDate: string = (await officer.get(`/groups/${group}`)).formationDate;
     const add = async (path: string, body: object): Promise<string> => (await officer.post(path, body)).id;
     const addToGroup = (list: string, body: object) => add(`/groups/${group}/${list}`, body);
 
-    const member = await addToGroup("members", { name: "Meena", joinDate: lastYear });
-    const borrower = await addToGroup("members", { name: "Rekha", joinDate: lastYear, openingSavings: 500_00 });
+    const member = await addToGroup("members", { name: "Meena", joinDate });
+    const borrower = await addToGroup("members", { name: "Rekha", joinDate, openingSavings: 500_00 });
     const loan = await addToGroup("loans", { ...loanTerms, memberId: borrower });
     const repaidLoan = await addToGroup("loans", { ...loanTerms, memberId: borrower, principal: 60_00 });
-    const batch = randomUUID();
+    const batch: string = randomUUID();
     await addToGroup(`savings-sheets/${thisMonth}`, {
         id: batch,
         ...inCash,

@@ -1,3 +1,4 @@
+export * from "./command-of";
 export * from "./random-books";
 export * from "./random-command";
 export * from "./test-group";
