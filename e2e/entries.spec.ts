@@ -63,6 +63,9 @@ test("a correction passes where a void cannot, and a member sees it in Changes",
     await button(page.getByRole("dialog"), t("entries.void.confirm")).click();
     await expect(page.getByRole("dialog").getByRole("alert")).toContainText("₹950");
     await page.keyboard.press("Escape");
+    await button(page, t("common.leave.stay")).click();
+    await expect(field(page, t("common.reason"))).toHaveValue("Typed wrongly");
+    await button(page.getByRole("dialog"), t("common.cancel")).first().click();
 
     await button(page, t("entries.correct.action")).click();
     await field(page, t("entries.correct.reason")).fill("One zero too many");

@@ -18,6 +18,12 @@ function textsOffScreen(): string[] {
     return found;
 }
 
+/** Runs in the page. Anything above zero lets the browser shift the whole app, bar and all, to show a field. */
+function pageOverflow(): number[] {
+    const { scrollWidth, clientWidth, scrollHeight, clientHeight } = document.body;
+    return [scrollWidth - clientWidth, scrollHeight - clientHeight];
+}
+
 /** Holds what is on screen to axe and to the window's width, and saves its picture if SHG_SCREENSHOTS names a folder. */
 export async function checkScreen(page: Page, name: string): Promise<void> {
     // Takes the hover tint off whatever was last tapped.
@@ -35,4 +41,5 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
         .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`));
     expect.soft(serious, `${name}: accessibility`).toEqual([]);
     expect.soft(await page.evaluate(textsOffScreen), `${name}: text off the screen`).toEqual([]);
+    expect.soft(await page.evaluate(pageOverflow), `${name}: the page is larger than its window`).toEqual([0, 0]);
 }

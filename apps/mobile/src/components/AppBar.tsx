@@ -86,7 +86,7 @@ export function AppBar({
                                 <Text
                                     numberOfLines={1}
                                     maxFontSizeMultiplier={APP_BAR_MAX_SCALE}
-                                    style={[appBarFonts.subtitle, { color: colors.onSurfaceVariant }]}
+                                    style={[appBarFonts.subtitle, styles.subtitle, { color: colors.onSurfaceVariant }]}
                                 >
                                     {subtitle}
                                 </Text>
@@ -119,7 +119,8 @@ const styles = StyleSheet.create({
         minHeight: 56,
         paddingHorizontal: space.xs,
     },
-    titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: 2 },
+    titles: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.xs },
+    subtitle: { marginTop: -space.xs },
     firstTitles: { paddingLeft: space.md },
     search: {
         flex: 1,

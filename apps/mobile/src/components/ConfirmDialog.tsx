@@ -13,11 +13,13 @@ interface Props {
     confirm: Action;
     cancelLabel?: string;
     onDismiss: () => void;
+    /** In place of `onDismiss` for Back and a tap outside, which can be accidents. */
+    onBack?: () => void;
     /** Why the confirmed write was refused. */
     error?: string;
 }
 
-export function ConfirmDialog({ title, message, children, confirm, cancelLabel, onDismiss, error }: Props) {
+export function ConfirmDialog({ title, message, children, confirm, cancelLabel, onDismiss, onBack, error }: Props) {
     const { t } = useTranslation();
     const actions = (
         <>
@@ -26,7 +28,7 @@ export function ConfirmDialog({ title, message, children, confirm, cancelLabel, 
         </>
     );
     return (
-        <Dialog title={title} onDismiss={onDismiss} actions={actions}>
+        <Dialog title={title} onDismiss={onBack ?? onDismiss} actions={actions}>
             {message ? <Text variant="bodyLarge">{message}</Text> : null}
             {children}
             {error ? <Notice tone="error">{error}</Notice> : null}

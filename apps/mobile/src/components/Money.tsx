@@ -2,7 +2,7 @@ import { formatRupees } from "@shg/core";
 import type { Paise } from "@shg/types";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
-import { type AppTheme, type Tone, useTone } from "../theme";
+import { type AppTheme, hasLargeText, type Tone, useTone } from "../theme";
 
 export type Flow = "in" | "out";
 
@@ -23,8 +23,10 @@ export function Money({ amount, flow, tone, voided, alwaysPaise, variant = "titl
     const signed = flow !== undefined && amount !== 0;
     const flowTone = shown > 0 ? "positive" : "error";
     const { text } = useTone(voided ? "neutral" : (tone ?? (signed ? flowTone : "neutral")));
+    // At large text sizes a headline figure would break in the middle of its digits.
+    const size = hasLargeText && /^(headline|titleLarge)/.test(variant) ? "titleMedium" : variant;
     return (
-        <Text variant={variant} testID={testID} style={[styles.money, { color: text }, voided && styles.voided]}>
+        <Text variant={size} testID={testID} style={[styles.money, { color: text }, voided && styles.voided]}>
             {formatRupees(shown, { alwaysPaise, signed })}
         </Text>
     );

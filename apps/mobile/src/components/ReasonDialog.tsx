@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -7,6 +7,7 @@ import { typed } from "../forms/typed";
 import type { Action } from "./action";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { TextField } from "./fields/TextField";
+import { LeaveQuestion } from "./LeaveQuestion";
 
 interface Props {
     title: string;
@@ -24,10 +25,17 @@ const schema = z.object({ reason: typed.reason() });
 
 export function ReasonDialog({ confirm, onConfirm, children, ...dialog }: Props) {
     const { t } = useTranslation();
-    const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: "" } });
+    const { control, handleSubmit, getValues } = useForm({
+        resolver: zodResolver(schema),
+        defaultValues: { reason: "" },
+    });
+    const [isLeaving, setLeaving] = useState(false);
+    const back = () => (getValues("reason") ? setLeaving(true) : dialog.onDismiss());
     const submit = () => void handleSubmit(({ reason }) => onConfirm(reason))();
+
+    if (isLeaving) return <LeaveQuestion onLeave={dialog.onDismiss} onStay={() => setLeaving(false)} />;
     return (
-        <ConfirmDialog {...dialog} confirm={{ destructive: true, ...confirm, onPress: submit }}>
+        <ConfirmDialog {...dialog} onBack={back} confirm={{ destructive: true, ...confirm, onPress: submit }}>
             {children}
             <TextField control={control} name="reason" label={t("common.reason")} autoFocus onSubmit={submit} />
         </ConfirmDialog>

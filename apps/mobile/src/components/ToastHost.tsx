@@ -41,10 +41,16 @@ const config = { message: (params: Params) => (params.isVisible ? <Message {...p
 const atOnce = { type: "timing", duration: 0 } as const;
 
 export function ToastHost() {
-    return <Toast config={config} position="bottom" bottomOffset={space.sm} animationConfig={atOnce} />;
+    return (
+        <View style={[StyleSheet.absoluteFill, styles.clip]}>
+            <Toast type="message" config={config} position="bottom" bottomOffset={space.sm} animationConfig={atOnce} />
+        </View>
+    );
 }
 
 const styles = StyleSheet.create({
+    // A hidden toast waits beyond the window's edge, which would let the browser scroll the app bar away.
+    clip: { overflow: "hidden", pointerEvents: "box-none" },
     place: { maxWidth: COLUMN_WIDTH, paddingHorizontal: space.lg },
     toast: {
         flexDirection: "row",

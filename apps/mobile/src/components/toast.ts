@@ -14,6 +14,10 @@ export function showErrorToast(text: string, action?: Action): void {
     });
 }
 
+export function hideToast(): void {
+    Toast.hide();
+}
+
 let clearance = 0;
 const listeners = new Set<() => void>();
 

@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ConfirmDialog } from "../components/ConfirmDialog";
+import { LeaveQuestion } from "../components/LeaveQuestion";
 import { guardUnload } from "../platform/page";
 
 /**
@@ -9,7 +8,6 @@ import { guardUnload } from "../platform/page";
  * navigating away after a save.
  */
 export function useLeaveGuard(hasTypedWork: boolean) {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const [blocked, setBlocked] = useState<NavigationAction>();
     const isAllowed = useRef(false);
@@ -24,18 +22,7 @@ export function useLeaveGuard(hasTypedWork: boolean) {
     }, [hasTypedWork]);
 
     const dialog = blocked && (
-        <ConfirmDialog
-            title={t("common.leave.title")}
-            message={t("common.leave.body")}
-            cancelLabel={t("common.leave.stay")}
-            confirm={{
-                icon: "exit-to-app",
-                label: t("common.leave.discard"),
-                destructive: true,
-                onPress: () => navigation.dispatch(blocked),
-            }}
-            onDismiss={() => setBlocked(undefined)}
-        />
+        <LeaveQuestion onLeave={() => navigation.dispatch(blocked)} onStay={() => setBlocked(undefined)} />
     );
     return { dialog, allowLeaving: () => void (isAllowed.current = true) };
 }

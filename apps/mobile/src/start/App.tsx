@@ -32,4 +32,4 @@ export function App() {
     );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, overflow: "hidden" } });
+const styles = StyleSheet.create({ page: { flex: 1 } });

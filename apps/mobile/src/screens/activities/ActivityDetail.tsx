@@ -70,7 +70,7 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
             <List
                 items={entries}
                 keyOf={({ id }) => id}
-                renderItem={(entry) => <EntryRow entry={entry} />}
+                renderItem={(entry) => <EntryRow entry={entry} hideWho />}
                 header={
                     <>
                         <UnsentNotes />

@@ -10,6 +10,12 @@ interface Props {
     onClose: () => void;
 }
 
+const wordsFor = {
+    entry: { title: "entries.void.title", body: "entries.void.body", confirm: "entries.void.confirm" },
+    batch: { title: "entries.void.allTitle", body: "entries.void.allBody", confirm: "entries.void.all" },
+    loan: { title: "loans.void.title", body: "loans.void.body", confirm: "loans.void.action" },
+} as const;
+
 /** Asks why, then voids one entry of any kind or a whole batch. A refusal keeps it open. */
 export function VoidDialog({ target, onClose }: Props) {
     const { t } = useTranslation();
@@ -19,6 +25,8 @@ export function VoidDialog({ target, onClose }: Props) {
         (books) => (isBatch ? books.entriesOfBatch(target.batchId) : [books.entries.get(target.entryId) ?? []].flat()),
         [target]
     );
+    const isLoan = !isBatch && entries[0]?.kind === "loan";
+    const words = isLoan ? wordsFor.loan : wordsFor[isBatch ? "batch" : "entry"];
     const voidFor = async (reason: string) => {
         const voidedId = await save(
             isBatch
@@ -30,9 +38,9 @@ export function VoidDialog({ target, onClose }: Props) {
     };
     return (
         <ReasonDialog
-            title={t(isBatch ? "entries.void.allTitle" : "entries.void.title")}
-            message={t(isBatch ? "entries.void.allBody" : "entries.void.body")}
-            confirm={{ icon: "cancel", label: t(isBatch ? "entries.void.all" : "entries.void.confirm") }}
+            title={t(words.title)}
+            message={t(words.body)}
+            confirm={{ icon: "cancel", label: t(words.confirm) }}
             error={error}
             onConfirm={voidFor}
             onDismiss={onClose}

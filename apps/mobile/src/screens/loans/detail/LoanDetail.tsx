@@ -9,6 +9,8 @@ import { List } from "../../../components/List";
 import { Screen } from "../../../components/Screen";
 import { Subheading } from "../../../components/Subheading";
 import type { ScreenProps } from "../../../navigation/types";
+import { VoidDialog } from "../../entries/VoidDialog";
+import { FailedItemsBanner } from "../../sync/FailedItemsBanner";
 import { LeaverNotice } from "../LeaverNotice";
 import { ScheduleTable } from "../ScheduleTable";
 import { withLoan } from "../with-loan";
@@ -16,7 +18,6 @@ import { HistoryRow } from "./HistoryRow";
 import { LoanFigures } from "./LoanFigures";
 import { LoanTermsRows } from "./LoanTermsRows";
 import { useLoanMenu } from "./use-loan-menu";
-import { VoidLoanDialog } from "./VoidLoanDialog";
 
 export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetail({ navigation, loan, party }) {
     const { t } = useTranslation();
@@ -35,6 +36,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
                     <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />
                 </Block>
             )}
+            <FailedItemsBanner />
             <LeaverNotice entries={history} />
             <LoanFigures loan={loan} standing={standing} />
             {standing.schedule.length > 0 && <ScheduleTable schedule={standing.schedule} />}
@@ -57,7 +59,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
                 renderItem={(entry) => <HistoryRow entry={entry} />}
                 header={header}
             />
-            {isVoiding && <VoidLoanDialog loanId={loan.id} onDismiss={() => setVoiding(false)} />}
+            {isVoiding && <VoidDialog target={{ entryId: loan.id }} onClose={() => setVoiding(false)} />}
         </Screen>
     );
 });
