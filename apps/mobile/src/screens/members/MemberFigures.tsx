@@ -4,17 +4,19 @@ import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Member } from "@shg/types";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
-import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { Tile, Tiles } from "../../components/Tiles";
 import { ValueRow } from "../../components/ValueRow";
+import { radius, space, useAppTheme } from "../../theme";
 import { ToBringRows } from "./ToBringRows";
 
 /** The top of her passbook. `rejoin` is offered only once she has left. */
 export function MemberFigures({ member, rejoin }: { member: Member; rejoin?: Action }) {
     const { t } = useTranslation();
+    const { colors } = useAppTheme();
     const navigation = useNavigation();
     const { summary, toBring, loans } = useBooks(
         (books, today) => ({
@@ -44,18 +46,25 @@ export function MemberFigures({ member, rejoin }: { member: Member; rejoin?: Act
                 />
             </Tiles>
             <ValueRow label={t("members.profile.penaltiesPaid")} amount={summary.penaltiesPaid} />
-            {(isSaver(member) || toBring.total > 0) && <ToBringRows toBring={toBring} />}
             {loans.map(({ loan, outstanding }) => (
-                <ListRow
+                <ValueRow
                     key={loan.id}
-                    icon="hand-coin-outline"
-                    title={t("members.profile.loanOf", { amount: formatRupees(loan.amount) })}
-                    description={formatDate(t, loan.date)}
+                    label={t("members.profile.leftOfLoan", { amount: formatRupees(loan.amount) })}
                     amount={outstanding}
-                    amountNote={t("members.profile.loanOutstanding")}
                     onPress={() => navigation.navigate("LoanDetail", { loanId: loan.id })}
                 />
             ))}
+            {(isSaver(member) || toBring.total > 0) && (
+                <Block>
+                    <View style={[styles.toBring, { backgroundColor: colors.primaryContainer }]}>
+                        <ToBringRows toBring={toBring} />
+                    </View>
+                </Block>
+            )}
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    toBring: { borderRadius: radius.md, paddingHorizontal: space.md, paddingVertical: space.sm },
+});

@@ -1,26 +1,17 @@
 import { hasEverSaved, hasPaperBooks, parsePhone } from "@shg/core";
 import { useBooks, useMe, useToday } from "@shg/redux";
-import { formatDate } from "@shg/translations";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DateField } from "../../components/fields/DateField";
-import { AmountField, PhoneField, TextField } from "../../components/fields/TextField";
+import { PhoneField, TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
-import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
-import { Subheading } from "../../components/Subheading";
 import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
 import { FamilyFields } from "./FamilyFields";
-import {
-    addMyselfCommand,
-    asksOpeningFigures,
-    editCommand,
-    likelyJoinDate,
-    memberFormSchema,
-    typedMember,
-} from "./member-form";
+import { addMyselfCommand, editCommand, likelyJoinDate, memberFormSchema, typedMember } from "./member-form";
 import { OfficeFields } from "./OfficeFields";
+import { OpeningFields } from "./OpeningFields";
 
 export function MemberForm({ route }: ScreenProps<"MemberForm">) {
     const { t } = useTranslation();
@@ -39,20 +30,16 @@ export function MemberForm({ route }: ScreenProps<"MemberForm">) {
             ...typedMember(member, isJoining ? likelyJoinDate(group, today) : member.joinDate),
             ...(startSaving && { saves: true }),
         },
-        command(all) {
-            const values = asksOpeningFigures(group, all, member)
-                ? all
-                : { ...all, openingSavings: 0, openingArrears: 0 };
+        command(values) {
             if (member) return editCommand(member, values);
             if (bookkeeper && values.phone === bookkeeper.phone) return addMyselfCommand(bookkeeper, values);
             return { name: "addMember", params: {}, body: values };
         },
     });
     const { control } = form;
-    const [phone, joinDate, saves] = form.watch(["phone", "joinDate", "saves"]);
+    const [phone, role, saves] = form.watch(["phone", "role", "saves"]);
     const typedPhone = parsePhone(phone);
     const isOwnNumber = typedPhone.ok && typedPhone.value === bookkeeper?.phone;
-    const start = { date: formatDate(t, group.booksStartDate) };
     const title = member ? t(startSaving ? "members.addMyself" : "members.form.editTitle") : t("members.add");
 
     return (
@@ -68,7 +55,7 @@ export function MemberForm({ route }: ScreenProps<"MemberForm">) {
                 control={control}
                 name="phone"
                 label={t("members.fields.phone")}
-                optional={form.watch("role") !== "officer"}
+                optional={role !== "officer"}
                 hint={t(member?.phone ? "members.form.phoneChangeHint" : "members.form.phoneHint")}
             />
             {isOwnNumber && <Notice>{t("members.form.ownNumber")}</Notice>}
@@ -78,21 +65,7 @@ export function MemberForm({ route }: ScreenProps<"MemberForm">) {
                 label={t("members.fields.joinDate")}
                 hint={saves && !hasPaperBooks(group) ? t("members.form.joinHint") : undefined}
             />
-            {asksOpeningFigures(group, { joinDate, saves }, member) ? (
-                <>
-                    <Subheading flush>{t("members.form.opening")}</Subheading>
-                    <Hint>{t("members.form.openingHint", start)}</Hint>
-                    <AmountField control={control} name="openingSavings" label={t("members.fields.openingSavings")} />
-                    <AmountField
-                        control={control}
-                        name="openingArrears"
-                        label={t("members.fields.openingArrears")}
-                        hint={t("members.form.arrearsHint")}
-                    />
-                </>
-            ) : (
-                saves && hasPaperBooks(group) && <Hint>{t("members.form.startsAtZero", start)}</Hint>
-            )}
+            <OpeningFields control={control} group={group} />
             <OfficeFields control={control} asksRole={!isOwnNumber} />
             <FamilyFields control={control} />
         </FormScreen>

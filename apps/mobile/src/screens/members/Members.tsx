@@ -39,7 +39,7 @@ export function Members({ navigation }: ScreenProps<"Members">) {
             <Block>
                 {me?.role === "officer" && !me.saves && (
                     <Button
-                        mode="outlined"
+                        mode={savers === 0 ? "outlined" : "text"}
                         icon="account-plus-outline"
                         label={t("members.addMyself")}
                         onPress={() => navigation.navigate("MemberForm", { memberId: me.id, startSaving: true })}

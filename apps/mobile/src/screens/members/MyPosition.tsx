@@ -44,7 +44,7 @@ export function MyPosition() {
                         <Figure label={t("members.mine.owed")} amount={toBring.loanOutstanding} />
                     </View>
                     <Divider style={styles.divider} />
-                    <ToBringRows flush toBring={toBring} />
+                    <ToBringRows toBring={toBring} />
                     <View style={styles.link}>
                         <Text variant="labelLarge" style={{ color: colors.primary }}>
                             {t("members.mine.open")}

@@ -3,11 +3,11 @@ import { formatDay, formatMonth } from "@shg/translations";
 import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../components/ValueRow";
 
-/** The total for the next meeting, and its parts where there are several or it is not just the saving. */
-export function ToBringRows({ toBring, flush }: { toBring: ToBring; flush?: boolean }) {
+/** The total for the next meeting, and its parts unless it is only the month's saving. */
+export function ToBringRows({ toBring }: { toBring: ToBring }) {
     const { t } = useTranslation();
     const date = formatDay(t, toBring.date);
-    if (toBring.total === 0) return <ValueRow flush={flush} label={t("members.bring.nothing", { date })} />;
+    if (toBring.total === 0) return <ValueRow flush label={t("members.bring.nothing", { date })} />;
     const parts = [
         { label: t("members.bring.saving", { month: formatMonth(t, toBring.date) }), amount: toBring.saving },
         { label: t("members.profile.arrears"), amount: toBring.arrears },
@@ -18,13 +18,13 @@ export function ToBringRows({ toBring, flush }: { toBring: ToBring; flush?: bool
         <>
             <ValueRow
                 strong
-                flush={flush}
+                flush
                 label={t("members.bring.total", { date })}
                 amount={toBring.total}
                 testID="to-bring"
             />
             {parts.map((part) => (
-                <ValueRow key={part.label} flush={flush} {...part} />
+                <ValueRow key={part.label} flush {...part} />
             ))}
         </>
     );

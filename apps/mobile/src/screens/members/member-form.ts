@@ -1,4 +1,4 @@
-import { amountAsTyped, hasEverSaved, hasPaperBooks, wasThereAtStart } from "@shg/core";
+import { amountAsTyped, hasEverSaved, hasPaperBooks } from "@shg/core";
 import { type CommandBody, type Group, type IsoDate, type Member, roleSchema, titleSchema } from "@shg/types";
 import * as z from "zod";
 import type { Draft } from "../../forms/draft";
@@ -49,16 +49,6 @@ export function typedMember(member: Member | undefined, joinDate: IsoDate): Type
         education: member?.education ?? "",
         occupation: member?.occupation ?? "",
     };
-}
-
-/** Figures that she already has stay on the form, so that a changed date can never drop them unseen. */
-export function asksOpeningFigures(
-    group: Group,
-    { joinDate, saves }: Pick<Member, "joinDate" | "saves">,
-    member: Member | undefined
-): boolean {
-    if (member && (member.openingSavings > 0 || member.openingArrears > 0)) return true;
-    return saves && hasPaperBooks(group) && wasThereAtStart(group, joinDate);
 }
 
 /** Only what differs, so that a stale form cannot undo another officer's edit. */
