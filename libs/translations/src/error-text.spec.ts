@@ -10,18 +10,36 @@ const [accountId] = group.books.bankAccounts.keys();
 const member = [...group.books.members.values()].find(({ name }) => name.startsWith("Sita"));
 
 it.each([
-    ["en", { code: "insufficient_balance", accountId, date: "2026-03-05", available: 12_345_650 }, "Insufficient balance. Gramin Bank ••4821 has only ₹1,23,456.50 on 5 Mar 2026."],
-    ["mr", { code: "insufficient_balance", accountId: "cash", date: "2026-03-05", available: 0 }, "शिल्लक पुरेशी नाही. रोख शिल्लक: 5 मार्च 2026 रोजी फक्त ₹0 आहेत."],
-    ["en", { code: "overpayment", max: 122_400 }, "That is more than the loan needs. The most that can be paid is ₹1,224."],
+    [
+        "en",
+        { code: "insufficient_balance", accountId, date: "2026-03-05", available: 12_345_650 },
+        "Insufficient balance. Gramin Bank ••4821 has only ₹1,23,456.50 on 5 Mar 2026.",
+    ],
+    [
+        "mr",
+        { code: "insufficient_balance", accountId: "cash", date: "2026-03-05", available: 0 },
+        "शिल्लक पुरेशी नाही. रोख शिल्लक: 5 मार्च 2026 रोजी फक्त ₹0 आहेत.",
+    ],
+    [
+        "en",
+        { code: "overpayment", max: 122_400 },
+        "That is more than the loan needs. The most that can be paid is ₹1,224.",
+    ],
     ["en", { code: "limit_reached", max: 50 }, "The group has reached its limit. The limit is 50."],
-    ["en", { code: "before_start", date: "2026-01-01" }, "The date is before the start. The earliest date is 1 Jan 2026."],
+    [
+        "en",
+        { code: "before_start", date: "2026-01-01" },
+        "The date is before the start. The earliest date is 1 Jan 2026.",
+    ],
     ["en", { code: "too_many_requests", retryAfterSeconds: 60 }, "Too many tries. Wait 60 s."],
     ["en", { code: "too_many_requests", retryAfterSeconds: 3599 }, "Too many tries. Wait about 60 min."],
     ["hi", { code: "code_incorrect" }, "कोड गलत है"],
     ["mr", { code: "from_a_newer_server" }, "The server's words"],
     ["mr", { code: "constructor" }, "The server's words"],
 ] as const)("in %s, %j reads: %s", async (language, error, expected) => {
-    expect(errorText(await translatorFor(language), { message: "The server's words", ...error }, group.books)).toBe(expected);
+    expect(errorText(await translatorFor(language), { message: "The server's words", ...error }, group.books)).toBe(
+        expected
+    );
 });
 
 it("leaves a member's name exactly as she wrote it", async () => {
