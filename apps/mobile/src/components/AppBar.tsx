@@ -2,14 +2,13 @@ import { useNavigation, useNavigationState, useRoute } from "@react-navigation/n
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "../platform/back-button";
 import { COLUMN_WIDTH, space, TOUCH_TARGET, useAppTheme } from "../theme";
-import { APP_BAR_MAX_SCALE, appBarFonts } from "../theme/fonts";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Menu } from "./Menu";
+import { PinnedText } from "./PinnedText";
 
 export interface AppBarProps {
     title: string;
@@ -74,22 +73,17 @@ export function AppBar({
                 ) : (
                     <>
                         <View style={[styles.titles, !back && styles.firstTitles]}>
-                            <Text
-                                role="heading"
-                                numberOfLines={2}
-                                maxFontSizeMultiplier={APP_BAR_MAX_SCALE}
-                                style={appBarFonts.title}
-                            >
+                            <PinnedText role="heading" numberOfLines={2} font="title">
                                 {title}
-                            </Text>
+                            </PinnedText>
                             {subtitle ? (
-                                <Text
+                                <PinnedText
                                     numberOfLines={1}
-                                    maxFontSizeMultiplier={APP_BAR_MAX_SCALE}
-                                    style={[appBarFonts.subtitle, styles.subtitle, { color: colors.onSurfaceVariant }]}
+                                    font="note"
+                                    style={[styles.subtitle, { color: colors.onSurfaceVariant }]}
                                 >
                                     {subtitle}
-                                </Text>
+                                </PinnedText>
                             ) : null}
                         </View>
                         {search && (

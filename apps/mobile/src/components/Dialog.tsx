@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import { space, useAppTheme } from "../theme";
+import { hasLargeText, space, useAppTheme } from "../theme";
 import { Overlay } from "./Overlay";
 import { ScrollBody } from "./ScrollBody";
 
@@ -20,12 +20,14 @@ export function Dialog({ title, onDismiss, children, actions }: Props) {
         <Overlay label={title} onDismiss={onDismiss} style={styles.place}>
             <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
                 <ScrollBody contentStyle={styles.content}>
-                    <Text role="heading" variant="titleLarge">
+                    <Text role="heading" variant={hasLargeText ? "titleMedium" : "titleLarge"}>
                         {title}
                     </Text>
                     {children}
                 </ScrollBody>
-                <View style={styles.actions}>{actions}</View>
+                <View style={[styles.actions, hasLargeText && styles.ruled, { borderColor: colors.outlineVariant }]}>
+                    {actions}
+                </View>
             </View>
         </Overlay>
     );
@@ -35,5 +37,14 @@ const styles = StyleSheet.create({
     place: { justifyContent: "center", alignItems: "center" },
     dialog: { flexShrink: 1, width: "100%", maxWidth: 440, borderRadius: 28, overflow: "hidden" },
     content: { padding: 20, paddingBottom: space.xs, gap: space.md },
-    actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.sm, padding: space.lg },
+    actions: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "flex-end",
+        gap: space.sm,
+        paddingHorizontal: 20,
+        paddingVertical: space.lg,
+    },
+    // Large text seldom fits, and the line shows that there is more to scroll to.
+    ruled: { borderTopWidth: 1, paddingVertical: space.sm },
 });

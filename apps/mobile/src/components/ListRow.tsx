@@ -34,7 +34,7 @@ export function ListRow(props: ListRowProps) {
     const { icon, iconTone, title, description, amount, flow, amountNote, recordId, voidReason, onPress } = props;
     const { t } = useTranslation();
     const voided = voidReason !== undefined;
-    const iconColor = useTone(voided ? "neutral" : (iconTone ?? "info")).text;
+    const iconColor = useTone(iconTone ?? "info").text;
     const errorColor = useTone("error").text;
 
     const figures = amount !== undefined && (
@@ -49,7 +49,7 @@ export function ListRow(props: ListRowProps) {
     );
     const content = (
         <View style={styles.row} testID={props.testID}>
-            {icon && <Icon name={icon} color={iconColor} />}
+            {icon && <Icon name={icon} color={voided ? undefined : iconColor} />}
             <View style={styles.words}>
                 <Text variant="bodyLarge" style={voided && styles.voided}>
                     {title}

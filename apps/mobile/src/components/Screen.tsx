@@ -16,6 +16,8 @@ export interface ScreenProps extends AppBarProps {
     body?: "scroll" | "list";
     /** Lets a scrolling body be pulled to sync. A List always can. */
     refreshable?: boolean;
+    /** A scrolling body starts right under the app bar, as a List does. */
+    flush?: boolean;
     /** Stays under the app bar: tabs, a month stepper. */
     header?: ReactNode;
     /** Stays at the bottom, above the keyboard: a total, Save. */
@@ -24,7 +26,7 @@ export interface ScreenProps extends AppBarProps {
     fab?: ReactNode;
 }
 
-export function Screen({ children, body = "scroll", refreshable, header, footer, fab, ...appBar }: ScreenProps) {
+export function Screen({ children, body = "scroll", refreshable, flush, header, footer, fab, ...appBar }: ScreenProps) {
     const { colors } = useAppTheme();
     const insets = useSafeAreaInsets();
     const isFocused = useIsFocused();
@@ -50,7 +52,7 @@ export function Screen({ children, body = "scroll", refreshable, header, footer,
                             children
                         ) : (
                             <ScrollBody
-                                contentStyle={{ paddingTop: space.sm, paddingBottom: clearance }}
+                                contentStyle={{ paddingTop: flush ? 0 : space.sm, paddingBottom: clearance }}
                                 refreshControl={refreshable ? refreshControl : undefined}
                             >
                                 {children}

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
-import { space, textScale, TOUCH_TARGET, useAppTheme } from "../theme";
+import { TouchableRipple } from "react-native-paper";
+import { space, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { ChoiceProps } from "./option";
+import { PinnedText } from "./PinnedText";
 
 export function Tabs<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
     const { colors } = useAppTheme();
@@ -18,16 +19,16 @@ export function Tabs<Value extends string>({ options, value, onChange }: ChoiceP
                         style={[styles.tab, { borderColor: selected ? colors.primary : "transparent" }]}
                     >
                         <View>
-                            <Text
-                                variant="titleSmall"
+                            <PinnedText
+                                font="label"
                                 style={[styles.label, { color: selected ? colors.primary : colors.onSurfaceVariant }]}
                             >
                                 {option.label}
-                            </Text>
+                            </PinnedText>
                             {option.description ? (
-                                <Text variant="bodySmall" style={styles.label}>
+                                <PinnedText font="note" style={styles.label}>
                                     {option.description}
-                                </Text>
+                                </PinnedText>
                             ) : null}
                         </View>
                     </TouchableRipple>
@@ -38,15 +39,12 @@ export function Tabs<Value extends string>({ options, value, onChange }: ChoiceP
 }
 
 const styles = StyleSheet.create({
-    tabs: { flexDirection: "row", flexWrap: "wrap", borderBottomWidth: StyleSheet.hairlineWidth },
+    tabs: { flexDirection: "row", borderBottomWidth: StyleSheet.hairlineWidth },
     tab: {
-        flexGrow: 1,
-// Long labels wrap inside their tabs; only large text sends a tab to the next row.
-flexBasis: 96 * textScale,
-maxWidth: "100%",
+        flex: 1,
         minHeight: TOUCH_TARGET,
         justifyContent: "center",
-        paddingHorizontal: space.sm,
+        paddingHorizontal: space.xs,
         paddingVertical: space.xs,
         borderBottomWidth: 3,
     },

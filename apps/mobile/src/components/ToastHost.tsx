@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { COLUMN_WIDTH, radius, space, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { PinnedText } from "./PinnedText";
 import { toastClearance } from "./toast";
 
 type Params = ToastConfigParams<{ isError?: boolean; action?: Action }>;
@@ -26,9 +26,9 @@ function Message({ text1, props: { isError, action }, hide }: Params) {
             >
                 <View style={styles.message}>
                     <Icon name={isError ? "alert-circle-outline" : "check-circle-outline"} color={color} />
-                    <Text variant="bodyLarge" style={[styles.text, { color }]}>
+                    <PinnedText font="body" style={[styles.text, { color }]}>
                         {text1}
-                    </Text>
+                    </PinnedText>
                 </View>
                 {action && <Button {...action} onPress={act} />}
             </View>

@@ -1,10 +1,10 @@
 import type { Paise } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
-import { space } from "../theme";
+import { hasLargeText, space } from "../theme";
 import { Button } from "./Button";
 import { Money } from "./Money";
+import { PinnedText } from "./PinnedText";
 
 interface Props {
     label: string;
@@ -21,9 +21,7 @@ export function TotalAndSave({ label, total, isSaving, onSave, testID }: Props) 
     return (
         <View style={styles.row}>
             <View aria-live="polite" style={styles.total}>
-                <Text variant="bodySmall" maxFontSizeMultiplier={1.4}>
-                    {label}
-                </Text>
+                <PinnedText font="note">{label}</PinnedText>
                 <Money amount={total} variant="titleLarge" testID={testID} />
             </View>
             <Button icon="check" label={t("common.save")} busy={isSaving} onPress={onSave} style={styles.save} />
@@ -31,8 +29,14 @@ export function TotalAndSave({ label, total, isSaving, onSave, testID }: Props) 
     );
 }
 
-const styles = StyleSheet.create({
+const sideBySide = StyleSheet.create({
     row: { flexDirection: "row", alignItems: "center", gap: space.sm },
     total: { flex: 1 },
     save: { minWidth: "45%", maxWidth: "60%" },
 });
+const stacked = StyleSheet.create({
+    row: {},
+    total: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
+    save: {},
+});
+const styles = hasLargeText ? stacked : sideBySide;

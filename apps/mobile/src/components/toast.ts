@@ -1,11 +1,15 @@
 import Toast from "react-native-toast-message";
 import type { Action } from "./action";
 
+let isGoodNews = false;
+
 export function showToast(text: string): void {
+    isGoodNews = true;
     Toast.show({ type: "message", text1: text, visibilityTime: 3000, props: {} });
 }
 
 export function showErrorToast(text: string, action?: Action): void {
+    isGoodNews = false;
     Toast.show({
         type: "message",
         text1: text,
@@ -14,8 +18,10 @@ export function showErrorToast(text: string, action?: Action): void {
     });
 }
 
-export function hideToast(): void {
-    Toast.hide();
+/** An earlier "Saved" must not stand beside a refusal or over a field. An error stays for its time. */
+export function hideGoodNews(): void {
+    if (isGoodNews) Toast.hide();
+    isGoodNews = false;
 }
 
 let clearance = 0;

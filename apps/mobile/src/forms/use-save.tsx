@@ -5,7 +5,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as uuid } from "uuid";
 import { DuplicateDialog } from "../components/DuplicateDialog";
-import { hideToast, showToast } from "../components/toast";
+import { hideGoodNews, showToast } from "../components/toast";
 import { commandOf, confirmedAsNew, type Draft } from "./draft";
 
 /** The same write again this soon is the second half of a double tap. */
@@ -37,8 +37,7 @@ export function useSave() {
             return result.resultId;
         }
         const { error } = result;
-        // An earlier "Saved" must not stand beside this refusal.
-        hideToast();
+        hideGoodNews();
         if (error.code !== "possible_duplicate") {
             if (!options.onRefused?.(error, errorText(t, error, app.books()))) setRefusal(error);
             return undefined;

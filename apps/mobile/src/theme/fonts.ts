@@ -41,7 +41,12 @@ export const fonts = {
     default: face("regular", 15),
 };
 
-/** The app bar never scrolls away, so its words grow less than the page's. */
-export const APP_BAR_MAX_SCALE = 1.25;
-const appBarFactor = Math.min(fontSizeFactor, APP_BAR_MAX_SCALE);
-export const appBarFonts = { title: face("bold", 20, appBarFactor), subtitle: face("regular", 13, appBarFactor) };
+/** For the app bar, tabs and toasts: see PinnedText. */
+export const PINNED_MAX_SCALE = 1.25;
+const pinnedFactor = Math.min(fontSizeFactor, PINNED_MAX_SCALE);
+export const pinnedFonts = {
+    title: face("bold", 20, pinnedFactor),
+    label: face("bold", 15, pinnedFactor),
+    body: face("regular", 17, pinnedFactor),
+    note: face("regular", 13, pinnedFactor),
+};

@@ -2,6 +2,7 @@ import { type RefObject, useRef, useState } from "react";
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { Text } from "react-native-paper";
 import { space, useAppTheme } from "../../theme";
+import { hideGoodNews } from "../toast";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame, type FrameProps } from "./FieldFrame";
 
@@ -56,6 +57,10 @@ export function Input(props: InputProps) {
     const [isFocused, setFocused] = useState(false);
     const ownRef = useRef<TextInput>(null);
     const input = inputRef ?? ownRef;
+    const focus = () => {
+        setFocused(true);
+        hideGoodNews();
+    };
     return (
         <FieldFrame hint={hint} error={error} frameRef={frameRef}>
             <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()}>
@@ -73,7 +78,7 @@ export function Input(props: InputProps) {
                             onSubmitEditing={onSubmit}
                             // The web build does not know `submitBehavior`.
                             blurOnSubmit={keepsFocus ? false : undefined}
-                            onFocus={() => setFocused(true)}
+                            onFocus={focus}
                             onBlur={() => setFocused(false)}
                             placeholderTextColor={colors.onSurfaceVariant}
                             cursorColor={colors.primary}

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { ListRow } from "../../components/ListRow";
-import { radius, space, useAppTheme } from "../../theme";
+import { useAppTheme } from "../../theme";
 
 interface Props {
     chosen: AccountId | undefined;
@@ -32,7 +32,7 @@ export function AccountList({ chosen, onChoose }: Props) {
         [t]
     );
     return (
-        <View style={[styles.card, { backgroundColor: colors.elevation.level2 }]}>
+        <View style={{ backgroundColor: colors.elevation.level2 }}>
             {accounts.map(({ id, name, balance, closed }) => {
                 const isChosen = id === chosen;
                 const icon = id === CASH ? "wallet-outline" : "bank-outline";
@@ -74,6 +74,5 @@ export function AccountList({ chosen, onChoose }: Props) {
 }
 
 const styles = StyleSheet.create({
-    card: { marginHorizontal: space.sm, marginTop: space.sm, borderRadius: radius.md, overflow: "hidden" },
     action: { alignSelf: "flex-start" },
 });

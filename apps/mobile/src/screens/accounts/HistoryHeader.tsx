@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
     },
     title: { flexGrow: 1 },
     card: {
-        marginHorizontal: space.sm,
-        paddingLeft: space.lg,
+        marginHorizontal: space.lg,
+        paddingLeft: space.md,
         paddingVertical: space.xs,
         borderWidth: 1,
         borderRadius: radius.md,

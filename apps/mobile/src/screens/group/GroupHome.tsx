@@ -48,6 +48,7 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
                 .join(" · ")}
             menu={menu}
             refreshable
+            flush
         >
             <SyncStatusLine />
             {isOfficer && <FirstStep group={group} memberCount={summary.memberCount} />}

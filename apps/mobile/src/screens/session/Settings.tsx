@@ -20,7 +20,7 @@ export function Settings() {
     const [isAsking, setAsking] = useState(false);
     const signOut = { icon: "logout", label: t("settings.signOut"), destructive: true } as const;
     return (
-        <Screen title={t("settings.title")}>
+        <Screen flush title={t("settings.title")}>
             <SyncStatusLine />
             <Subheading>{t("settings.language")}</Subheading>
             <Block>

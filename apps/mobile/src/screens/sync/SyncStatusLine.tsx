@@ -7,7 +7,7 @@ import { Icon } from "../../components/Icon";
 import { space, TOUCH_TARGET, useTone } from "../../theme";
 import { statusWords } from "./status-words";
 
-/** Last synced, so many pending, so many failed. It opens the list of those items, and brings its own margins. */
+/** Last synced, so many pending, so many failed. It opens the list of those items. It goes first on a flush Screen. */
 export function SyncStatusLine({ onlyWithUnsent }: { onlyWithUnsent?: boolean }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function SyncStatusLine({ onlyWithUnsent }: { onlyWithUnsent?: boolean })
             role="button"
             testID="sync-status"
             onPress={() => navigation.navigate("Outbox")}
-            style={{ backgroundColor: container }}
+            style={[styles.band, { backgroundColor: container }]}
         >
             <View style={styles.line}>
                 <Icon name={icon} color={color} />
@@ -41,6 +41,7 @@ export function SyncStatusLine({ onlyWithUnsent }: { onlyWithUnsent?: boolean })
 }
 
 const styles = StyleSheet.create({
+    band: { marginBottom: space.xs },
     line: {
         flexDirection: "row",
         alignItems: "center",
