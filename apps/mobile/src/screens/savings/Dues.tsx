@@ -2,6 +2,7 @@ import { duesListOf, formatRupees } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatShortMonth, type Translate } from "@shg/translations";
 import type { DuesRow } from "@shg/types";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Divider, Text } from "react-native-paper";
@@ -40,10 +41,10 @@ function DuesItem({ row, onPress }: { row: DuesRow; onPress: () => void }) {
             {parts.map(
                 ([field, label]) =>
                     row[field] > 0 && (
-                        <Hint key={field}>
-                            {`${t(label)} ${formatRupees(row[field])}`}
-                            {field === "arrears" && ` (${describeUnpaidMonths(t, row)})`}
-                        </Hint>
+                        <Fragment key={field}>
+<Hint>{`${t(label)} ${formatRupees(row[field])}`}</Hint>
+{field === "arrears" && <Text variant="bodySmall">{describeUnpaidMonths(t, row)}</Text>}
+</Fragment>
                     )
             )}
             {row.penaltiesSuggested > 0 && (
