@@ -1,6 +1,19 @@
 import type { Page } from "@playwright/test";
 import { formatMonth } from "@shg/translations";
-import { ApiUser, button, checkScreen, chooseFromMenu, chooseMember, expect, field, goBack, rupees, t, test, text } from "./support";
+import {
+    ApiUser,
+    button,
+    checkScreen,
+    chooseFromMenu,
+    chooseMember,
+    expect,
+    field,
+    goBack,
+    rupees,
+    t,
+    test,
+    text,
+} from "./support";
 import { redrawsDuring, watchRedraws } from "./support/redraws";
 
 const openSheet = (page: Page) => button(page.getByRole("navigation"), t("group.sections.savings")).click();
@@ -9,7 +22,8 @@ const tick = (page: Page, name: string) => page.getByRole("checkbox", { name });
 const rowOf = (page: Page, name: string) => page.getByTestId("sheet-row").filter({ hasText: name });
 const openRow = (page: Page, name: string) => button(page, t("savings.row.change", { name })).click();
 const done = (page: Page) => button(page.getByRole("dialog"), t("common.done")).click();
-const penaltyOf = (page: Page, month: string) => field(page, t("savings.penalty.for", { amount: "₹10", month: formatMonth(t, month) }));
+const penaltyOf = (page: Page, month: string) =>
+    field(page, t("savings.penalty.for", { amount: "₹10", month: formatMonth(t, month) }));
 
 /** Seen on 20 November, with September, October and November unpaid and past their meeting day. */
 const threeMonthsOld = { formationDate: "2027-09-01", meetingDay: 10 };
@@ -30,10 +44,16 @@ test("check 3: three taps record a month that everyone paid", async ({ seed, pho
     await goBack(page);
     await expect(page.getByTestId("total-savings")).toContainText("₹300");
     await expect(page.getByTestId("cash-in-hand")).toContainText("₹1,300");
-    await expect.poll(() => group.get("/summary")).toMatchObject({ totalSavings: rupees(300), cashInHand: rupees(1300) });
+    await expect
+        .poll(() => group.get("/summary"))
+        .toMatchObject({ totalSavings: rupees(300), cashInHand: rupees(1300) });
 });
 
-test("check 7: a member sees the sheet, the register and the dues, and can change nothing", async ({ seed, phones, server }) => {
+test("check 7: a member sees the sheet, the register and the dues, and can change nothing", async ({
+    seed,
+    phones,
+    server,
+}) => {
     await phones.travelTo(today);
     const group = await seed(threeMonthsOld);
     const [asha, meena] = group.members;
@@ -48,7 +68,12 @@ test("check 7: a member sees the sheet, the register and the dues, and can chang
     await openSheet(page);
     await expect(rowOf(page, "Meena")).toContainText(t("savings.paid", { amount: "₹40" }));
     await expect(page.getByRole("checkbox").or(page.getByRole("textbox"))).toHaveCount(0);
-    for (const name of [t("common.save"), t("savings.allPaid"), t("savings.instalments"), t("savings.row.change", { name: "Meena" })]) {
+    for (const name of [
+        t("common.save"),
+        t("savings.allPaid"),
+        t("savings.instalments"),
+        t("savings.row.change", { name: "Meena" }),
+    ]) {
         await expect(button(page, name)).toHaveCount(0);
     }
     await checkScreen(page, "sheet-member");
@@ -56,7 +81,9 @@ test("check 7: a member sees the sheet, the register and the dues, and can chang
     await button(page, t("common.menu")).click();
     await expect(page.getByRole("menuitem")).toHaveCount(2);
     await page.getByRole("menuitem", { name: t("savings.register.title") }).click();
-    await expect(button(page, "Meena ₹40")).toHaveAccessibleName(new RegExp(`${t("savings.register.status.unpaid")}, .*${t("savings.register.status.part")}$`));
+    await expect(button(page, "Meena ₹40")).toHaveAccessibleName(
+        new RegExp(`${t("savings.register.status.unpaid")}, .*${t("savings.register.status.part")}$`)
+    );
     await checkScreen(page, "register");
     await goBack(page);
     await chooseFromMenu(page, t("savings.dues.title"));
@@ -83,7 +110,9 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
     await field(page, t("savings.row.amount")).fill("२५०");
     await expect(page.getByTestId("split")).toContainText(/₹100.*₹100.*₹50/);
     await checkScreen(page, "sheet-lump-sum");
-    await penaltyOf(page, "2027-11").getByRole("radio", { name: t("savings.penalty.received") }).click();
+    await penaltyOf(page, "2027-11")
+        .getByRole("radio", { name: t("savings.penalty.received") })
+        .click();
     await button(page, t("savings.penalty.waiveAll")).click();
     await checkScreen(page, "sheet-penalties");
     await done(page);
@@ -98,11 +127,13 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
     await openSheet(page);
     await expect(page.getByTestId("sheet-total")).toHaveText("₹400");
     await save(page);
-    await expect.poll(async () => (await group.get("/savings-sheets/2027-11")).rows).toMatchObject([
-        { paid: rupees(50), arrears: 0, penaltyPaid: rupees(10), penaltySuggested: 0 },
-        { paid: rupees(40), arrears: rupees(200), penaltyPaid: 0, penaltySuggested: rupees(10) },
-        { paid: rupees(100), arrears: rupees(200), penaltyPaid: 0, penaltySuggested: rupees(10) },
-    ]);
+    await expect
+        .poll(async () => (await group.get("/savings-sheets/2027-11")).rows)
+        .toMatchObject([
+            { paid: rupees(50), arrears: 0, penaltyPaid: rupees(10), penaltySuggested: 0 },
+            { paid: rupees(40), arrears: rupees(200), penaltyPaid: 0, penaltySuggested: rupees(10) },
+            { paid: rupees(100), arrears: rupees(200), penaltyPaid: 0, penaltySuggested: rupees(10) },
+        ]);
     await page.reload();
     await openSheet(page);
     await expect(page.getByTestId("sheet-total")).toHaveText("₹0");
@@ -112,7 +143,11 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
 test("a sheet paid into the bank by the meeting day suggests no penalty", async ({ seed, phones }) => {
     await phones.travelTo(today);
     const group = await seed({ formationDate: "2027-11-01", meetingDay: 10 });
-    await group.write("addBankAccount", {}, { bankName: "Gramin Bank", branch: "", accountLast4: "4821", openingBalance: 0 });
+    await group.write(
+        "addBankAccount",
+        {},
+        { bankName: "Gramin Bank", branch: "", accountLast4: "4821", openingBalance: 0 }
+    );
     const page = await phones.openGroup(group);
     await openSheet(page);
     await tick(page, "Asha").click();
@@ -129,7 +164,9 @@ test("a sheet paid into the bank by the meeting day suggests no penalty", async 
     await expect(page.getByTestId("sheet-total")).toHaveText("₹0");
     await button(page, t("savings.openIt")).click();
     await save(page);
-    await expect.poll(() => group.get("/summary")).toMatchObject({ bankBalance: rupees(100), cashInHand: rupees(1000) });
+    await expect
+        .poll(() => group.get("/summary"))
+        .toMatchObject({ bankBalance: rupees(100), cashInHand: rupees(1000) });
 });
 
 test("with 200 members, a tick redraws its row and the total only", async ({ seed, phones }) => {
@@ -141,8 +178,13 @@ test("with 200 members, a tick redraws its row and the total only", async ({ see
 
     // Tried again while the list is still filling the space below the window.
     await expect(async () => {
-        const redrawn = await redrawsDuring(page, "[data-testid=sheet-row], [data-testid=sheet-footer]", () => tick(page, "Member 102").click());
-        expect(redrawn).toEqual([expect.stringContaining("Member 102"), expect.stringContaining(t("savings.cashToHold"))]);
+        const redrawn = await redrawsDuring(page, "[data-testid=sheet-row], [data-testid=sheet-footer]", () =>
+            tick(page, "Member 102").click()
+        );
+        expect(redrawn).toEqual([
+            expect.stringContaining("Member 102"),
+            expect.stringContaining(t("savings.cashToHold")),
+        ]);
     }).toPass({ timeout: 15_000 });
     expect(await page.getByTestId("sheet-row").count()).toBeLessThan(100);
 
@@ -151,7 +193,10 @@ test("with 200 members, a tick redraws its row and the total only", async ({ see
     await expect.poll(() => group.get("/summary")).toMatchObject({ totalSavings: rupees(20_000) });
 });
 
-test("one contribution is split and paid ahead, then profit is shared and savings paid out", async ({ seed, phones }) => {
+test("one contribution is split and paid ahead, then profit is shared and savings paid out", async ({
+    seed,
+    phones,
+}) => {
     await phones.travelTo(today);
     const group = await seed(threeMonthsOld);
     const page = await phones.openGroup(group);
@@ -166,7 +211,9 @@ test("one contribution is split and paid ahead, then profit is shared and saving
     await expect(page.getByTestId("split")).toContainText(formatMonth(t, "2027-12"));
     await checkScreen(page, "contribution");
     await save(page);
-    await expect.poll(async () => (await group.get("/savings-sheets/2027-12")).rows[0]).toMatchObject({ paid: rupees(100), arrears: 0 });
+    await expect
+        .poll(async () => (await group.get("/savings-sheets/2027-12")).rows[0])
+        .toMatchObject({ paid: rupees(100), arrears: 0 });
 
     await chooseFromMenu(page, t("savings.share.title"));
     await field(page, t("savings.share.amount")).fill("1000");
@@ -183,5 +230,7 @@ test("one contribution is split and paid ahead, then profit is shared and saving
     await checkScreen(page, "payout");
     await button(page, t("savings.payout.all")).click();
     await save(page);
-    await expect.poll(() => group.get("/summary")).toMatchObject({ totalSavings: rupees(1066.66), cashInHand: rupees(1066.67), surplus: 1 });
+    await expect
+        .poll(() => group.get("/summary"))
+        .toMatchObject({ totalSavings: rupees(1066.66), cashInHand: rupees(1066.67), surplus: 1 });
 });

@@ -26,7 +26,9 @@ function listenToReact(): void {
         for (let child = fiber.child; child; child = child.sibling) visit(child);
     }
     const onCommitFiberRoot = (_id: number, root: { current: Fiber }) => visit(root.current);
-    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: { supportsFiber: true, inject: () => 1, onCommitFiberRoot } });
+    Object.assign(window, {
+        __REACT_DEVTOOLS_GLOBAL_HOOK__: { supportsFiber: true, inject: () => 1, onCommitFiberRoot },
+    });
 }
 
 /** Reloads the page so that `redrawsDuring` works on it. */
@@ -40,7 +42,9 @@ export async function redrawsDuring(page: Page, parts: string, action: () => Pro
     await page.evaluate(() => void (window.redrawn = []));
     await action();
     return page.evaluate(
-        (selector) => [...new Set(window.redrawn.map((element) => element.closest(selector)?.textContent ?? "elsewhere"))],
+        (selector) => [
+            ...new Set(window.redrawn.map((element) => element.closest(selector)?.textContent ?? "elsewhere")),
+        ],
         parts
     );
 }

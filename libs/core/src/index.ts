@@ -20,6 +20,7 @@ export * from "./history/account-list";
 export * from "./history/batches";
 export * from "./history/changes";
 export * from "./history/corrections";
+export { isInHistory } from "./history/day-rows";
 export * from "./history/entry-facts";
 export * from "./history/figures";
 export * from "./history/history";

@@ -40,5 +40,9 @@ export async function exportWorkbook(report: ReportDocument): Promise<void> {
     const file = new File(Paths.cache, `${report.fileName}.xlsx`);
     file.create({ overwrite: true });
     file.write(bytes);
-    await shareAsync(file.uri, { mimeType: WORKBOOK_TYPE, UTI: "org.openxmlformats.spreadsheetml.sheet", dialogTitle: report.title });
+    await shareAsync(file.uri, {
+        mimeType: WORKBOOK_TYPE,
+        UTI: "org.openxmlformats.spreadsheetml.sheet",
+        dialogTitle: report.title,
+    });
 }

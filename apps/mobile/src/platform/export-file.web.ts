@@ -33,7 +33,8 @@ export async function exportPdf(report: ReportDocument): Promise<void> {
         document.title = appTitle;
     };
     removeReport = remove;
-    for (const event of ["pointerdown", "keydown", "popstate"]) window.addEventListener(event, remove, { capture: true, signal: untilBack.signal });
+    for (const event of ["pointerdown", "keydown", "popstate"])
+        window.addEventListener(event, remove, { capture: true, signal: untilBack.signal });
     window.print();
 }
 
@@ -44,7 +45,9 @@ function download(file: File): void {
 }
 
 export async function exportWorkbook(report: ReportDocument): Promise<void> {
-    const file = new File([new Uint8Array(await workbookOf(report))], `${report.fileName}.xlsx`, { type: WORKBOOK_TYPE });
+    const file = new File([new Uint8Array(await workbookOf(report))], `${report.fileName}.xlsx`, {
+        type: WORKBOOK_TYPE,
+    });
     if (!navigator.canShare?.({ files: [file] })) return download(file);
     try {
         await navigator.share({ files: [file], title: report.title });

@@ -1,14 +1,33 @@
-import { accountOf, batchKindOf, type Books, CASH, cashBookOf, formatRupees, historyFiguresOf, type HistoryRow, isInHistory, isStanding, type Period } from "@shg/core";
+import {
+    accountOf,
+    batchKindOf,
+    type Books,
+    CASH,
+    cashBookOf,
+    formatRupees,
+    historyFiguresOf,
+    type HistoryRow,
+    isInHistory,
+    isStanding,
+    type Period,
+} from "@shg/core";
 import { accountName, describeCheck, describeEntry, type Translate } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import type { Content, Row, Table } from "../document";
 import { dateColumn, moneyColumn, textColumn } from "./columns";
 import { particularsOf } from "./particulars";
 
-function wordsOf(t: Translate, books: Books, { entry, entries, flow, amount }: HistoryRow, account?: AccountId): string {
+function wordsOf(
+    t: Translate,
+    books: Books,
+    { entry, entries, flow, amount }: HistoryRow,
+    account?: AccountId
+): string {
     const bank = account ? undefined : accountOf(entry);
     return [
-        entry.batchId && entries.length > 1 ? t(`entries.batch.${batchKindOf(books, entry.batchId)}`) : describeEntry(t, books, entry).text,
+        entry.batchId && entries.length > 1
+            ? t(`entries.batch.${batchKindOf(books, entry.batchId)}`)
+            : describeEntry(t, books, entry).text,
         flow && bank && bank !== CASH && accountName(t, bank, books),
         // A count, or a transfer within the group, is in neither column.
         !flow && !entry.void && formatRupees(amount),
@@ -39,7 +58,9 @@ export function cashBookContent(t: Translate, books: Books, account: AccountId |
         ],
         rows: [
             { cells: [undefined, t("reports.opening"), undefined, undefined, opening], style: "total" },
-            ...cashBookOf(books, account, period).flatMap(({ rows }) => rows.map((row) => rowOf(t, books, row, account))),
+            ...cashBookOf(books, account, period).flatMap(({ rows }) =>
+                rows.map((row) => rowOf(t, books, row, account))
+            ),
             { cells: [undefined, t("common.total"), moneyIn, moneyOut, closing], style: "total" },
         ],
     });

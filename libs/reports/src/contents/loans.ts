@@ -13,7 +13,11 @@ export function loansContent(t: Translate, report: LoansReport): Content {
 
     const totalsOf = (direction: LoanDirection): TotalsGroup => ({
         title: t(`reports.loans.${direction}`),
-        totals: fields.map((field) => ({ label: t(`reports.loans.${field}`), amount: report[direction].totals[field], isMain: field === "closing" })),
+        totals: fields.map((field) => ({
+            label: t(`reports.loans.${field}`),
+            amount: report[direction].totals[field],
+            isMain: field === "closing",
+        })),
     });
     const tableOf = (direction: LoanDirection): Table => ({
         title: t(`reports.loans.${direction}`),
@@ -23,8 +27,13 @@ export function loansContent(t: Translate, report: LoansReport): Content {
             ...fields.map((field) => moneyColumn(t(`reports.loans.${field}`))),
         ],
         rows: [
-            ...report[direction].rows.map((row) => ({ cells: [row.name, { date: row.startDate }, ...fields.map((field) => row[field])] })),
-            { cells: [t("common.total"), undefined, ...fields.map((field) => report[direction].totals[field])], style: "total" },
+            ...report[direction].rows.map((row) => ({
+                cells: [row.name, { date: row.startDate }, ...fields.map((field) => row[field])],
+            })),
+            {
+                cells: [t("common.total"), undefined, ...fields.map((field) => report[direction].totals[field])],
+                style: "total",
+            },
         ],
     });
     return {

@@ -7,12 +7,17 @@ import { particularsOf } from "./particulars";
 
 function rowOf(t: Translate, books: Books, { entry, savings, loan }: PassbookLine): Row {
     const words = [{ date: entry.date }, particularsOf(t, describeEntry(t, books, entry).what, entry)];
-    return entry.void ? { cells: words, style: "voided" } : { cells: [...words, entry.amount || undefined, savings, loan] };
+    return entry.void
+        ? { cells: words, style: "voided" }
+        : { cells: [...words, entry.amount || undefined, savings, loan] };
 }
 
 export function passbookContent(t: Translate, books: Books, memberId: Id, period: Period): Content {
     const { opening, lines, closing } = passbookPagesOf(books, memberId, period);
-    const balanceRow = (label: string, { savings, loan }: typeof opening): Row => ({ cells: [undefined, label, undefined, savings, loan], style: "total" });
+    const balanceRow = (label: string, { savings, loan }: typeof opening): Row => ({
+        cells: [undefined, label, undefined, savings, loan],
+        style: "total",
+    });
     const table = (): Table => ({
         columns: [
             dateColumn(t("common.date")),
@@ -21,7 +26,11 @@ export function passbookContent(t: Translate, books: Books, memberId: Id, period
             moneyColumn(t("reports.passbook.savings")),
             moneyColumn(t("reports.passbook.loan")),
         ],
-        rows: [balanceRow(t("reports.opening"), opening), ...lines.map((line) => rowOf(t, books, line)), balanceRow(t("reports.closing"), closing)],
+        rows: [
+            balanceRow(t("reports.opening"), opening),
+            ...lines.map((line) => rowOf(t, books, line)),
+            balanceRow(t("reports.closing"), closing),
+        ],
     });
     const totals = [
         { label: t("reports.savings.opening"), amount: opening.savings },

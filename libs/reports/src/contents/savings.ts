@@ -11,11 +11,22 @@ export function savingsContent(t: Translate, { rows, totals, isEmpty }: SavingsR
     const cellsOf = (name: string, figures: SavingsFigures) => [name, ...fields.map((field) => figures[field])];
     const table = (): Table => ({
         columns: [textColumn(t("common.member")), ...fields.map((field) => moneyColumn(t(`reports.savings.${field}`)))],
-        rows: [...rows.map((row) => ({ cells: cellsOf(row.name, row) })), { cells: cellsOf(t("common.total"), totals), style: "total" }],
+        rows: [
+            ...rows.map((row) => ({ cells: cellsOf(row.name, row) })),
+            { cells: cellsOf(t("common.total"), totals), style: "total" },
+        ],
     });
     return {
         isEmpty,
-        summary: [{ totals: fields.map((field) => ({ label: t(`reports.savings.${field}`), amount: totals[field], isMain: field === "closing" })) }],
+        summary: [
+            {
+                totals: fields.map((field) => ({
+                    label: t(`reports.savings.${field}`),
+                    amount: totals[field],
+                    isMain: field === "closing",
+                })),
+            },
+        ],
         tables: () => (isEmpty ? [] : [table()]),
     };
 }

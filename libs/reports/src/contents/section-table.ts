@@ -4,7 +4,12 @@ import type { StatementSection } from "@shg/types";
 import type { Table } from "../document";
 import { moneyColumn, textColumn } from "./columns";
 
-export function sectionTable(t: Translate, books: Books, section: SectionName, { lines, total }: StatementSection): Table {
+export function sectionTable(
+    t: Translate,
+    books: Books,
+    section: SectionName,
+    { lines, total }: StatementSection
+): Table {
     return {
         columns: [textColumn(t(`statements.section.${section}`)), moneyColumn(t("common.amount"))],
         rows: [

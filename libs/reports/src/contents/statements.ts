@@ -5,7 +5,10 @@ import { sectionTable } from "./section-table";
 
 /** All three in one file, as a bank asks for them. */
 export function statementsContent(t: Translate, books: Books, period: Period): Content {
-    const statements = statementKinds.map((kind) => ({ title: t(`statements.${kind}`), sections: sectionsOf(books, kind, period) }));
+    const statements = statementKinds.map((kind) => ({
+        title: t(`statements.${kind}`),
+        sections: sectionsOf(books, kind, period),
+    }));
     return {
         isEmpty: !books.entriesBetween(period.from, period.to).some(isStanding),
         summary: statements.map(({ title, sections }) => ({
@@ -14,7 +17,10 @@ export function statementsContent(t: Translate, books: Books, period: Period): C
         })),
         tables: () =>
             statements.flatMap(({ title, sections }) =>
-                sections.map(([name, section], position) => ({ ...sectionTable(t, books, name, section), title: position === 0 ? title : undefined }))
+                sections.map(([name, section], position) => ({
+                    ...sectionTable(t, books, name, section),
+                    title: position === 0 ? title : undefined,
+                }))
             ),
     };
 }

@@ -25,7 +25,10 @@ export function gridOf(report: ReportDocument): GridRow[] {
         ...report.summary.flatMap(({ title, totals }): GridRow[] => [
             GAP,
             ...line(title, "heading"),
-            ...totals.map(({ label, amount, isMain }): GridRow => ({ cells: [...indent, label, amount], look: isMain ? "total" : "plain" })),
+            ...totals.map(({ label, amount, isMain }): GridRow => ({
+                cells: [...indent, label, amount],
+                look: isMain ? "total" : "plain",
+            })),
         ]),
         ...report.tables.flatMap(({ title, columns, rows }): GridRow[] => [
             GAP,

@@ -22,17 +22,23 @@ export function sheetXmlOf(grid: GridRow[]): { sheet: string; strings: string } 
 
     function cellXml(cell: Cell, place: string, look: Look): string {
         if (cell === undefined) return "";
-        if (typeof cell === "number") return `<c r="${place}" s="${styleIndexOf(look, moneyFormatOf(cell))}"><v>${amountAsTyped(cell)}</v></c>`;
-        if (typeof cell === "object") return `<c r="${place}" s="${styleIndexOf(look, "date")}"><v>${daysBetween(EXCEL_DAY_ZERO, cell.date)}</v></c>`;
+        if (typeof cell === "number")
+            return `<c r="${place}" s="${styleIndexOf(look, moneyFormatOf(cell))}"><v>${amountAsTyped(cell)}</v></c>`;
+        if (typeof cell === "object")
+            return `<c r="${place}" s="${styleIndexOf(look, "date")}"><v>${daysBetween(EXCEL_DAY_ZERO, cell.date)}</v></c>`;
         if (!strings.has(cell)) strings.set(cell, strings.size);
         return `<c r="${place}" s="${styleIndexOf(look, "text")}" t="s"><v>${strings.get(cell)}</v></c>`;
     }
 
     const rows = grid.map(({ cells, look }, index) => {
-        const written = cells.map((cell, position) => cellXml(cell, `${String.fromCharCode(65 + position)}${index + 1}`, look));
+        const written = cells.map((cell, position) =>
+            cellXml(cell, `${String.fromCharCode(65 + position)}${index + 1}`, look)
+        );
         return `<row r="${index + 1}">${written.join("")}</row>`;
     });
-    const columns = widthsOf(grid).map((width, position) => `<col min="${position + 1}" max="${position + 1}" width="${width}" customWidth="1"/>`);
+    const columns = widthsOf(grid).map(
+        (width, position) => `<col min="${position + 1}" max="${position + 1}" width="${width}" customWidth="1"/>`
+    );
     return {
         sheet:
             `<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr><cols>${columns.join("")}</cols>` +

@@ -60,7 +60,10 @@ export function stylesXml(): string {
     const bare = `<xf numFmtId="0" fontId="0" fillId="0" borderId="0"/>`;
     return [
         list("numFmts", numberFormats),
-        list("fonts", Object.values(looks).map((look) => look.font)),
+        list(
+            "fonts",
+            Object.values(looks).map((look) => look.font)
+        ),
         list("fills", [
             `<fill><patternFill patternType="none"/></fill>`,
             `<fill><patternFill patternType="gray125"/></fill>`,

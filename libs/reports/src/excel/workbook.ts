@@ -17,7 +17,9 @@ function xml(root: string, namespace: string, inside: string): string {
 }
 
 function relationsXml(targets: Record<string, string>): string {
-    const links = Object.entries(targets).map(([kind, target]) => `<Relationship Id="${kind}" Type="${RELATIONS}/${kind}" Target="${target}"/>`);
+    const links = Object.entries(targets).map(
+        ([kind, target]) => `<Relationship Id="${kind}" Type="${RELATIONS}/${kind}" Target="${target}"/>`
+    );
     return xml("Relationships", `${SCHEMAS}/package/2006/relationships`, links.join(""));
 }
 

@@ -12,14 +12,18 @@ const plain = (text: string) => escapeMarkup(replaceUnwritable(text, () => " "))
 const element = (tag: string, text: string | undefined) => (text ? `<${tag}>${plain(text)}</${tag}>` : "");
 
 function cellHtml(cell: Cell): string {
-    if (typeof cell === "number") return `<td class="money">${formatRupees(cell, { alwaysPaise: true, bare: true })}</td>`;
+    if (typeof cell === "number")
+        return `<td class="money">${formatRupees(cell, { alwaysPaise: true, bare: true })}</td>`;
     if (typeof cell === "object") return `<td class="date">${cell.date.split("-").reverse().join("/")}</td>`;
     return `<td>${plain(cell ?? "")}</td>`;
 }
 
 function tableHtml({ title, columns, rows }: Table): string {
     const head = columns.map((column) => `<th class="${column.kind}">${plain(column.title)}</th>`).join("");
-    const body = rows.map(({ cells, style }) => `<tr class="${style ?? ""}">${columns.map((_, position) => cellHtml(cells[position])).join("")}</tr>`);
+    const body = rows.map(
+        ({ cells, style }) =>
+            `<tr class="${style ?? ""}">${columns.map((_, position) => cellHtml(cells[position])).join("")}</tr>`
+    );
     return `${element("h3", title)}<table><thead><tr>${head}</tr></thead><tbody>${body.join("\n")}</tbody></table>`;
 }
 

@@ -7,6 +7,7 @@ import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useRowsWanted } from "../entries/use-rows-wanted";
+import { useExportAction } from "../reports/use-export-action";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { AccountList } from "./AccountList";
@@ -50,6 +51,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
         label: t("statements.title"),
         onPress: () => navigation.navigate("Statements"),
     };
+    const exportAction = useExportAction({ subject: "cashBook", account, period });
     const addAccount: Action = {
         icon: "bank-plus",
         label: t("accounts.form.add"),
@@ -76,6 +78,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
             body="list"
             search={{ value: query, onChange: setQuery, placeholder: t("accounts.history.search") }}
             menu={isOfficer ? [statements, addAccount] : [statements]}
+            actions={[exportAction]}
             fab={<AddEntryDial account={account} />}
         >
             <List

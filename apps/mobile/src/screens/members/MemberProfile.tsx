@@ -8,6 +8,7 @@ import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
 import { Tabs } from "../../components/Tabs";
 import type { ScreenProps } from "../../navigation/types";
+import { useExportAction } from "../reports/use-export-action";
 import { describeMember } from "./describe-member";
 import { MemberDetails } from "./MemberDetails";
 import { MemberFigures } from "./MemberFigures";
@@ -28,6 +29,7 @@ function Profile({ member, navigation }: { member: Member } & Pick<ScreenProps<"
     const hasSavings = useBooks((books) => books.balance(memberId) > 0, [memberId]);
     const [tab, setTab] = useState<"passbook" | "details">("passbook");
     const [isRejoining, setRejoining] = useState(false);
+    const exportAction = useExportAction({ subject: "passbook", memberId });
 
     const opens = (screen: "ContributionForm" | "LoanForm" | "PayoutForm" | "MemberForm" | "LeaveGroup") => () =>
         navigation.navigate(screen, { memberId });
@@ -58,8 +60,8 @@ function Profile({ member, navigation }: { member: Member } & Pick<ScreenProps<"
         <Screen
             title={member.name}
             subtitle={describeMember(t, member)}
-            actions={isOfficer ? [edit] : undefined}
-            menu={isOfficer ? [leaveOrRejoin] : undefined}
+            actions={[isOfficer ? edit : exportAction]}
+            menu={isOfficer ? [exportAction, leaveOrRejoin] : undefined}
             header={<Tabs options={tabs} value={tab} onChange={setTab} />}
             body={isPassbook ? "list" : "scroll"}
             fab={

@@ -21,7 +21,13 @@ export function ReportTotals({ content }: { content: Content }) {
                 <View key={title ?? ""}>
                     {title ? <Subheading>{title}</Subheading> : null}
                     {totals.map(({ label, amount, isMain }) => (
-                        <ValueRow key={label} testID="report-total" label={label} strong={isMain} value={<Money amount={amount} alwaysPaise variant={isMain ? "titleMedium" : "bodyLarge"} />} />
+                        <ValueRow
+                            key={label}
+                            testID="report-total"
+                            label={label}
+                            strong={isMain}
+                            value={<Money amount={amount} alwaysPaise variant={isMain ? "titleMedium" : "bodyLarge"} />}
+                        />
                     ))}
                 </View>
             ))}

@@ -42,7 +42,14 @@ export function Reports({ route }: ScreenProps<"Reports">) {
     const buttons = (
         <View style={styles.buttons}>
             {formats.map(({ format, icon }) => (
-                <Button key={format} icon={icon} label={t(`reports.formats.${format}`)} busy={busyFormat === format} onPress={() => void exportAs(format, makeDocument)} style={styles.button} />
+                <Button
+                    key={format}
+                    icon={icon}
+                    label={t(`reports.formats.${format}`)}
+                    busy={busyFormat === format}
+                    onPress={() => void exportAs(format, makeDocument)}
+                    style={styles.button}
+                />
             ))}
         </View>
     );
@@ -56,7 +63,12 @@ export function Reports({ route }: ScreenProps<"Reports">) {
                     onChange={choice.setSubject}
                 />
                 {request.subject === "passbook" && (
-                    <SelectInput label={t("common.member")} options={choice.members.map(({ id, name }) => ({ value: id, label: name }))} value={request.memberId} onChange={choice.setMemberId} />
+                    <SelectInput
+                        label={t("common.member")}
+                        options={choice.members.map(({ id, name }) => ({ value: id, label: name }))}
+                        value={request.memberId}
+                        onChange={choice.setMemberId}
+                    />
                 )}
                 {request.subject === "cashBook" && (
                     <SelectInput

@@ -7,5 +7,9 @@ import type { ReportChoice } from "./routes";
 export function useExportAction(choice: ReportChoice): Action {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    return { icon: "file-download-outline", label: t("reports.export"), onPress: () => navigation.navigate("Reports", choice) };
+    return {
+        icon: "file-download-outline",
+        label: t("reports.export"),
+        onPress: () => navigation.navigate("Reports", choice),
+    };
 }

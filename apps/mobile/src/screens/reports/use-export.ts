@@ -31,7 +31,12 @@ export function useExport() {
         await tapsOver;
         isUnderWay = false;
         setBusyFormat(undefined);
-        if (hasFailed) showErrorToast(t("reports.failed"), { icon: "refresh", label: t("common.retry"), onPress: () => void run(format, makeDocument) });
+        if (hasFailed)
+            showErrorToast(t("reports.failed"), {
+                icon: "refresh",
+                label: t("common.retry"),
+                onPress: () => void run(format, makeDocument),
+            });
     }
 
     return { exportAs: run, busyFormat };

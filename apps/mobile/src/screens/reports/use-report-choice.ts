@@ -16,7 +16,9 @@ export function useReportChoice(given: ReportChoice = {}) {
     const givenPeriod = given.period ? parsePeriod(given.period) : undefined;
 
     const [subject, setSubject] = useState(given.subject ?? "savings");
-    const [kind, setKind] = useState<PeriodKind>(givenPeriod?.kind ?? (given.subject === "passbook" ? "financialYear" : "month"));
+    const [kind, setKind] = useState<PeriodKind>(
+        givenPeriod?.kind ?? (given.subject === "passbook" ? "financialYear" : "month")
+    );
     // Any day of the period, so that switching between a month and a year stays near it.
     const [day, setDay] = useState(givenPeriod?.to ?? today);
     const [chosenMember, setMemberId] = useState(given.memberId ?? (me?.saves ? me.id : undefined));
@@ -26,7 +28,11 @@ export function useReportChoice(given: ReportChoice = {}) {
     const member = members.find(({ id }) => id === chosenMember) ?? members.find(({ saves }) => saves) ?? members[0];
     const account = accounts.find((id) => id === chosenAccount);
     const request: ReportRequest =
-        subject === "passbook" ? { subject, period, memberId: member?.id ?? "" } : subject === "cashBook" ? { subject, period, account } : { subject, period };
+        subject === "passbook"
+            ? { subject, period, memberId: member?.id ?? "" }
+            : subject === "cashBook"
+              ? { subject, period, account }
+              : { subject, period };
     return {
         request,
         members,

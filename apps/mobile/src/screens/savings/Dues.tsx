@@ -42,9 +42,9 @@ function DuesItem({ row, onPress }: { row: DuesRow; onPress: () => void }) {
                 ([field, label]) =>
                     row[field] > 0 && (
                         <Fragment key={field}>
-<Hint>{`${t(label)} ${formatRupees(row[field])}`}</Hint>
-{field === "arrears" && <Text variant="bodySmall">{describeUnpaidMonths(t, row)}</Text>}
-</Fragment>
+                            <Hint>{`${t(label)} ${formatRupees(row[field])}`}</Hint>
+                            {field === "arrears" && <Text variant="bodySmall">{describeUnpaidMonths(t, row)}</Text>}
+                        </Fragment>
                     )
             )}
             {row.penaltiesSuggested > 0 && (

@@ -19,6 +19,7 @@ import { Screen } from "../../components/Screen";
 import { Tabs } from "../../components/Tabs";
 import { Tile, Tiles } from "../../components/Tiles";
 import type { ScreenProps } from "../../navigation/types";
+import { useExportAction } from "../reports/use-export-action";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { SectionRows } from "./SectionRows";
 
@@ -40,8 +41,9 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
         const { to } = parsePeriod(key);
         setDay(to < today ? to : today);
     };
+    const exportAction = useExportAction({ subject: "statements", period: period.key });
     return (
-        <Screen title={t("statements.title")} refreshable>
+        <Screen title={t("statements.title")} actions={[exportAction]} refreshable>
             <Tabs
                 options={statementKinds.map((value) => ({ value, label: t(`statements.${value}`) }))}
                 value={kind}
