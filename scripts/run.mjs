@@ -14,11 +14,15 @@ function build() {
     typescript("scripts/build/main.ts");
 }
 
-/**
- * Runs in this process, so that a signal to `npm start` reaches the server itself.
- * @param {string} command
- */
+/** npm passes a signal only to the shell between us, and Debian's then dies without passing it on. */
+function stopWhenOrphaned() {
+    const parent = process.ppid;
+    setInterval(() => process.ppid === parent || process.kill(process.pid, "SIGTERM"), 500).unref();
+}
+
+/** @param {string} command */
 async function shgManager(command) {
+    stopWhenOrphaned();
     build();
     process.argv.splice(2, 1, command);
     await import(new URL("../apps/server/dist/cli/main.mjs", import.meta.url).href);
