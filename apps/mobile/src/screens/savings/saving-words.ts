@@ -1,3 +1,16 @@
+import { formatRupees, type SavingSplit, type SheetLine } from "@shg/core";
+import { formatShortMonth, type Translate } from "@shg/translations";
+
+const MOST_MONTHS_NAMED = 4;
+
+/** "Due ₹100 · Paid ₹40" */
+export function describeMonth(t: Translate, { due, paid }: SheetLine): string {
+    if (due === 0 && paid === 0) return t("savings.nothingDue");
+    const words = [t("savings.due", { amount: formatRupees(due) })];
+    if (paid > 0) words.push(t("savings.paid", { amount: formatRupees(paid) }));
+    return words.join(" · ");
+}
+
 /** "Sep 2026 ₹100 + Oct 2026 ₹100 + Extra saving ₹50", breaking only between the parts. */
 export function describeSplit(t: Translate, { months, extra }: SavingSplit): string {
     const part = (label: string, paise: number) => `${label} ${formatRupees(paise)}`.replaceAll(" ", "\u00a0");
