@@ -18,6 +18,18 @@ function textsOffScreen(): string[] {
     return found;
 }
 
+/** Runs in the page: the amounts that stand alone and yet are broken over two lines. */
+function brokenAmounts(): string[] {
+    const range = document.createRange();
+    return [...document.querySelectorAll("[dir]")]
+        .filter((element) => element.childElementCount === 0 && /^[+-]?₹?[\d,.]+$/.test(element.textContent))
+        .filter((element) => {
+            range.selectNodeContents(element);
+            return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        })
+        .map((element) => element.textContent);
+}
+
 /** Runs in the page. Anything above zero lets the browser shift the whole app, bar and all, to show a field. */
 function pageOverflow(): number[] {
     const { scrollWidth, clientWidth, scrollHeight, clientHeight } = document.body;
@@ -41,5 +53,6 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
         .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`));
     expect.soft(serious, `${name}: accessibility`).toEqual([]);
     expect.soft(await page.evaluate(textsOffScreen), `${name}: text off the screen`).toEqual([]);
+    expect.soft(await page.evaluate(brokenAmounts), `${name}: broken amounts`).toEqual([]);
     expect.soft(await page.evaluate(pageOverflow), `${name}: the page is larger than its window`).toEqual([0, 0]);
 }

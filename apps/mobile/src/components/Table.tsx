@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
-import { hasLargeText, space, textScale, useAppTheme } from "../theme";
+import { COLUMN_WIDTH, space, textScale, useAppTheme } from "../theme";
 
 export interface Column {
     title: string;
@@ -20,7 +20,6 @@ export interface TableRow {
     testID?: string;
 }
 
-const PHONE_WIDTH = 340;
 const alignments = { left: "flex-start", center: "center", right: "flex-end" } as const;
 
 function Cells({
@@ -53,11 +52,21 @@ function Cells({
     );
 }
 
-/** Up to five columns fit a small phone. At large text sizes it scrolls sideways, so that no figure breaks. */
-export function Table({ label, columns, rows }: { label: string; columns: Column[]; rows: TableRow[] }) {
+interface Props {
+    label: string;
+    columns: Column[];
+    rows: TableRow[];
+    /** What its figures need at the usual text size. */
+    minWidth?: number;
+}
+
+/** Up to five columns fit a small phone. With long figures or large text it scrolls sideways, so that none breaks. */
+export function Table({ label, columns, rows, minWidth = 320 }: Props) {
     const { colors } = useAppTheme();
+    const width = minWidth * textScale;
+    const scrolls = width > Math.min(useWindowDimensions().width, COLUMN_WIDTH);
     const table = (
-        <View role="table" aria-label={label} style={hasLargeText && { width: PHONE_WIDTH * textScale }}>
+        <View role="table" aria-label={label} style={scrolls && { width }}>
             <View
                 style={[styles.row, { backgroundColor: colors.elevation.level2, borderColor: colors.outlineVariant }]}
             >
@@ -77,7 +86,7 @@ export function Table({ label, columns, rows }: { label: string; columns: Column
             ))}
         </View>
     );
-    return hasLargeText ? (
+    return scrolls ? (
         <ScrollView horizontal tabIndex={0} style={styles.scroller}>
             {table}
         </ScrollView>

@@ -1,8 +1,9 @@
+import { formatRupees } from "@shg/core";
 import type { Paise } from "@shg/types";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
-import { radius, space, textScale, type Tone, useAppTheme, useTone } from "../theme";
+import { hasLargeText, radius, space, textScale, type Tone, useAppTheme, useTone } from "../theme";
 import { Hint } from "./Hint";
 import { Icon, type IconName } from "./Icon";
 import { type Flow, Money } from "./Money";
@@ -10,6 +11,15 @@ import { type Flow, Money } from "./Money";
 /** Two tiles across on a phone, and one at large text sizes. */
 export function Tiles({ children }: { children: ReactNode }) {
     return <View style={styles.tiles}>{children}</View>;
+}
+
+const MIN_WIDTH = 130;
+const DIGIT_WIDTH = 10;
+
+/** A figure too long for half a row takes the whole row, and so never breaks among its digits. */
+function widthFor(amount = 0): number {
+    const needed = formatRupees(amount).length * DIGIT_WIDTH + 2 * space.md;
+    return (hasLargeText ? MIN_WIDTH : Math.max(MIN_WIDTH, needed)) * textScale;
 }
 
 interface TileProps {
@@ -29,7 +39,7 @@ export function Tile({ label, icon, amount, flow, value, note, tone, onPress, te
     const { colors } = useAppTheme();
     const { text } = useTone(tone ?? "neutral");
     const hasFigure = amount !== undefined || value !== undefined;
-    const frame = [styles.tile, { backgroundColor: colors.elevation.level2 }];
+    const frame = [styles.tile, { minWidth: widthFor(amount), backgroundColor: colors.elevation.level2 }];
     const content = (
         <View style={styles.content} testID={testID}>
             <View style={styles.heading}>
@@ -64,7 +74,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
     },
-    tile: { flexGrow: 1, flexBasis: "40%", minWidth: 130 * textScale, borderRadius: radius.md },
+    tile: { flexGrow: 1, flexBasis: "40%", borderRadius: radius.md },
     content: {
         minHeight: 56,
         flexGrow: 1,

@@ -17,6 +17,8 @@ import { useTone } from "../../theme";
 /** A longer schedule opens at this many rows, from the last one paid. */
 const ROWS_AT_FIRST = 12;
 
+const CHARACTER_WIDTH = 6.6;
+
 const figure = (amount: Paise) => formatRupees(amount, { alwaysPaise: true, bare: true });
 
 /** Columns share the width by their longest figure, so that lakhs fit on one line too. */
@@ -84,6 +86,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
                   { title: t("loans.schedule.status"), flex: 9 },
               ]),
     ];
+    const minWidth = columns.reduce((sum, { flex = 1 }) => sum + flex * CHARACTER_WIDTH, 0);
     const rowOf = (row: Instalment): TableRow => ({
         key: String(row.index),
         testID: `instalment-${row.index}`,
@@ -100,7 +103,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
     return (
         <View>
             <Subheading trailing={<Hint>{t("loans.schedule.inRupees")}</Hint>}>{t("loans.schedule.title")}</Subheading>
-            <Table label={t("loans.schedule.title")} columns={columns} rows={shown.map(rowOf)} />
+            <Table label={t("loans.schedule.title")} columns={columns} rows={shown.map(rowOf)} minWidth={minWidth} />
             {shown.some(({ projected }) => projected) && (
                 <Block>
                     <Hint>{t("loans.schedule.projected")}</Hint>

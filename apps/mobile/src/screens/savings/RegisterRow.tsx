@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { Money } from "../../components/Money";
-import { hasLargeText, space, useAppTheme } from "../../theme";
+import { fontFamily, hasLargeText, space, useAppTheme } from "../../theme";
 import { StatusMark } from "./StatusMark";
 
 /** Twelve names do not fit across a phone at large text sizes: each mark then carries its own month. */
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     cell: hasLargeText ? { width: "25%", alignItems: "center" } : { flex: 1, alignItems: "center" },
     heads: { paddingVertical: space.xs },
     // Wider than its column, so that a long name such as "नोव्हें" stays on one line.
-    head: { width: 44, textAlign: "center" },
+    head: { width: 40, textAlign: "center", fontFamily: fontFamily.regular },
 });
