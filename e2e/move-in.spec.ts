@@ -24,6 +24,7 @@ async function fillLoan(page: Page, principal: string): Promise<void> {
     await field(page, t("loans.form.principalLeft")).fill(principal);
     await field(page, t("loans.form.monthlyRate")).fill("1");
     await field(page, t("loans.form.instalmentsLeft")).fill("10");
+    await field(page, t("loans.form.nextDueDate")).fill("2026-11-10");
     await save(page);
 }
 
