@@ -92,7 +92,9 @@ test("check 10: last month's savings report has the same totals on screen, in th
     expect(pages.join()).not.toMatch(/Excel|777|\d{10}/);
     // A PDF's Devanagari reads back as glyphs, so the table's head is known by being on both pages.
     expect(pages).toHaveLength(2);
-    expect(pages[0]).toContain(pages[1]!.split("\n")[0]);
+    const [pageNumber, tableHead] = pages[1]!.split("\n");
+    expect(pageNumber).toBe("2 / 2");
+    expect(pages[0]!.split("\n")).toContain(tableHead);
     await expect(page.locator(".report")).toContainText(names[2]!);
 
     const { values } = await downloadWorkbook(page);
