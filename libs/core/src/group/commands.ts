@@ -18,8 +18,7 @@ function checkDates(draft: Draft): void {
     }
 }
 
-function changedTerms(draft: Draft, values: Partial<TermValues>, effectiveMonth: string): Partial<Group> {
-    const { group } = draft.books;
+function changedTerms(draft: Draft, group: Group, values: Partial<TermValues>, effectiveMonth: string): Partial<Group> {
     if (effectiveMonth > shiftMonth(draft.today, limits.monthsAhead)) {
         throw new Refusal("too_far_ahead", { field: "effectiveMonth" });
     }
@@ -62,8 +61,9 @@ export const groupCommands = {
     editGroup(draft, { monthlySaving, penaltyAmount, meetingDay, effectiveMonth, movedIn, ...changes }) {
         const { group } = draft.books;
         const fromMonth = effectiveMonth ?? shiftMonth(draft.today, 1);
+        const { formationDate = group.formationDate } = changes;
         // The books cannot start before the group did.
-        const isStartOvertaken = (changes.formationDate ?? group.formationDate) > group.booksStartDate;
+        const isStartOvertaken = formationDate > group.booksStartDate;
         editRecord(
             draft,
             group,
@@ -72,7 +72,12 @@ export const groupCommands = {
                 booksStartDate: changes.booksStartDate ?? (isStartOvertaken ? changes.formationDate : undefined),
             },
             {
-                ...changedTerms(draft, { monthlySaving, penaltyAmount, meetingDay }, fromMonth),
+                ...changedTerms(
+                    draft,
+                    { ...group, formationDate },
+                    { monthlySaving, penaltyAmount, meetingDay },
+                    fromMonth
+                ),
                 movedIn: movedIn ?? group.movedIn,
             }
         );

@@ -1,5 +1,5 @@
 import type { Group, IsoDate, IsoMonth, Terms } from "@shg/types";
-import { dayInMonth } from "../dates/months";
+import { dayInMonth, monthOf } from "../dates/months";
 
 export type TermValues = Omit<Terms, "fromMonth">;
 
@@ -29,12 +29,19 @@ const isSameTerms = (first: Terms, second: Terms) =>
     first.penaltyAmount === second.penaltyAmount &&
     first.meetingDay === second.meetingDay;
 
+/** A formation date that was moved earlier brings months that only the first terms cover, and a change must spare them. */
+function termsSinceFormation({ terms: [first, ...rest], formationDate }: Group): Terms[] {
+    const formationMonth = monthOf(formationDate);
+    return [formationMonth < first.fromMonth ? { ...first, fromMonth: formationMonth } : first, ...rest];
+}
+
 /** The changed values hold from the month on, over any later change; the months before it stay as they were. */
 export function termsChangedFrom(group: Group, fromMonth: IsoMonth, changes: Partial<TermValues>): Group["terms"] {
+    const all = termsSinceFormation(group);
     const [first = group.terms[0], ...rest] = [
-        ...group.terms.filter((terms) => terms.fromMonth < fromMonth),
+        ...all.filter((terms) => terms.fromMonth < fromMonth),
         changed({ ...termsIn(group, fromMonth), fromMonth }, changes),
-        ...group.terms.filter((terms) => terms.fromMonth > fromMonth).map((terms) => changed(terms, changes)),
+        ...all.filter((terms) => terms.fromMonth > fromMonth).map((terms) => changed(terms, changes)),
     ];
     return [first, ...rest.filter((terms, position) => !isSameTerms(terms, rest[position - 1] ?? first))];
 }
