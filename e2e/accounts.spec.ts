@@ -75,6 +75,7 @@ test("an account is added, filled from cash, emptied, closed and reopened", asyn
 
     await button(page, t("accounts.form.edit")).click();
     await button(page, t("accounts.form.close")).click();
+    await checkScreen(page, "account-close");
     await button(page.getByRole("dialog"), t("accounts.form.close")).click();
     await expect(tile).toContainText(t("accounts.closed"));
     await button(page, t("accounts.form.edit")).click();

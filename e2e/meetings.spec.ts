@@ -43,6 +43,7 @@ test("Group home shows the next meeting until it is cancelled", async ({ phones,
     await expect(button(page, t("group.nextMeeting"))).toContainText("Temple");
     await button(page, t("group.nextMeeting")).click();
     await chooseFromMenu(page, t("meetings.cancel"));
+    await checkScreen(page, "meeting-cancel");
     await button(page.getByRole("dialog"), t("meetings.cancel")).click();
     await expect(page.getByRole("dialog")).toBeHidden();
     await goBack(page);

@@ -171,6 +171,7 @@ test("members leave in one step, a reopened debt stays in view, and one comes ba
     await button(page, t("members.showLeft", { number: 1 })).click();
     await button(page, "Meena").click();
     await button(page, t("members.rejoin.action")).click();
+    await checkScreen(page, "rejoin");
     await button(page.getByRole("dialog"), t("members.rejoin.action")).click();
     // Only November, in which she left, is behind: not the months that she was away.
     await expect

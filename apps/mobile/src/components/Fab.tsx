@@ -1,7 +1,7 @@
 import { useIsOfficer } from "@shg/redux";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { radius, space } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
@@ -23,7 +23,9 @@ export function SpeedDial({ label, actions }: { label: string; actions: Action[]
     const close = () => setOpen(false);
     return (
         <>
-            <Fab label={label} onPress={() => setOpen(true)} />
+            <View style={[styles.opener, isOpen && styles.covered]}>
+                <Fab label={label} onPress={() => setOpen(true)} />
+            </View>
             {isOpen && (
                 <Overlay label={label} onDismiss={close} style={styles.place}>
                     <ScrollView style={styles.scroller} contentContainerStyle={styles.actions}>
@@ -44,6 +46,8 @@ export function SpeedDial({ label, actions }: { label: string; actions: Action[]
 
 const styles = StyleSheet.create({
     fab: { minHeight: 56, borderRadius: radius.lg, boxShadow: "0 2px 6px rgba(0, 0, 0, 0.3)" },
+    opener: { maxWidth: "100%" },
+    covered: { opacity: 0 },
     place: { justifyContent: "flex-end", alignItems: "flex-end", gap: space.md },
     scroller: { flexGrow: 0, maxWidth: "100%" },
     actions: { alignItems: "flex-end", gap: space.sm },
