@@ -69,7 +69,7 @@ test("check 10: last month's savings report has the same totals on screen, in th
         extra: index === 0 ? rupees(19.99) : 0,
     }));
     await group.write("saveSheet", { month: "2027-10" }, { date: "2027-10-10", mode: "cash", rows });
-    const extra = { memberId: rows[1]!.memberId, type: "extra", amount: rupees(777), mode: "cash" } as const;
+    const extra = { memberId: rows[1].memberId, type: "extra", amount: rupees(777), mode: "cash" } as const;
     const mistake = await group.write("addContribution", {}, { ...extra, date: "2027-10-11" });
     await group.write("voidEntry", { id: mistake.id }, { reason: "Wrong member" });
     await group.write("addContribution", {}, { ...extra, date: today });
@@ -86,16 +86,16 @@ test("check 10: last month's savings report has the same totals on screen, in th
 
     const { pages, size } = await printPdf(page);
     expect(size).toEqual([595, 842]);
-    expect(pages[0]!.match(/₹[\d,]+\.\d\d/g)).toEqual(figures);
+    expect(pages[0].match(/₹[\d,]+\.\d\d/g)).toEqual(figures);
     expect(pages[0]).toMatch(/Sita & Gita <SHG> 3,000\.00 100\.00 19\.99 3,119\.99[^]*=1\+1 3,000\.00/);
     expect(pages.at(-1)).toContain("1,35,000.00 4,500.00 19.99 1,39,519.99 0.00");
     expect(pages.join()).not.toMatch(/Excel|777|\d{10}/);
     // A PDF's Devanagari reads back as glyphs, so the table's head is known by being on both pages.
     expect(pages).toHaveLength(2);
-    const [pageNumber, tableHead] = pages[1]!.split("\n");
+    const [pageNumber, tableHead] = pages[1].split("\n");
     expect(pageNumber).toBe("2 / 2");
-    expect(pages[0]!.split("\n")).toContain(tableHead);
-    await expect(page.locator(".report")).toContainText(names[2]!);
+    expect(pages[0].split("\n")).toContain(tableHead);
+    await expect(page.locator(".report")).toContainText(names[2]);
 
     const { values } = await downloadWorkbook(page);
     for (const { label, figure } of totals) expect(values).toContainEqual([label, Number(figure.replace(/[₹,]/g, ""))]);
@@ -125,7 +125,7 @@ test("an empty month says so, and a failed export can be tried again", async ({ 
 test("the passbook, the cash book and the statements export from their own screens", async ({ seed, phones }) => {
     await phones.travelTo(today);
     const group = await seed({ formationDate: "2027-09-01", openingCash: rupees(5000) });
-    const memberId = group.members[1]!.id;
+    const memberId = group.members[1].id;
     const inCash = { date: today, mode: "cash" } as const;
     const terms = { principal: rupees(1200), annualRatePct: 12, instalments: 3, startDate: "2027-10-20" };
     const loan = await group.write("addLoan", {}, { direction: "issued", memberId, mode: "cash", ...terms });

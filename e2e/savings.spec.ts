@@ -58,10 +58,10 @@ test("check 7: a member sees the sheet, the register and the dues, and can chang
     const group = await seed(threeMonthsOld);
     const [asha, meena] = group.members;
     const rows = [
-        { memberId: asha!.id, amount: rupees(100), month: "2027-09" },
-        { memberId: asha!.id, amount: rupees(100), month: "2027-10" },
-        { memberId: asha!.id, amount: rupees(100) },
-        { memberId: meena!.id, amount: rupees(40) },
+        { memberId: asha.id, amount: rupees(100), month: "2027-09" },
+        { memberId: asha.id, amount: rupees(100), month: "2027-10" },
+        { memberId: asha.id, amount: rupees(100) },
+        { memberId: meena.id, amount: rupees(40) },
     ];
     await group.write("saveSheet", { month: "2027-11" }, { date: "2027-11-10", mode: "cash", rows });
     const page = await phones.openGroup(group, { as: meena });
@@ -91,8 +91,8 @@ test("check 7: a member sees the sheet, the register and the dues, and can chang
     await expect(button(page, "Asha")).toHaveCount(0);
     await checkScreen(page, "dues");
 
-    const member = await ApiUser.signIn(server, meena!.phone!);
-    const body = { memberId: meena!.id, type: "extra", amount: rupees(5), date: today, mode: "cash" };
+    const member = await ApiUser.signIn(server, meena.phone);
+    const body = { memberId: meena.id, type: "extra", amount: rupees(5), date: today, mode: "cash" };
     expect((await member.request("POST", `/groups/${group.id}/contributions`, body)).status).toBe(403);
 });
 

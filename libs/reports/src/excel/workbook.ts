@@ -1,3 +1,4 @@
+import JSZip from "jszip";
 import type { ReportDocument } from "../document";
 import { escapeMarkup } from "../markup";
 import { gridOf } from "./grid";
@@ -35,7 +36,6 @@ function contentTypesXml(): string {
 
 /** The bytes of an .xlsx file. */
 export async function workbookOf(report: ReportDocument): Promise<Uint8Array> {
-    const { default: JSZip } = await import("jszip");
     const { sheet, strings } = sheetXmlOf(gridOf(report));
     // The period is ours and short; a sheet's name takes only 31 characters, and not every one.
     const tab = `<sheet name="${escapeMarkup(report.period)}" sheetId="1" xmlns:r="${RELATIONS}" r:id="worksheet"/>`;
