@@ -30,14 +30,14 @@ export async function chooseMember(page: Page, name: string, label: string = t("
 }
 
 /** Picks an item from the app bar's menu. */
-export async function chooseFromMenu(page: Page, name: string): Promise<void> {
-    await button(page, t("common.menu")).click();
+export async function chooseFromMenu(page: Page, name: string, menu: string = t("common.menu")): Promise<void> {
+    await button(page, menu).click();
     await page.getByRole("menuitem", { name }).click();
 }
 
-export function goBack(page: Page): Promise<void> {
+export function goBack(page: Page, label: string = t("common.back")): Promise<void> {
     return page
         .getByRole("banner")
-        .getByRole("button", { name: t("common.back"), exact: true })
+        .getByRole("button", { name: label, exact: true })
         .click();
 }
