@@ -166,7 +166,7 @@ test("history is filtered, searched and scrolled back to its first day", async (
     await field(page, t("common.month")).selectOption(monthOf(today));
     await checkScreen(page, "bank-filter");
     await button(page, t("common.done")).click();
-    await expect(shown(page, /-row$/)).toContainText([balance("₹1,300"), balance("₹400")]);
+    await expect(shown(page, /-row$/)).toContainText([balance("₹400"), balance("₹1,300")]);
     await expect(shown(page, /^history-/)).toContainText(["₹1,000", "+₹300", "-₹900", "₹400"]);
 
     await button(page, t("accounts.history.filter")).click();
@@ -177,6 +177,6 @@ test("history is filtered, searched and scrolled back to its first day", async (
 
     await button(page, t("common.search")).click();
     await page.getByRole("searchbox").fill("ASHA ");
-    await expect(shown(page, /-row$/)).toContainText(["+₹100", "-₹900"]);
+    await expect(shown(page, /-row$/)).toContainText(["-₹900", "+₹100"]);
     await checkScreen(page, "bank-search");
 });

@@ -37,8 +37,9 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
             const span = period ? parsePeriod(period) : undefined;
             const history = historyOf(books, { account, span, type, search }, rowsWanted);
             return {
+                // Latest first within a day too, so that the top balance is the one that the account shows.
                 lines: history.days.flatMap(({ rows }) =>
-                    rows.map((row, position) => ({ row, startsDay: position === 0 }))
+                    [...rows].reverse().map((row, position) => ({ row, startsDay: position === 0 }))
                 ),
                 hasMore: history.hasMore,
             };
