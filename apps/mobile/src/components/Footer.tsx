@@ -16,7 +16,8 @@ export function Footer({ isFocused, onHeight, children }: Props) {
     return (
         <View
             style={[styles.footer, { borderColor: colors.outlineVariant }]}
-            onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+            // A covered screen measures zero, which would put the toast on its button when she comes back.
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}
         >
             {children}
             {!isSettled && <View collapsable={false} style={StyleSheet.absoluteFill} />}

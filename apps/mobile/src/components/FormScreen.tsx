@@ -1,10 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import type { Action } from "./action";
 import { Block } from "./Block";
 import { Button } from "./Button";
 import { FormError } from "./FormError";
 import { Screen, type ScreenProps } from "./Screen";
+import { hideToast } from "./toast";
 
 interface Props extends Omit<ScreenProps, "body" | "fab" | "refreshable"> {
     /** From `useCommandForm`. */
@@ -16,6 +17,8 @@ interface Props extends Omit<ScreenProps, "body" | "fab" | "refreshable"> {
 /** Fields, then any refusal, then `footer` and Save pinned above the keyboard. */
 export function FormScreen({ form, save, footer, children, ...screen }: Props) {
     const { t } = useTranslation();
+    // The last form's "Saved" must not stand over one that is not.
+    useEffect(hideToast, []);
     const pinned = (
         <>
             {footer}

@@ -60,7 +60,10 @@ export function Screen({ children, body = "scroll", refreshable, flush, header, 
                         )}
                     </BottomClearance>
                     {fab ? (
-                        <View style={styles.fab} onLayout={(event) => setFabHeight(event.nativeEvent.layout.height)}>
+                        <View
+                            style={styles.fab}
+                            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setFabHeight(layout.height)}
+                        >
                             {fab}
                         </View>
                     ) : null}

@@ -24,6 +24,10 @@ export function hideGoodNews(): void {
     isGoodNews = false;
 }
 
+export function hideToast(): void {
+    Toast.hide();
+}
+
 let clearance = 0;
 const listeners = new Set<() => void>();
 
