@@ -1,4 +1,4 @@
-import { matchesSearch } from "@shg/core";
+import { matchesSearch, membersInOrder } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
@@ -15,7 +15,7 @@ import { FieldFrame } from "./FieldFrame";
 import { Input } from "./Input";
 import { type FieldProps, useField } from "./use-field";
 
-const SEARCH_FROM = 9;
+const SEARCH_FROM = 21;
 const MOST_SHOWN = 40;
 
 interface Offer {
@@ -35,10 +35,7 @@ interface DialogProps extends Offer {
 export function MemberDialog({ title, chosenId, onChoose, onDismiss, include, describe }: DialogProps) {
     const { t } = useTranslation();
     const [query, setQuery] = useState("");
-    const everyone = useBooks(
-        (books) => [...books.members.values()].sort((a, b) => (a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1)),
-        []
-    );
+    const everyone = useBooks(membersInOrder);
     const offered = everyone.filter(include ?? ((member) => member.active && member.saves));
     const found = offered.filter((member) => matchesSearch(member.name, query));
     return (
