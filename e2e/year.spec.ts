@@ -68,8 +68,8 @@ test("a six-year-old group moves in, runs a year and closes its books", async ({
         await money.enterForDairy(page, "income", "4,500");
         await money.enterMoney(
             page,
-            { move: "moneyIn", amount: "612", category: "bankInterest", inBank: true },
-            { move: "moneyOut", amount: "118", category: "bankCharge", inBank: true }
+            { move: "moneyIn", amount: "612", category: "bankInterest" },
+            { move: "moneyOut", amount: "118", category: "bankCharge" }
         );
     });
     await on("2026-10-10", async () => {
@@ -105,7 +105,7 @@ test("a six-year-old group moves in, runs a year and closes its books", async ({
         await payBankInstalment(page);
     });
     await on("2027-03-31", async () => {
-        await money.enterMoney(page, { move: "moneyIn", amount: "845", category: "bankInterest", inBank: true });
+        await money.enterMoney(page, { move: "moneyIn", amount: "845", category: "bankInterest" });
         await money.shareProfit(page, paper.shared);
         await expectGroupHome(page);
         await expectStatements(page);

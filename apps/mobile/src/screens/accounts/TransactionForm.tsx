@@ -1,6 +1,7 @@
 import { CASH } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { categorySchema, depositCategorySchema, withdrawalCategorySchema } from "@shg/types";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { AccountField } from "../../components/fields/AccountField";
@@ -15,7 +16,7 @@ import { useCommandForm } from "../../forms/use-command-form";
 import { i18n } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { useRecheck } from "../entries/use-recheck";
-import { defaultEnds, type End, moves } from "./moves";
+import { bankSideOf, defaultEnds, type End, moves } from "./moves";
 import { useOpenBanks } from "./use-open-banks";
 
 const schema = z
@@ -56,7 +57,13 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
         command: (values) => ({ name: "addTransaction", params: {}, body: { kind, ...values } }),
     });
     useRecheck(form, "to");
-    const { control } = form;
+    const { control, getValues, setValue } = form;
+    const chosenCategory = form.watch("category");
+    const bankSide = chosenCategory && bankSideOf[chosenCategory];
+    const [firstBank] = openBanks;
+    useEffect(() => {
+        if (bankSide && firstBank && getValues(bankSide) === CASH) setValue(bankSide, firstBank);
+    }, [bankSide, firstBank, getValues, setValue]);
     const endField = (name: "from" | "to", end: End) =>
         (end === "any" || end === "bank") && (
             <AccountField

@@ -1,4 +1,5 @@
 import { CASH, EXTERNAL } from "@shg/core";
+import type { Category } from "@shg/types";
 import type { IconName } from "../../components/Icon";
 
 export const moveNames = ["moneyIn", "moneyOut", "cashToBank", "bankToCash", "bankToBank"] as const;
@@ -22,6 +23,9 @@ export const moves: Record<Move, MoveShape> = {
     bankToCash: { kind: "transfer", from: "bank", to: CASH, icon: "bank-transfer-out" },
     bankToBank: { kind: "transfer", from: "bank", to: "bank", icon: "bank-transfer" },
 };
+
+/** These happen in the passbook, never in the cash box. */
+export const bankSideOf: Partial<Record<Category, "from" | "to">> = { bankInterest: "to", bankCharge: "from" };
 
 export function banksNeededFor(move: Move): number {
     return [moves[move].from, moves[move].to].filter((end) => end === "bank").length;
