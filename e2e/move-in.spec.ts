@@ -69,7 +69,6 @@ test("a six-year-old group moves in and runs its next month", async ({ phones, s
     await page.reload();
     await button(page, t("group.firstStep.moveIn.action")).click();
     await button(page, t("moveIn.savings.suggestion", { amount: "₹7,200", months: 72 })).click();
-    await button(page, t("moveIn.savings.apply")).click();
     await expect(page.getByTestId("opening-savings")).toContainText("₹1,08,000");
     await checkScreen(page, "move-in-savings");
     await next(page);

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button, chooseMember, expect } from "../support";
+import { button, chooseMember, expect, text } from "../support";
 import { BANK, DAIRY } from "./people";
 import { back, choose, fromMenu, inRupees, saveForm, shown, t, tap, type, within } from "./screen";
 
@@ -65,6 +65,7 @@ export function borrowAndLendOn(page: Page, principal: string, shares: Record<st
 export function closeEarly(page: Page, name: string, amount: number): Promise<void> {
     return within(page, "loans", async () => {
         await tap(page, name);
+        await expect(text(page, t("loans.detail.closeToday", { amount: inRupees(amount) }))).toBeVisible();
         await tap(page, t("loans.repay.action"));
         await page.getByRole("checkbox", { name: t("loans.close.tick", { amount: inRupees(amount) }) }).click();
         await saveForm(page);

@@ -38,7 +38,6 @@ async function enterNames(page: Page): Promise<void> {
 
 async function enterSavings(page: Page): Promise<void> {
     await tap(page, t("moveIn.savings.suggestion", { amount: "₹7,200", months: 72 }));
-    await tap(page, t("moveIn.savings.apply"));
     await expectFigures(page, { "opening-savings": 15 * 7200 });
     await (await scrollTo(page, button(page, meena))).click();
     await type(page, t("moveIn.figures.months"), 2);
@@ -58,7 +57,6 @@ async function enterLoans(page: Page): Promise<void> {
         await type(page, t("loans.form.principalLeft"), principal);
         await type(page, t("loans.form.monthlyRate"), 2);
         await type(page, t("loans.form.instalmentsLeft"), instalments);
-        await type(page, t("loans.form.nextDueDate"), "2026-04-10");
         await saveForm(page);
     }
 }

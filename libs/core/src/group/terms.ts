@@ -1,5 +1,5 @@
 import type { Group, IsoDate, IsoMonth, Terms } from "@shg/types";
-import { dayInMonth, monthOf } from "../dates/months";
+import { dayInMonth, monthOf, shiftMonth } from "../dates/months";
 
 export type TermValues = Omit<Terms, "fromMonth">;
 
@@ -13,6 +13,13 @@ export const latestTermsOf = ({ terms }: Group): Terms => terms[terms.length - 1
 
 export function meetingDateIn(group: Group, month: IsoMonth): IsoDate {
     return dayInMonth(month, termsIn(group, month).meetingDay);
+}
+
+/** The first meeting day that the opening figures do not already cover. */
+export function firstMeetingDateOf(group: Group): IsoDate {
+    const inStartMonth = meetingDateIn(group, monthOf(group.booksStartDate));
+    const isCovered = group.startMonthSaved || inStartMonth < group.booksStartDate;
+    return isCovered ? meetingDateIn(group, shiftMonth(group.booksStartDate, 1)) : inStartMonth;
 }
 
 function changed(terms: Terms, changes: Partial<TermValues>): Terms {

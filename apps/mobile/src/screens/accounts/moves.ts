@@ -1,5 +1,6 @@
 import { CASH, EXTERNAL } from "@shg/core";
-import type { Category } from "@shg/types";
+import type { categorySchema } from "@shg/types";
+import type * as z from "zod";
 import type { IconName } from "../../components/Icon";
 
 export const moveNames = ["moneyIn", "moneyOut", "cashToBank", "bankToCash", "bankToBank"] as const;
@@ -25,7 +26,10 @@ export const moves: Record<Move, MoveShape> = {
 };
 
 /** These happen in the passbook, never in the cash box. */
-export const bankSideOf: Partial<Record<Category, "from" | "to">> = { bankInterest: "to", bankCharge: "from" };
+export const bankSideOf: Partial<Record<z.output<typeof categorySchema>, "from" | "to">> = {
+    bankInterest: "to",
+    bankCharge: "from",
+};
 
 export function banksNeededFor(move: Move): number {
     return [moves[move].from, moves[move].to].filter((end) => end === "bank").length;

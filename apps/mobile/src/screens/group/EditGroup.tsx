@@ -50,6 +50,7 @@ export function EditGroup() {
             <FormProvider {...form}>
                 <GroupFields
                     openingCashHint={t("group.hints.openingCash", { date: formatDate(t, group.booksStartDate) })}
+                    savingHint={t("group.hints.newSaving", { month: formatMonth(t, form.watch("effectiveMonth")) })}
                 />
             </FormProvider>
             <MonthField

@@ -17,7 +17,7 @@ export const groupFieldsSchema = z.object({
 });
 
 /** The fields that creating and editing a group share. */
-export function GroupFields({ openingCashHint }: { openingCashHint: string }) {
+export function GroupFields({ openingCashHint, savingHint }: { openingCashHint: string; savingHint?: string }) {
     const { t } = useTranslation();
     const { control } = useFormContext<z.input<typeof groupFieldsSchema>>();
     return (
@@ -43,7 +43,7 @@ export function GroupFields({ openingCashHint }: { openingCashHint: string }) {
                 control={control}
                 name="monthlySaving"
                 label={t("group.fields.monthlySaving")}
-                hint={t("group.hints.monthlySaving")}
+                hint={savingHint ?? t("group.hints.monthlySaving")}
             />
             <AmountField
                 control={control}

@@ -34,7 +34,7 @@ export function SavingsStep({ group, guide }: StepProps) {
                     mode="outlined"
                     icon="calculator-variant-outline"
                     label={t("moveIn.savings.suggestion", { amount: formatRupees(full.amount), months: full.months })}
-                    onPress={() => same.fill(amountAsTyped(full.amount))}
+                    onPress={() => same.applyAmount(amountAsTyped(full.amount))}
                 />
             ) : (
                 same.isUnapplied && (

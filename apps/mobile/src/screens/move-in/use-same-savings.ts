@@ -43,7 +43,7 @@ export function useSameSavings(members: readonly Member[]) {
 
     function apply(then?: () => void): void {
         void form.handleSubmit(async ({ amount }) => {
-            if (isBlank || isUnderWay.current) return;
+            if (form.getValues("amount").trim() === "" || isUnderWay.current) return;
             isUnderWay.current = true;
             setSaving(true);
             const isDone = await giveToAll(amount);
@@ -60,7 +60,10 @@ export function useSameSavings(members: readonly Member[]) {
         isBlank,
         isDirty,
         isUnapplied: isDirty || (!isBlank && withUsualSavings(members).some((each) => each.openingSavings === 0)),
-        fill: (amount: string) => form.setValue("amount", amount, { shouldDirty: true }),
+        applyAmount(amount: string): void {
+            form.setValue("amount", amount, { shouldDirty: true });
+            apply();
+        },
         apply,
         isSaving,
         error,

@@ -1,4 +1,13 @@
-import { accountOf, amountAsTyped, type Books, CASH, lastLoanOf, monthlyRateOf, usualAccountOf } from "@shg/core";
+import {
+    accountOf,
+    amountAsTyped,
+    type Books,
+    CASH,
+    firstMeetingDateOf,
+    lastLoanOf,
+    monthlyRateOf,
+    usualAccountOf,
+} from "@shg/core";
 import { interestBasisSchema, type IsoDate, limits, type Loan, type LoanDirection } from "@shg/types";
 import type { Control } from "react-hook-form";
 import * as z from "zod";
@@ -77,7 +86,8 @@ export function loanDefaultsOf(books: Books, { direction, isOpening, earlier }: 
         lenderName: "",
         principal: "",
         startDate: today,
-        nextDueDate: "",
+        // Members repay at the meeting. A lender has a day of its own.
+        nextDueDate: isOpening && direction === "issued" ? firstMeetingDateOf(books.group) : "",
         unpaidInterest: "",
         account: usualAccountOf(books, direction, last),
         note: "",
