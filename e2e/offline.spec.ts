@@ -88,8 +88,8 @@ test("a sheet that collides with another officer's names the rows, and the rest 
     await button(page, t("sync.banner.open")).click();
 
     const failed = page.getByTestId("failed-item");
-    await expect(failed).toContainText("Asha");
-    await expect(failed).not.toContainText("Rekha");
+    await expect(failed).toContainText("Asha ₹100");
+    await expect(failed).toContainText(t("sync.collision.missing", { names: "Meena, Rekha" }));
     await checkScreen(page, "outbox-collided");
     await button(failed, t("sync.fix")).click();
     await checkScreen(page, "outbox-fix-sheet");

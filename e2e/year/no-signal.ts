@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { expect, goOffline, goOnline } from "../support";
+import { checkScreen, expect, goOffline, goOnline } from "../support";
 import { collect } from "./meeting-day";
 import { anita } from "./people";
 import { back, shown, t, tap } from "./screen";
@@ -15,10 +15,14 @@ export async function bothEnterTheMeeting(treasurer: Page, secretary: Page): Pro
     await goOnline(treasurer);
     await shown(treasurer, "sync-status").click();
     const refused = shown(treasurer, "failed-item");
-    for (const left of [2, 1]) {
-        await expect(refused).toHaveCount(left);
-        await tap(refused.first(), t("sync.saveTheRest"));
-    }
+    await expect(refused).toContainText([
+        t("sync.collision.missing", { names: anita }),
+        t("sync.collision.noneMissing"),
+    ]);
+    await checkScreen(treasurer, "year-both-entered");
+    await tap(refused.first(), t("sync.saveTheRest"));
+    await expect(refused).toHaveCount(1);
+    await tap(refused, t("common.duplicate.sameRecord"));
     await expect(refused).toHaveCount(0);
     await back(treasurer);
 }

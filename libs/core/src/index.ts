@@ -49,6 +49,7 @@ export * from "./members/privacy";
 export * from "./members/savers";
 export * from "./members/settlement";
 export * from "./members/to-bring";
+export * from "./mistakes/already-recorded";
 export * from "./mistakes/collisions";
 export * from "./money/format";
 export * from "./money/interest";

@@ -11,6 +11,7 @@ import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { showErrorToast, showToast } from "../../components/toast";
+import { CollisionNotice, SaveTheRest } from "./Collision";
 import { commandTitle } from "./command-words";
 import { CommandRow } from "./CommandRow";
 import { FailureReason } from "./FailureReason";
@@ -37,15 +38,9 @@ export function FailedItem({ item, error, isOpenGroup }: { item: OutboxItem; err
 
     const hasRows = command.name === "saveSheet" || command.name === "collectRepayments";
     const isDuplicate = error.code === "possible_duplicate";
-    const hasCollided = hasRows && (isDuplicate || error.code === "exceeds_due");
+    const hasCollided = isOpenGroup && hasRows && (isDuplicate || error.code === "exceeds_due");
     const isPayment = error.duplicates?.some((duplicate) => duplicate.amount !== undefined);
     const choices: (Action | false)[] = [
-        hasCollided &&
-            isOpenGroup && {
-                icon: "playlist-check",
-                label: t("sync.saveTheRest"),
-                onPress: run(() => app.saveTheRest(id), t("common.saved")),
-            },
         isDuplicate &&
             !hasRows && {
                 icon: "check",
@@ -64,8 +59,7 @@ export function FailedItem({ item, error, isOpenGroup }: { item: OutboxItem; err
                 label: t("sync.fix"),
                 onPress: () => navigation.navigate("FixItem", { itemId: id }),
             },
-        !isDuplicate &&
-            !(hasCollided && isOpenGroup) && { icon: "send-outline", label: t("sync.sendAgain"), onPress: resend() },
+        !isDuplicate && !hasCollided && { icon: "send-outline", label: t("sync.sendAgain"), onPress: resend() },
     ];
     const discard = { icon: "delete-outline", label: t("sync.discard.action"), destructive: true } as const;
 
@@ -73,13 +67,24 @@ export function FailedItem({ item, error, isOpenGroup }: { item: OutboxItem; err
         <View testID="failed-item">
             <CommandRow command={command} subject={item.subject} groupName={isOpenGroup ? undefined : item.groupName} />
             <Block>
-                <FailureReason item={item} error={error} isOpenGroup={isOpenGroup} />
+                {hasCollided ? (
+                    <CollisionNotice item={item} error={error} />
+                ) : (
+                    <FailureReason item={item} error={error} isOpenGroup={isOpenGroup} />
+                )}
             </Block>
             <Block row>
+                {hasCollided && (
+                    <SaveTheRest item={item} onPress={(doneText) => void run(() => app.saveTheRest(id), doneText)()} />
+                )}
                 {choices
                     .filter((choice) => choice !== false)
                     .map((choice, index) => (
-                        <Button key={choice.label} {...choice} mode={index === 0 ? "contained" : "outlined"} />
+                        <Button
+                            key={choice.label}
+                            {...choice}
+                            mode={index === 0 && !hasCollided ? "contained" : "outlined"}
+                        />
                     ))}
                 {(!isDuplicate || hasRows) && <Button {...discard} mode="text" onPress={() => setAsking(true)} />}
             </Block>
