@@ -87,7 +87,7 @@ export function Table({ label, columns, rows, minWidth = 320 }: Props) {
         </View>
     );
     return scrolls ? (
-        <ScrollView horizontal tabIndex={0} style={styles.scroller}>
+        <ScrollView horizontal persistentScrollbar tabIndex={0} style={styles.scroller}>
             {table}
         </ScrollView>
     ) : (

@@ -61,7 +61,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
         borderRadius: radius.md,
+        boxShadow: "0 2px 6px rgba(0, 0, 0, 0.3)",
     },
-    message: { flexDirection: "row", alignItems: "center", gap: space.md, maxWidth: "100%" },
+    message: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: space.md, maxWidth: "100%" },
     text: { flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export function TotalAndSave({ label, total, isSaving, onSave, testID }: Props) 
     return (
         <View style={styles.row}>
             <View aria-live="polite" style={styles.total}>
-                <PinnedText font="note">{label}</PinnedText>
+                <PinnedText font={hasLargeText ? "body" : "note"}>{label}</PinnedText>
                 <Money amount={total} variant="titleLarge" testID={testID} />
             </View>
             <Button icon="check" label={t("common.save")} busy={isSaving} onPress={onSave} style={styles.save} />

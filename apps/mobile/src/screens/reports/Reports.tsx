@@ -80,7 +80,7 @@ export function Reports({ route }: ScreenProps<"Reports">) {
                 )}
                 <Chips
                     label={t("common.period.label")}
-                    options={periodKinds.map((value) => ({ value, label: t(`common.period.${value}`) }))}
+                    options={periodKinds.map((value) => ({ value, label: t(`statements.period.${value}`) }))}
                     value={request.period.kind}
                     onChange={choice.setKind}
                 />
