@@ -142,3 +142,16 @@ describe("two officers", () => {
         }
     });
 });
+
+describe("a penalty that both officers waived", () => {
+    it("leaves nothing to repair", async () => {
+        const { asha, meena, commands, members, reconnect, serverBooks } = await apart();
+        const sheet = commands.sheet([]);
+        const body = { ...sheet.body, rows: [{ memberId: members.rani, amount: 0, waivePenalty: true }] };
+        await save(asha, commands.make("saveSheet", body, sheet.params));
+        await save(meena, commands.make("saveSheet", body, sheet.params));
+        await reconnect();
+        expect(asha.outbox).toEqual([]);
+        expect(serverBooks().entriesOfMember(members.rani)).toMatchObject([{ kind: "penaltyWaiver" }]);
+    });
+});

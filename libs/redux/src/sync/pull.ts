@@ -51,10 +51,12 @@ async function catchUp(workspace: Workspace, copy: GroupCopy, patient: boolean):
  */
 function settle(workspace: Workspace, copy: GroupCopy, acknowledged: readonly QueuedItem[], isStored: boolean): void {
     const { books, overlay, held } = copy.group;
-    const isLost = ({ command, createdId, acknowledgedAt = 0 }: QueuedItem) =>
-        createdId === undefined
-            ? acknowledgedAt > (held?.revision ?? 0)
-            : overlay.verdictOn(command.id)?.is !== "arrived";
+    const isLost = ({ command, createdId, acknowledgedAt = 0 }: QueuedItem) => {
+        if (createdId === undefined) return acknowledgedAt > (held?.revision ?? 0);
+        const verdict = overlay.verdictOn(command.id);
+        // A waiver that another officer gave first is accepted and leaves no record of its own.
+        return verdict?.is === "applied" ? verdict.records.length > 0 : verdict?.is !== "arrived";
+    };
     const lost = acknowledged.filter(isLost);
     // A refusal can follow a lost reply, as when she was demoted in between.
     const arrivedAnyway = workspace.queue.items.filter(
