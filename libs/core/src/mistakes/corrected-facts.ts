@@ -51,7 +51,8 @@ const correctableFields: Record<EntryKind, Field[]> = {
     activityEntry: [...MONEY, "type", "activityId"],
 };
 
-function checkFields(entry: Entry, changes: Correction): void {
+function checkFields(entry: Entry, { kind, ...changes }: Correction): void {
+    if (kind && kind !== entry.kind) throw invalidField("kind", "cannot be changed");
     const allowed = new Set<string>([...correctableFields[entry.kind], "date", "note"]);
     for (const [field, value] of Object.entries(changes)) {
         if (value !== undefined && !allowed.has(field)) throw invalidField(field, `a ${entry.kind} has no such field`);

@@ -181,3 +181,16 @@ describe("two officers, one payment", () => {
         expect(group.summary).toMatchObject({ totalSavings: rupees(220), cashInHand: rupees(1230) });
     });
 });
+
+describe("a correction that names a kind", () => {
+    it("may restate it, and is refused for another", () => {
+        const group = new TestGroup();
+        const id = group.deposit(rupees(100));
+        expect(group.refusal("correctTransaction", { reason: "Paid out", kind: "withdrawal" }, { id })).toMatchObject({
+            code: "invalid_request",
+            field: "kind",
+        });
+        group.run("correctTransaction", { reason: "Typo", kind: "deposit", amount: rupees(10) }, { id });
+        expect(group.summary.cashInHand).toBe(rupees(1010));
+    });
+});

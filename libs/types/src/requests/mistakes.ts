@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { amountOrZeroSchema, dateSchema, idSchema, monthSchema, placeSchema, reasonSchema } from "../primitives";
 import { activityEntryTypeSchema, contributionTypeSchema } from "../records/entry";
-import { categorySchema } from "./accounts";
+import { categorySchema, newTransactionSchema } from "./accounts";
 import { newLoanSchema } from "./loans";
 
 export const voidSchema = z.object({ reason: reasonSchema });
@@ -12,6 +12,8 @@ export const correctionSchema = newLoanSchema
         amount: amountOrZeroSchema,
         date: dateSchema,
         mode: z.enum(["cash", "bank", "savings"]),
+        /** A deposit, withdrawal or transfer may restate its kind, but not change it. */
+        kind: newTransactionSchema.shape.kind,
         from: placeSchema,
         to: placeSchema,
         category: categorySchema,
