@@ -42,11 +42,12 @@ export function MeetingDetail({ navigation, route }: ScreenProps<"MeetingDetail"
         onPress: () => navigation.navigate("MeetingForm", { meetingId }),
     };
     const cancelling = { icon: "calendar-remove-outline", label: t("meetings.cancel"), destructive: true } as const;
-    const record = isOfficer && status !== "cancelled" && date <= today && (
+    const recording = status === "held" ? "editRecord" : date > today ? "recordEarly" : "record";
+    const record = isOfficer && status !== "cancelled" && (
         <Button
             icon="clipboard-check-outline"
-            mode={status === "held" ? "outlined" : "contained"}
-            label={t(status === "held" ? "meetings.editRecord" : "meetings.record")}
+            mode={recording === "record" ? "contained" : "outlined"}
+            label={t(`meetings.${recording}`)}
             onPress={() => navigation.navigate("MeetingRecord", { meetingId })}
         />
     );

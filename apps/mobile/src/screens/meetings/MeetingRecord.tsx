@@ -1,5 +1,5 @@
 import { rosterOf } from "@shg/core";
-import { useBooks } from "@shg/redux";
+import { useBooks, useToday } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import { limits, type Meeting } from "@shg/types";
 import { useState } from "react";
@@ -24,18 +24,21 @@ const schema = z.object({
 
 function RecordForm({ meeting }: { meeting: Meeting }) {
     const { t } = useTranslation();
-    const roster = useBooks((books) => rosterOf(books, meeting), [meeting]);
+    const today = useToday();
+    // A meeting that is recorded before its day was held today.
+    const date = meeting.date > today ? today : meeting.date;
+    const roster = useBooks((books) => rosterOf(books, { ...meeting, date }), [meeting, date]);
     const form = useCommandForm({
         schema,
         defaults: { attendeeIds: meeting.attendeeIds, agenda: agendaAsTyped(meeting), notes: meeting.notes },
         command: (values) => ({
             name: "editMeeting",
             params: { id: meeting.id },
-            body: { ...changedFields(meeting, values), status: "held" },
+            body: { ...changedFields(meeting, { ...values, date }), status: "held" },
         }),
     });
     return (
-        <FormScreen title={t("meetings.recordTitle")} subtitle={formatDate(t, meeting.date)} form={form}>
+        <FormScreen title={t("meetings.recordTitle")} subtitle={formatDate(t, date)} form={form}>
             <FormProvider {...form}>
                 <MemberChecklistField name="attendeeIds" label={t("meetings.whoCame")} members={roster} />
                 <AgendaFields withDecisions />
