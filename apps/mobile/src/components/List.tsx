@@ -28,7 +28,7 @@ export function List<Item>({
     footer,
     empty,
     query,
-    rowsInView = 12,
+    rowsInView = 10,
     ...rest
 }: Props<Item>) {
     const { t } = useTranslation();

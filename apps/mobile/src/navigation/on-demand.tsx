@@ -4,6 +4,23 @@ import { EmptyState } from "../components/EmptyState";
 import { Loading } from "../components/Loading";
 import { Screen } from "../components/Screen";
 
+/** A stored screen comes sooner than this, and drawing "Loading" first would only hold it up. */
+const QUIET_MS = 300;
+
+function Waiting() {
+    const { t } = useTranslation();
+    const [isSlow, setSlow] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setSlow(true), QUIET_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return isSlow ? (
+        <Screen title={t("common.loading")}>
+            <Loading />
+        </Screen>
+    ) : null;
+}
+
 /**
  * A screen that the web build loads when it is first opened: `onDemand(async () => (await import("./X")).X)`.
  * Not `React.lazy`, which holds its fallback for 300 ms and never tries a failed load again.
@@ -23,14 +40,11 @@ export function onDemand<Props extends object>(load: () => Promise<ComponentType
         }, [state]);
 
         if (typeof state === "object") return <state.Component {...props} />;
+        if (state === "loading") return <Waiting />;
         const retry = { icon: "refresh", label: t("common.retry"), onPress: () => setState("loading") } as const;
         return (
             <Screen title={t("common.loading")}>
-                {state === "failed" ? (
-                    <EmptyState icon="cloud-off-outline" title={t("errors.code.unreachable")} action={retry} />
-                ) : (
-                    <Loading />
-                )}
+                <EmptyState icon="cloud-off-outline" title={t("errors.code.unreachable")} action={retry} />
             </Screen>
         );
     };

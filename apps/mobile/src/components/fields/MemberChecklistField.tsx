@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { CheckRow } from "../CheckRow";
 import { Hint } from "../Hint";
 import { Subheading } from "../Subheading";
+import { useFirstRows } from "../use-first-rows";
 
 interface Props {
     /** A field of the surrounding FormProvider that holds a list of member ids. */
@@ -17,6 +18,7 @@ export function MemberChecklistField({ name, label, members }: Props) {
     const { t } = useTranslation();
     const { control } = useFormContext<Record<string, Id[]>>();
     const { value: chosen, onChange } = useController({ control, name }).field;
+    const shown = useFirstRows(members, 8);
     const choose = (isChosen: (id: Id) => boolean) => onChange(members.map(({ id }) => id).filter(isChosen));
     return (
         <View role="group" aria-label={label}>
@@ -33,7 +35,7 @@ export function MemberChecklistField({ name, label, members }: Props) {
                     onChange={(checked) => choose(() => checked)}
                 />
             )}
-            {members.map((member) => (
+            {shown.map((member) => (
                 <CheckRow
                     key={member.id}
                     flush

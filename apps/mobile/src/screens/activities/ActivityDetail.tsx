@@ -69,6 +69,7 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
         >
             <List
                 items={entries}
+                rowsInView={5}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <EntryRow entry={entry} hideWho />}
                 header={

@@ -2,6 +2,7 @@ import { summaryOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
+import { Later } from "../../components/Later";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { MyPosition } from "../members/MyPosition";
@@ -57,11 +58,13 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
             <PendingTotalsNote />
             <Sections />
             <LoanAlerts />
-            <NextMeeting meeting={summary.nextMeeting} />
-            {/* An officer comes to work, so her own figures must not push the sections off the first screen. */}
-            {isOfficer && <MyPosition />}
-            <SavingsChart months={summary.savingsByMonth} />
-            <AboutGroup group={group} memberCount={summary.memberCount} />
+            <Later>
+                <NextMeeting meeting={summary.nextMeeting} />
+                {/* An officer comes to work, so her own figures must not push the sections off the first screen. */}
+                {isOfficer && <MyPosition />}
+                <SavingsChart months={summary.savingsByMonth} />
+                <AboutGroup group={group} memberCount={summary.memberCount} />
+            </Later>
         </Screen>
     );
 }

@@ -11,6 +11,7 @@ import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
 import { Subheading } from "../../components/Subheading";
 import { type Column, Table, type TableRow } from "../../components/Table";
+import { useFirstRows } from "../../components/use-first-rows";
 import { ValueRow } from "../../components/ValueRow";
 import { useTone } from "../../theme";
 
@@ -67,6 +68,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
     const firstUnpaid = schedule.findIndex(({ status }) => status !== "paid");
     const from = Math.max(0, Math.min(firstUnpaid - 1, schedule.length - ROWS_AT_FIRST));
     const shown = showsAll ? schedule : schedule.slice(from, from + ROWS_AT_FIRST);
+    const drawn = useFirstRows(shown, 5);
     const isWhole = shown.length === schedule.length;
 
     const columns: Column[] = [
@@ -103,7 +105,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
     return (
         <View>
             <Subheading trailing={<Hint>{t("loans.schedule.inRupees")}</Hint>}>{t("loans.schedule.title")}</Subheading>
-            <Table label={t("loans.schedule.title")} columns={columns} rows={shown.map(rowOf)} minWidth={minWidth} />
+            <Table label={t("loans.schedule.title")} columns={columns} rows={drawn.map(rowOf)} minWidth={minWidth} />
             {shown.some(({ projected }) => projected) && (
                 <Block>
                     <Hint>{t("loans.schedule.projected")}</Hint>

@@ -14,6 +14,7 @@ import { MissingRecord } from "../../components/MissingRecord";
 import { PendingBadge } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
+import { useFirstRows } from "../../components/use-first-rows";
 import { ValueRow } from "../../components/ValueRow";
 import { useSave } from "../../forms/use-save";
 import type { ScreenProps } from "../../navigation/types";
@@ -27,6 +28,7 @@ export function MeetingDetail({ navigation, route }: ScreenProps<"MeetingDetail"
     const isOfficer = useIsOfficer();
     const meeting = useBooks((books) => books.meetings.get(meetingId), [meetingId]);
     const roster = useBooks((books) => (meeting?.status === "held" ? rosterOf(books, meeting) : []), [meeting]);
+    const shownRoster = useFirstRows(roster, 6);
     const [isCancelling, setCancelling] = useState(false);
     const { save, error } = useSave();
     if (!meeting) return <MissingRecord title={t("meetings.meeting")} />;
@@ -88,7 +90,7 @@ export function MeetingDetail({ navigation, route }: ScreenProps<"MeetingDetail"
                 </>
             ) : null}
             {roster.length > 0 && <Subheading>{t("meetings.whoCame")}</Subheading>}
-            {roster.map(({ id, name }) => {
+            {shownRoster.map(({ id, name }) => {
                 const isPresent = attendeeIds.includes(id);
                 return (
                     <ListRow

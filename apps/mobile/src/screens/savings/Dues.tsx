@@ -72,6 +72,7 @@ export function Dues({ navigation }: ScreenProps<"Dues">) {
         <Screen title={t("savings.dues.title")} body="list">
             <List
                 items={rows}
+                rowsInView={6}
                 keyOf={({ memberId }) => memberId}
                 header={rows.length > 0 ? header : null}
                 renderItem={(row) => (

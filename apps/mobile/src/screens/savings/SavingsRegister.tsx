@@ -63,6 +63,7 @@ export function SavingsRegister() {
         >
             <List
                 items={register.rows}
+                rowsInView={6}
                 keyOf={({ memberId }) => memberId}
                 renderItem={(row) => <RegisterRow row={row} />}
                 footer={

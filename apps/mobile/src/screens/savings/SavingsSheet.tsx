@@ -67,6 +67,7 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
         >
             <List
                 items={savers.filter(({ name }) => matchesSearch(name, query))}
+                rowsInView={7}
                 keyOf={({ id }) => id}
                 query={query}
                 header={

@@ -57,6 +57,7 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
         >
             <List
                 items={due}
+                rowsInView={5}
                 keyOf={({ loan }) => originOf(loan)}
                 renderItem={({ loan, standing }) => (
                     <CollectionRow

@@ -55,6 +55,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
         <Screen body="list" title={party} subtitle={t(`loans.kind.${loan.direction}`)} menu={menu} footer={repay}>
             <List
                 items={history}
+                rowsInView={3}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <HistoryRow entry={entry} />}
                 header={header}

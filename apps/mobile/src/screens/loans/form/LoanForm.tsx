@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Chips } from "../../../components/Chips";
 import { TextField } from "../../../components/fields/TextField";
 import { FormScreen } from "../../../components/FormScreen";
+import { Later } from "../../../components/Later";
 import { MissingRecord } from "../../../components/MissingRecord";
 import { Notice } from "../../../components/Notice";
 import { useCommandForm } from "../../../forms/use-command-form";
@@ -97,7 +98,9 @@ function Form({ navigation, route: { params }, earlier }: ScreenProps<"LoanForm"
             <TextField control={control} name="note" label={t("common.note")} optional />
             {earlier && <TextField control={control} name="reason" label={t("common.reason")} />}
             {hasLargeText && summary}
-            <PreviewTable control={control} isOpening={isOpening} />
+            <Later>
+                <PreviewTable control={control} isOpening={isOpening} />
+            </Later>
         </FormScreen>
     );
 }
