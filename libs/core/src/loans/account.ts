@@ -34,12 +34,20 @@ function payPrincipal(row: Row, amount: Paise): Paise {
     return amount - part;
 }
 
+const payInstalment = (row: Row, amount: Paise): Paise => payPrincipal(row, payInterest(row, amount));
+
+/** Pays the rows in order until the amount runs out, and gives back what is left. */
+function spread(amount: Paise, rows: readonly Row[], pay: typeof payInterest): Paise {
+    return rows.reduce((rest, row) => (rest === 0 ? 0 : pay(row, rest)), amount);
+}
+
 /** A loan's instalments as its repayments fill them. Give it the repayments in date order. */
 export class LoanAccount {
     readonly rows: Row[];
     outstanding: Paise;
     /** How many rows have their final interest: all on a fixed schedule, and the months so far on the balance. */
     chargedRows = 0;
+    private firstDueMonth: number | undefined;
     private readonly terms: LoanTerms;
     private readonly adjustments: ReadonlyMap<number, InterestAdjustment>;
 
@@ -70,7 +78,8 @@ export class LoanAccount {
 
     /** How many instalments fall due up to the end of the date's month. */
     rowsUpToMonthOf(date: IsoDate): number {
-        return Math.max(0, monthNumber(date) - monthNumber(dueDateOf(this.terms, 1)) + 1);
+        this.firstDueMonth ??= monthNumber(dueDateOf(this.terms, 1));
+        return Math.max(0, monthNumber(date) - this.firstDueMonth + 1);
     }
 
     accrueTo(date: IsoDate): void {
@@ -97,6 +106,12 @@ export class LoanAccount {
         return method === "setOff" || closeEarly ? this.closingAmountOn(date) : sumOf(this.rows, unpaidOf);
     }
 
+    /** Whatever its kind, a payment may be as much as the principal, and most are less. */
+    isOverpaidBy(payment: Payment): boolean {
+        this.accrueTo(payment.date);
+        return payment.amount > this.outstanding && payment.amount > this.mostPayableBy(payment);
+    }
+
     /** Takes an amount within `mostPayableBy`, and gives the part of it that was principal. */
     take(payment: Payment): Paise {
         const { amount, date, method, closeEarly } = payment;
@@ -108,12 +123,11 @@ export class LoanAccount {
             this.terms.interestBasis === "balance" ||
             (closeEarly && amount === this.closingAmountOn(date))
         ) {
-            const principal = this.runningRows(date).reduce((rest, row) => payInterest(row, rest), amount);
-            this.rows.reduce((rest, row) => payPrincipal(row, rest), principal);
+            spread(spread(amount, this.runningRows(date), payInterest), this.rows, payPrincipal);
         } else {
-            this.rows.reduce((rest, row) => payPrincipal(row, payInterest(row, rest)), amount);
+            spread(amount, this.rows, payInstalment);
         }
-        this.outstanding = sumOf(this.rows, unpaidPrincipalOf);
+        this.outstanding = this.rows.reduce((sum, row) => sum + unpaidPrincipalOf(row), 0);
         if (this.outstanding === 0) {
             const cause = method === "writeOff" ? "writtenOff" : "closedEarly";
             for (const row of this.rows)

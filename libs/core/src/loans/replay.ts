@@ -42,8 +42,7 @@ export function replayLoan(loan: Loan, entries: readonly (Repayment | InterestAd
     const account = new LoanAccount(loan, adjustments);
     const splits = new Map<Repayment, Split>();
     for (const repayment of repayments.sort(inRepaymentOrder)) {
-        if (repayment.amount > account.mostPayableBy(repayment))
-            return { loan, account, splits, overpaidBy: repayment };
+        if (account.isOverpaidBy(repayment)) return { loan, account, splits, overpaidBy: repayment };
         const principal = account.take(repayment);
         splits.set(repayment, { interest: repayment.amount - principal, principal });
     }

@@ -10,15 +10,23 @@ export function isPenaltyWaived(books: Books, member: Pick<Member, "id">, month:
     return books.entriesCovering(member.id, month).some((entry) => entry.kind === "penaltyWaiver" && isStanding(entry));
 }
 
+/** Gives the function from a month to its suggestion, so that a walk over years works her dues out once. */
+function suggestionsFor(books: Books, member: Member, today: IsoDate): (month: IsoMonth) => Paise {
+    const { group } = books;
+    const dueIn = duesOf(group, member);
+    return (month) => {
+        const meetingDate = meetingDateIn(group, month);
+        const wasLate = today > meetingDate && paidFor(books, member.id, month, "saving", meetingDate) < dueIn(month);
+        if (!wasLate) return 0;
+        const wasExpected = group.booksStartDate <= meetingDate && isSaver(member) && wasSaverOn(member, meetingDate);
+        const isSettled = paidFor(books, member.id, month, "penalty") > 0 || isPenaltyWaived(books, member, month);
+        return wasExpected && !isSettled ? termsIn(group, month).penaltyAmount : 0;
+    };
+}
+
 /** Once for each month that was not fully paid by the end of its meeting day. Never saved by itself. */
 export function suggestedPenalty(books: Books, member: Member, month: IsoMonth, today: IsoDate): Paise {
-    const { group } = books;
-    const meetingDate = meetingDateIn(group, month);
-    const wasExpected = group.booksStartDate <= meetingDate && isSaver(member) && wasSaverOn(member, meetingDate);
-    if (today <= meetingDate || !wasExpected) return 0;
-    const wasLate = paidFor(books, member.id, month, "saving", meetingDate) < duesOf(group, member)(month);
-    if (!wasLate || paidFor(books, member.id, month, "penalty") > 0 || isPenaltyWaived(books, member, month)) return 0;
-    return termsIn(group, month).penaltyAmount;
+    return suggestionsFor(books, member, today)(month);
 }
 
 export interface OpenPenalty {
@@ -29,9 +37,10 @@ export interface OpenPenalty {
 /** Every suggestion up to and including the month that has been neither received nor waived, oldest first. */
 export function openPenaltiesOf(books: Books, member: Member, upTo: IsoMonth, today: IsoDate): OpenPenalty[] {
     const open: OpenPenalty[] = [];
+    const suggestionIn = suggestionsFor(books, member, today);
     const last = upTo < monthOf(today) ? upTo : monthOf(today);
     for (const month of monthsFromTo(firstDueMonthOf(books.group, member), last)) {
-        const amount = suggestedPenalty(books, member, month, today);
+        const amount = suggestionIn(month);
         if (amount > 0) open.push({ month, amount });
     }
     return open;

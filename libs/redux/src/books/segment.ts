@@ -19,9 +19,12 @@ const FORMAT = 1;
 
 type StoredSegment = Omit<Segment, "records"> & { format: number; tables: PackedRecords };
 
+const escaped = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
+/** Plain ASCII: one Devanagari letter would double the whole text in memory, and make it far slower to read. */
 export function encodeSegment({ records, ...head }: Segment): string {
     const stored: StoredSegment = { format: FORMAT, ...head, tables: packRecords(records) };
-    return JSON.stringify(stored);
+    return JSON.stringify(stored).replace(/[^ -~]/g, escaped);
 }
 
 /** Undefined for a text that was cut short. The records were validated when they arrived, and are not again. */
