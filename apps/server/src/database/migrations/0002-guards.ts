@@ -2,14 +2,17 @@ import type { Kysely } from "kysely";
 import { createGuards, type Guard } from "../guards";
 import type { EngineName } from "../schema";
 
-/** A group with no row in `writes` yet is being created or restored, so it has no officer to check against. */
+/**
+ * A group with no row in `writes` yet is being created or restored, so it has no officer to check against.
+ * Not `exists`, which SQLite makes into a join that reads every write of the group.
+ */
 const officersOnly: Guard = {
     message: "Only an active officer of the group may write",
     when: `not exists (
             select 1 from records officer
             where officer.phone = (select phone from users where uid = new.written_by)
                 and officer.group_id = new.group_id and officer.role = 'officer' and officer.active = 1
-        ) and exists (select 1 from writes where group_id = new.group_id)`,
+        ) and (select 1 from writes where group_id = new.group_id limit 1) is not null`,
 };
 
 function changesEntry(stored: string): string {
