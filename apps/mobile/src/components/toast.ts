@@ -1,3 +1,4 @@
+import { startTransition } from "react";
 import Toast from "react-native-toast-message";
 import type { Action } from "./action";
 
@@ -5,7 +6,8 @@ let isGoodNews = false;
 
 export function showToast(text: string): void {
     isGoodNews = true;
-    Toast.show({ type: "message", text1: text, visibilityTime: 3000, props: {} });
+    // Drawn just after the change that it announces, which it would otherwise hold up.
+    startTransition(() => Toast.show({ type: "message", text1: text, visibilityTime: 3000, props: {} }));
 }
 
 export function showErrorToast(text: string, action?: Action): void {
