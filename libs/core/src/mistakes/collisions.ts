@@ -1,9 +1,10 @@
-import type { Command, ErrorBody, SheetPayment } from "@shg/types";
+import type { Command, ErrorBody, Id, IsoMonth, SheetPayment } from "@shg/types";
 import type { Books } from "../books/books";
 import { originOf } from "../books/entries";
 import type { CommandContext } from "../commands/draft";
 import { judge } from "../commands/judge";
 
+type Sheet = Command<"saveSheet">;
 type Batch = Command<"saveSheet" | "collectRepayments">;
 
 const FIELD_OF_TYPE = { saving: "amount", extra: "extra", penalty: "penalty" } as const;
@@ -12,22 +13,48 @@ function standingCopies(books: Books, { duplicates = [] }: ErrorBody) {
     return duplicates.flatMap(({ existingId }) => books.entries.get(existingId) ?? []);
 }
 
-function sheetWithout(books: Books, sheet: Command<"saveSheet">, refusal: ErrorBody): Batch {
-    const collided = [
-        ...(refusal.rows ?? []).map((row) => ({ ...row, type: "saving" as const })),
-        ...standingCopies(books, refusal).filter((entry) => entry.kind === "contribution"),
-    ];
-    const cleared = (row: SheetPayment) =>
-        collided
-            .filter(({ memberId, month }) => memberId === row.memberId && month === (row.month ?? sheet.params.month))
-            .reduce<SheetPayment>((rest, { type }) => Object.assign({}, rest, { [FIELD_OF_TYPE[type]]: 0 }), row);
+const covers = (sheet: Sheet, row: SheetPayment, { memberId, month }: { memberId: Id; month: IsoMonth }) =>
+    memberId === row.memberId && month === (row.month ?? sheet.params.month);
+
+function withRows(sheet: Sheet, change: (row: SheetPayment) => SheetPayment): Sheet {
     const rows = sheet.body.rows
-        .map(cleared)
+        .map(change)
         .filter((row) => row.amount || row.extra || row.penalty || row.waivePenalty);
     return { ...sheet, body: { ...sheet.body, rows } };
 }
 
-function collectionWithout(books: Books, collection: Command<"collectRepayments">, refusal: ErrorBody): Batch {
+function refusalOf(books: Books, batch: Batch, context: CommandContext, code: string): ErrorBody | undefined {
+    const verdict = judge(books, batch, context);
+    return !verdict.ok && verdict.error.code === code ? verdict.error : undefined;
+}
+
+function sheetWithout(books: Books, sheet: Sheet, context: CommandContext): Sheet {
+    const overpaid = refusalOf(books, sheet, context, "exceeds_due")?.rows ?? [];
+    // Only what the books already hold is taken off: the rest of a row is money that nobody else has recorded.
+    const trimmed = withRows(sheet, (row) => {
+        const paid = overpaid.find((month) => covers(sheet, row, month))?.paid ?? 0;
+        return { ...row, amount: Math.max(0, row.amount - paid) };
+    });
+
+    const held = refusalOf(books, trimmed, context, "possible_duplicate");
+    if (!held) return trimmed;
+    const lookAlikes = standingCopies(books, held).filter((entry) => entry.kind === "contribution");
+    // The second half of a month looks just like the first, which has been taken off already.
+    const copies = lookAlikes.filter(
+        ({ type, memberId, month }) =>
+            type !== "saving" || !overpaid.some((each) => each.memberId === memberId && each.month === month)
+    );
+    const rest = withRows(trimmed, (row) =>
+        copies
+            .filter((copy) => covers(sheet, row, copy))
+            .reduce<SheetPayment>((left, { type }) => Object.assign({}, left, { [FIELD_OF_TYPE[type]]: 0 }), row)
+    );
+    return copies.length < lookAlikes.length ? { ...rest, body: { ...rest.body, confirmDuplicate: true } } : rest;
+}
+
+function collectionWithout(books: Books, collection: Command<"collectRepayments">, context: CommandContext): Batch {
+    const refusal = refusalOf(books, collection, context, "possible_duplicate");
+    if (!refusal) return collection;
     const collided = new Set(standingCopies(books, refusal).map((entry) => ("loanId" in entry ? entry.loanId : null)));
     const rows = collection.body.rows.filter(({ loanId }) => {
         const loan = books.find("loan", loanId);
@@ -39,15 +66,9 @@ function collectionWithout(books: Books, collection: Command<"collectRepayments"
 /** A sheet or collection less the parts that are already in the books. Null if nothing is left, or for any other command. */
 export function withoutCollisions(books: Books, command: Command, context: CommandContext): Command | null {
     if (command.name !== "saveSheet" && command.name !== "collectRepayments") return null;
-    let rest: Batch = command;
-    // One round for the months that are already paid, and one for look-alike payments.
-    for (const code of ["exceeds_due", "possible_duplicate"]) {
-        const verdict = judge(books, rest, context);
-        if (verdict.ok || verdict.error.code !== code) continue;
-        rest =
-            rest.name === "saveSheet"
-                ? sheetWithout(books, rest, verdict.error)
-                : collectionWithout(books, rest, verdict.error);
-    }
+    const rest =
+        command.name === "saveSheet"
+            ? sheetWithout(books, command, context)
+            : collectionWithout(books, command, context);
     return rest.body.rows.length > 0 ? rest : null;
 }
