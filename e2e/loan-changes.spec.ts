@@ -74,6 +74,7 @@ test("a loan is corrected, paid from savings and written off; another is voided"
     await checkScreen(page, "set-off");
     await save(page);
     await expect(inView(page, "outstanding")).toContainText("₹2,200");
+    await expect(text(page, t("loans.detail.closeToday", { amount: "₹2,200" }))).toBeVisible();
     await chooseFromMenu(page, t("loans.writeOff.action"));
     await field(page, t("common.reason")).fill("Moved away");
     await checkScreen(page, "write-off");

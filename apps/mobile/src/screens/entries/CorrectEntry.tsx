@@ -3,7 +3,6 @@ import { useBooks } from "@shg/redux";
 import { describeEntry } from "@shg/translations";
 import type { Entry, Id } from "@shg/types";
 import { useTranslation } from "react-i18next";
-import { TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import { Hint } from "../../components/Hint";
 import { MissingRecord } from "../../components/MissingRecord";
@@ -33,7 +32,6 @@ function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacemen
         <FormScreen title={t("entries.correct.title")} subtitle={text} form={form}>
             <Hint>{t("entries.correct.hint")}</Hint>
             <CorrectionFields entry={entry} control={form.control} />
-            <TextField control={form.control} name="reason" label={t("entries.correct.reason")} />
         </FormScreen>
     );
 }

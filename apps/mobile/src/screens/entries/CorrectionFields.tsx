@@ -51,6 +51,8 @@ export function CorrectionFields({ entry, control }: Props) {
     return (
         <>
             {"amount" in fields && <AmountField {...bind("amount")} />}
+            {/* The amount is what is usually wrong, and the reason is always asked: both fit the first screen. */}
+            <TextField control={control} name="reason" label={t("entries.correct.reason")} />
             {"memberId" in fields && <MemberField {...bind("memberId")} />}
             {"loanId" in fields && <SelectField {...bind("loanId")} options={loans} />}
             {"activityId" in fields && <SelectField {...bind("activityId")} options={activities} />}

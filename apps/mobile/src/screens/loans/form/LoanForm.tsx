@@ -78,7 +78,7 @@ function Form({ navigation, route: { params }, earlier }: ScreenProps<"LoanForm"
         <FormScreen title={t(earlier ? "loans.correct" : newTitle)} form={form} footer={!hasLargeText && summary}>
             {isOpening && <Notice>{t("loans.form.openingNotice", { date: formatDate(t, booksStartDate) })}</Notice>}
             {earlier && !isOpening && <Notice>{t("loans.form.correctNotice")}</Notice>}
-            {!earlier && (
+            {!earlier && !isOpening && (
                 <Chips
                     label={t("loans.form.direction")}
                     options={loanDirectionSchema.options.map((value) => ({
