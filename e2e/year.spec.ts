@@ -123,7 +123,7 @@ test("a six-year-old group moves in, runs a year and closes its books", async ({
 
         await position.click();
         await expectFigures(hers, { "member-saved": paper.saved.most, "member-owes": paper.ushaOwes });
-        await tap(hers, t("members.profile.loanOf", { amount: "₹60,000" }));
+        await tap(hers, t("members.profile.leftOfLoan", { amount: "₹60,000" }));
         await expectFigures(hers, { outstanding: paper.ushaOwes, "next-due": 3000 + 660 });
         await back(hers);
         await back(hers);
