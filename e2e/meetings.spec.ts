@@ -49,3 +49,17 @@ test("Group home shows the next meeting until it is cancelled", async ({ phones,
     await goBack(page);
     await expect(button(page, t("group.nextMeeting"))).toContainText(t("group.noNextMeeting"));
 });
+
+test("a meeting that is recorded before its day is held today", async ({ phones, seed }) => {
+    const group = await seed();
+    await group.write("addMeeting", {}, { date: addDays(phones.today(), 3) });
+    const page = await phones.openGroup(group);
+    await button(page, t("group.nextMeeting")).click();
+    await button(page, t("meetings.recordEarly")).click();
+    await page.getByRole("checkbox", { name: "Asha" }).click();
+    await button(page, t("common.save")).click();
+    await expect(page.getByTestId("attendance")).toContainText("1/3");
+    await expect
+        .poll(() => group.get("/meetings"))
+        .toMatchObject({ items: [{ status: "held", date: phones.today() }] });
+});
