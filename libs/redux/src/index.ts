@@ -2,7 +2,7 @@ export * from "./app-store";
 export type { PhoneErrorCode, Rejected, Result } from "./errors";
 export * from "./hooks/books";
 export * from "./hooks/outbox";
-export { isSameJson } from "./hooks/reading";
+export { isSameItems, isSameJson } from "./hooks/reading";
 export * from "./hooks/remembered";
 export * from "./hooks/ScreenStore";
 export * from "./hooks/session";

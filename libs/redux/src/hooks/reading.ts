@@ -9,6 +9,9 @@ export function isSameUnchanging(earlier: unknown, later: unknown): boolean {
     return Object.is(earlier, later) && (typeof later !== "object" || later === null || "createdAt" in later);
 }
 
+/** For a new list of records, or a new object of plain values. */
+export const isSameItems: IsSame<unknown> = shallowEqual;
+
 export function isSameJson(earlier: unknown, later: unknown): boolean {
     return JSON.stringify(earlier) === JSON.stringify(later);
 }

@@ -2,11 +2,12 @@ import { meetingDateIn } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { IsoMonth } from "@shg/types";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { DateAndAccount } from "../../components/DateAndAccount";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 
-export function PaymentDetails({ month }: { month: IsoMonth }) {
+export const PaymentDetails = memo(function PaymentDetails({ month }: { month: IsoMonth }) {
     const { t } = useTranslation();
     const { change } = useSheetEditor(month);
     const { date, account } = useSheetDraft(month, (draft) => ({ date: draft.date, account: draft.account }));
@@ -21,4 +22,4 @@ export function PaymentDetails({ month }: { month: IsoMonth }) {
             onChange={change}
         />
     );
-}
+});

@@ -1,5 +1,5 @@
 import { matchesSearch, monthOf, saversOf } from "@shg/core";
-import { useBooks, useIsOfficer, useToday } from "@shg/redux";
+import { isSameItems, useBooks, useIsOfficer, useToday } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +25,7 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
     const isOfficer = useIsOfficer();
     const month = route.params?.month ?? monthOf(today);
     const months = usePayableMonths();
-    const savers = useBooks(saversOf);
+    const savers = useBooks(saversOf, [], isSameItems);
     const { forget } = useSheetEditor(month);
     const [query, setQuery] = useState("");
     const [opened, setOpened] = useState<Member>();
