@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
         paddingVertical: space.lg,
     },
     // Large text seldom fits, and the line shows that there is more to scroll to.
-    ruled: { borderTopWidth: 1, paddingVertical: space.sm },
+    ruled: { borderTopWidth: 1, paddingHorizontal: space.md, paddingVertical: space.md },
 });
