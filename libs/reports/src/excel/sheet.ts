@@ -6,6 +6,8 @@ import { type Look, moneyFormatOf, styleIndexOf } from "./styles";
 
 const EXCEL_DAY_ZERO = "1899-12-30";
 const A4 = 9;
+/** Devanagari stands taller than the Latin font that a spreadsheet sizes its rows by. */
+const HEADING_POINTS = 24;
 
 /** Excel writes a control character as `_x0001_`, so text that looks like that has its underscore written so too. */
 function stringXml(text: string): string {
@@ -34,7 +36,8 @@ export function sheetXmlOf(grid: GridRow[]): { sheet: string; strings: string } 
         const written = cells.map((cell, position) =>
             cellXml(cell, `${String.fromCharCode(65 + position)}${index + 1}`, look)
         );
-        return `<row r="${index + 1}">${written.join("")}</row>`;
+        const height = look === "title" || look === "heading" ? ` ht="${HEADING_POINTS}" customHeight="1"` : "";
+        return `<row r="${index + 1}"${height}>${written.join("")}</row>`;
     });
     const columns = widthsOf(grid).map(
         (width, position) => `<col min="${position + 1}" max="${position + 1}" width="${width}" customWidth="1"/>`
