@@ -1,10 +1,10 @@
+import { momentInIndia } from "@shg/core";
 import type { IsoDate, IsoMonth } from "@shg/types";
 import type { Translate } from "./translator";
 
 // Written without Intl, which varies by phone and gives Devanagari digits in Marathi.
 
 const monthKeys = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"] as const;
-const INDIA_OFFSET_MS = 330 * 60_000;
 
 function monthKey(dateOrMonth: string) {
     return monthKeys[Number(dateOrMonth.slice(5, 7)) - 1] ?? "jan";
@@ -55,8 +55,8 @@ export function formatTime(t: Translate, time: string): string {
 
 /** An ISO timestamp or epoch milliseconds, in India's time: "5 Nov 2026, 3:30 pm". */
 export function formatMoment(t: Translate, moment: string | number): string {
-    const inIndia = new Date(new Date(moment).getTime() + INDIA_OFFSET_MS).toISOString();
-    return `${formatDate(t, inIndia.slice(0, 10))}, ${formatTime(t, inIndia.slice(11, 16))}`;
+    const { date, time } = momentInIndia(new Date(moment).getTime());
+    return `${formatDate(t, date)}, ${formatTime(t, time)}`;
 }
 
 /** "2026-11", "2026" or "FY2026-27" as "November 2026", "2026" or "Apr 2026 – Mar 2027". */

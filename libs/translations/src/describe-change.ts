@@ -48,7 +48,7 @@ function wordsText(t: Translate, books: Books, field: string, value: string): st
 }
 
 /** A field's stored value as a person would say it. Empty for a blank one. */
-export function fieldValueText(t: Translate, books: Books, field: string, value: unknown): string {
+function fieldValueText(t: Translate, books: Books, field: string, value: unknown): string {
     if (typeof value === "boolean") return t(value ? "entries.value.yes" : "entries.value.no");
     if (typeof value === "string") return value && wordsText(t, books, field, value);
     if (typeof value === "number") {

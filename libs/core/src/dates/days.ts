@@ -5,11 +5,14 @@ import { DateTime, FixedOffsetZone } from "luxon";
 const INDIA = FixedOffsetZone.instance(330);
 const DAY_MS = 86_400_000;
 
-export function todayInIndia(epochMs: number): IsoDate {
-    const date = DateTime.fromMillis(epochMs, { zone: INDIA, locale: "en" }).toISODate();
-    if (date === null) throw new RangeError(`Not a time: ${epochMs}`);
-    return date;
+/** The date and the time (HH:mm) on India's clocks. */
+export function momentInIndia(epochMs: number): { date: IsoDate; time: string } {
+    const moment = DateTime.fromMillis(epochMs, { zone: INDIA, locale: "en" }).toISO();
+    if (moment === null) throw new RangeError(`Not a time: ${epochMs}`);
+    return { date: moment.slice(0, 10), time: moment.slice(11, 16) };
 }
+
+export const todayInIndia = (epochMs: number): IsoDate => momentInIndia(epochMs).date;
 
 // A bare date parses as midnight UTC, so these two never meet the device's zone.
 

@@ -1,7 +1,8 @@
 import type { Command } from "@shg/types";
 import type { Verdict } from "../commands/judge";
 import { addDays } from "../dates/days";
-import { randomCommand, seededRandom } from "./random-command";
+import { seededRandom } from "./random";
+import { randomCommand } from "./random-command";
 import { TestGroup } from "./test-group";
 
 /** Plays a year or so of random commands of every kind. The seed fixes the figures. */

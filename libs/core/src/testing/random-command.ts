@@ -1,5 +1,4 @@
 import type { Command, CommandBody, CommandName, IsoDate } from "@shg/types";
-import { v4 as uuid } from "uuid";
 import { modeOfAccount } from "../accounts/mode";
 import type { Books } from "../books/books";
 import { isStanding } from "../books/entries";
@@ -10,23 +9,7 @@ import { planLeaving } from "../members/leaving";
 import { saversOf } from "../members/savers";
 import { sheetRowsOf } from "../savings/sheet";
 import { commandOf } from "./command-of";
-
-/** Gives numbers from 0 up to 1, like `Math.random`. */
-export type Random = () => number;
-
-export function seededRandom(seed: number): Random {
-    let state = Math.imul(seed + 1, 0x9e3779b1) >>> 0 || 1;
-    return () => {
-        state ^= state << 13;
-        state ^= state >>> 17;
-        state ^= state << 5;
-        return (state >>> 0) / 2 ** 32;
-    };
-}
-
-export function randomId(random: Random): string {
-    return uuid({ random: Uint8Array.from({ length: 16 }, () => Math.floor(random() * 256)) });
-}
+import { type Random, randomId } from "./random";
 
 /** A command of any kind that fits the books. Many are back-dated, and a fair share will be refused. */
 export function randomCommand(books: Books, random: Random, today: IsoDate): Command {

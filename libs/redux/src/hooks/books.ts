@@ -25,10 +25,6 @@ export function useBooks<Value>(
     ).value;
 }
 
-export function useGroupId(): Id {
-    return useBooks((books) => books.group.id);
-}
-
 /** Her own record. Undefined only while a change that ends her access is on its way. */
 export function useMe(): Member | undefined {
     const phone = useAppSelector((state) => state.session.user?.phone);

@@ -1,19 +1,8 @@
 import { shallowEqual } from "react-redux";
-import type { AppStore } from "../app-store";
 import type { OutboxItem } from "../state/outbox-slice";
 import { selectFailedItems, selectHasPending, selectSyncStatus, type SyncStatus } from "../state/selectors";
 import type { Stranded } from "../state/sync-slice";
 import { useAppSelector, useAppStore } from "./StoreProvider";
-
-/** Judges a command, stores it, and only then resolves ok. The same command twice is saved once. */
-export function useSubmit(): AppStore["submit"] {
-    return useAppStore().submit;
-}
-
-/** Judges a command without saving it. */
-export function usePreview(): AppStore["preview"] {
-    return useAppStore().preview;
-}
 
 export function useRefresh(): () => Promise<void> {
     return useAppStore().refresh;

@@ -6,7 +6,7 @@ import { succeeds } from "../storage/attempts";
 import { keys, names, type Owner } from "../storage/names";
 import { type QueuedItem, queuedItemSchema } from "./queued-item";
 
-export const QUEUE_VERSION = 1;
+const QUEUE_VERSION = 1;
 
 const storedQueueSchema = z.object({
     items: z.array(queuedItemSchema),

@@ -4,7 +4,7 @@ import { retryDelayMs } from "./backoff";
 import { pull } from "./pull";
 
 /** Another phone's change must show within ten seconds. */
-export const POLL_MS = 5000;
+const POLL_MS = 5000;
 
 async function refreshGroups(workspace: Workspace): Promise<Failure | undefined> {
     const { link, directory } = workspace;

@@ -32,7 +32,7 @@ interface DialogProps extends Offer {
     onDismiss: () => void;
 }
 
-export function MemberDialog({ title, chosenId, onChoose, onDismiss, include, describe }: DialogProps) {
+function MemberDialog({ title, chosenId, onChoose, onDismiss, include, describe }: DialogProps) {
     const { t } = useTranslation();
     const [query, setQuery] = useState("");
     const everyone = useBooks(membersInOrder);

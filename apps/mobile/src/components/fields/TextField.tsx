@@ -14,10 +14,6 @@ export function AmountField<Values extends FieldValues, Output>(props: TextField
     return <TextField prefix="₹" inputMode="decimal" selectTextOnFocus {...props} />;
 }
 
-export function RateField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
-    return <TextField suffix="%" inputMode="decimal" selectTextOnFocus {...props} />;
-}
-
 export function CountField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
     return <TextField inputMode="numeric" selectTextOnFocus {...props} />;
 }

@@ -25,7 +25,7 @@ function storedDrafts(state: AppState): Drafts {
     return lastParsed.drafts;
 }
 
-export const hasMarks = (draft: SheetDraft): boolean => Object.keys(draft.rows).length > 0;
+const hasMarks = (draft: SheetDraft): boolean => Object.keys(draft.rows).length > 0;
 
 function draftOf(app: AppStore, state: AppState, month: IsoMonth): SheetDraft {
     const { today } = state.session;
