@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { findBrowser, quietFlags } from "./e2e/support/browser";
 
@@ -5,6 +6,8 @@ export default defineConfig({
     testDir: "e2e",
     globalSetup: "./e2e/support/global-setup.ts",
     fullyParallel: true,
+    // The default is half the cores, but a test mostly waits on its browser.
+    workers: Math.min(4, availableParallelism() + 1),
     forbidOnly: Boolean(process.env.CI),
     timeout: 120_000,
     // Longer than the ten seconds within which another phone sees a change.
