@@ -30,7 +30,7 @@ export async function startServer(settings: Record<string, string> = {}) {
         sms.stop();
         await rm(dataDir, { recursive: true, force: true });
     }
-    return { url, sms, clock, stop };
+    return { url, sms, clock, db: store.db, stop };
 }
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
