@@ -9,6 +9,7 @@ export default defineConfig({
     testMatch: "*.pictures.ts",
     globalSetup: "../support/global-setup.ts",
     outputDir: "../../test-results",
+    timeout: 300_000,
     workers: 1,
     projects: languageSchema.options.map((name) => ({ name })),
 });
