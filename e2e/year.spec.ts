@@ -129,7 +129,7 @@ test("a six-year-old group moves in, runs a year and closes its books", async ({
         await back(hers);
 
         await shown(hers, "loans-outstanding").click();
-        await expect(shown(hers, "loan-row")).toContainText([usha, vimal]);
+        await expect(shown(hers, "loan-row")).toContainText([vimal, usha]);
         await back(hers);
         await shown(hers, "bank-balance").click();
         await expectFigures(hers, { "account-cash": paper.closing.cash });
