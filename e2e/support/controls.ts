@@ -36,8 +36,5 @@ export async function chooseFromMenu(page: Page, name: string, menu: string = t(
 }
 
 export function goBack(page: Page, label: string = t("common.back")): Promise<void> {
-    return page
-        .getByRole("banner")
-        .getByRole("button", { name: label, exact: true })
-        .click();
+    return page.getByRole("banner").getByRole("button", { name: label, exact: true }).click();
 }

@@ -1,6 +1,19 @@
 import type { Page } from "@playwright/test";
 import { button, expect } from "../support";
-import { back, choose, expectFigures, fromMenu, inRupees, saveForm, scrollTo, t, tap, tapExactly, type, within } from "./screen";
+import {
+    back,
+    choose,
+    expectFigures,
+    fromMenu,
+    inRupees,
+    saveForm,
+    scrollTo,
+    t,
+    tap,
+    tapExactly,
+    type,
+    within,
+} from "./screen";
 
 function onProfile(page: Page, name: string, job: () => Promise<void>): Promise<void> {
     return within(page, "members", async () => {

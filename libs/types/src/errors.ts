@@ -65,6 +65,8 @@ const errorDetailsSchema = z
                 amount: z.int().optional(),
             })
         ),
+        /** `forbidden`, to a request for changes: the server does not know her `mark`, so a restore may have dropped her. */
+        diverged: z.boolean(),
         retryAfterSeconds: z.int(),
     })
     .partial();

@@ -1,9 +1,10 @@
 import { groupReplyOf, invalidField, Refusal, visibleRecord } from "@shg/core";
-import { type Changes, type GroupReply, idSchema, limits, syncRoutes } from "@shg/types";
+import { type Changes, type GroupReply, type Id, idSchema, limits, syncRoutes } from "@shg/types";
 import { type Head, markAt } from "../database/history";
-import { groupsOf } from "../database/memberships";
+import { findMembership, groupsOf } from "../database/memberships";
 import { recordsAfter } from "../database/records";
-import { type PathValues, requireMembership, targetOf } from "./ledger-access";
+import type { Database } from "../database/schema";
+import { type PathValues, refusalOfStranger, targetOf } from "./ledger-access";
 import { type Caller, type LedgerContext } from "./ledger-context";
 
 export async function listGroups(
@@ -21,6 +22,14 @@ export async function listGroups(
     return { items, next: joined.length > items.length ? (items.at(-1)?.id ?? null) : null };
 }
 
+/** A restore can drop her own membership, and her phone must not take that for leaving and clear its copy. */
+async function refusalOfChanges(db: Database, groupId: Id, query: unknown): Promise<Refusal> {
+    const refusal = await refusalOfStranger(db, groupId);
+    const { since = 0, mark } = syncRoutes.changes.input.safeParse(query).data ?? {};
+    if (refusal.body.code !== "forbidden" || since === 0 || mark === undefined) return refusal;
+    return mark === (await markAt(db, groupId, since)) ? refusal : new Refusal("forbidden", { diverged: true });
+}
+
 /** Straight from the database: a poll or a first download never loads the books. */
 export async function changesOf(
     { db }: LedgerContext,
@@ -29,7 +38,9 @@ export async function changesOf(
     query: unknown
 ): Promise<Changes> {
     const { groupId } = await targetOf(db, caller, path, "read");
-    const { head, member } = await requireMembership(db, groupId, caller);
+    const membership = await findMembership(db, groupId, caller.phone);
+    if (!membership) throw await refusalOfChanges(db, groupId, query);
+    const { head, member } = membership;
     const { since, mark } = syncRoutes.changes.input.parse(query);
 
     async function pointAt(revision: number): Promise<Head> {

@@ -128,6 +128,9 @@ describe.each(backends)("what the app relies on, in $name", (backend) => {
             "refused history_diverged",
             "refused history_diverged",
         ]);
+        const askAsOutsider = (known: string) => outsider.changes(groupId, { since, mark: known });
+        expect(await askAsOutsider("another")).toMatchObject({ error: { code: "forbidden", diverged: true } });
+        expect(await askAsOutsider(mark)).not.toHaveProperty("error.diverged");
     });
 
     it("answers an idle poll in under 200 bytes", async () => {

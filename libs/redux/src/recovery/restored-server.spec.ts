@@ -101,6 +101,30 @@ describe("a server restored from an older backup", () => {
         expect([serverSummary(), asha.summary, asha.status.serverRestored]).toEqual([before, before, false]);
     });
 
+    it("that is older than her own membership does not cost her the entries that only she has", async () => {
+        const { api, asha, commands, members, clock, phoneOf } = await village();
+        const backup = api.ledger.backup();
+        await save(asha, commands.member("Gita", { phone: "+919000000077", role: "officer" }));
+        await asha.app.refresh();
+        asha.hasSignal = false;
+        const newcomer = await phoneOf("+919000000077");
+        const saving = await save(newcomer, commands.extra(members.lata, 70));
+        await newcomer.app.refresh();
+        const strandedIds = () => newcomer.state.sync.stranded?.records.map((record) => record.id);
+
+        api.ledger.restore(backup);
+        await newcomer.restart();
+        await newcomer.app.refresh();
+        await clock.advance(10_000);
+        expect(strandedIds()).toContain(saving);
+
+        asha.hasSignal = true;
+        await clock.advance(60_000);
+        await asha.app.resendStranded(false);
+        await clock.advance(60_000);
+        expect(strandedIds()).toEqual([saving]);
+    });
+
     it("that lacks the whole group can be let go of, knowingly", async () => {
         const { api, asha, clock } = await restored();
         api.ledger.restore(new Map());

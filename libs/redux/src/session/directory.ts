@@ -13,6 +13,8 @@ const knownGroupSchema = z.object({
     village: z.string(),
     role: roleSchema,
     syncedAt: z.number().optional(),
+    /** Where her copy stands, for asking after the group while it is not open. */
+    reached: z.object({ since: z.number(), mark: z.string() }).optional(),
 });
 type KnownGroup = z.infer<typeof knownGroupSchema>;
 
@@ -86,7 +88,8 @@ export class Directory {
     markSynced({ id, books, held }: OpenGroup): void {
         if (!held || !books.hasGroup) return;
         const syncedAt = Math.floor(this.device.ports.clock.now() / MINUTE_MS) * MINUTE_MS;
-        this.put({ id, name: books.group.name, village: books.group.village, role: held.role, syncedAt });
+        const reached = { since: held.revision, mark: held.mark };
+        this.put({ id, name: books.group.name, village: books.group.village, role: held.role, syncedAt, reached });
         this.changed();
     }
 

@@ -1,7 +1,7 @@
 import type { Failure } from "@shg/api";
 import type { Workspace } from "../session/workspace";
 import { retryDelayMs } from "./backoff";
-import { pull } from "./pull";
+import { hasLostAccess, pull } from "./pull";
 
 /** Another phone's change must show within ten seconds. */
 const POLL_MS = 5000;
@@ -15,9 +15,9 @@ async function refreshGroups(workspace: Workspace): Promise<Failure | undefined>
     if (!listed.ok) return listed;
 
     // A group that a restored server lacks stays in the list, because this phone may hold its only copy.
-    for (const { id } of knownBefore.filter((known) => !listed.value.some((group) => group.id === known.id))) {
-        const probe = await link.ask((client) => client.changes(id, { since: 0 }));
-        if (!probe.ok && probe.error.code === "forbidden") await workspace.loseAccess(id);
+    for (const { id, reached } of knownBefore.filter((known) => !listed.value.some((group) => group.id === known.id))) {
+        const probe = await link.ask((client) => client.changes(id, reached ?? { since: 0 }));
+        if (!probe.ok && hasLostAccess(probe)) await workspace.loseAccess(id);
     }
     return undefined;
 }

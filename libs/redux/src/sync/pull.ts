@@ -8,6 +8,9 @@ import { markFailed } from "./send";
 
 const unstored: Failure = { ok: false, kind: "retry", error: phoneError("storage_failed") };
 
+/** Not where a restore dropped her from the group: her phone may then hold the only copy of some entries. */
+export const hasLostAccess = ({ error }: Failure): boolean => error.code === "forbidden" && !error.diverged;
+
 async function downloadAgain(
     workspace: Workspace,
     copy: GroupCopy,
@@ -86,11 +89,11 @@ export async function pull(workspace: Workspace, copy: GroupCopy, patient: boole
 
     const failure = await catchUp(workspace, copy, patient);
     if (!workspace.isShowing(copy)) return undefined;
-    if (failure?.error.code === "forbidden") {
+    if (failure && hasLostAccess(failure)) {
         await workspace.loseAccess(copy.id);
         return undefined;
     }
-    const isGone = failure?.error.code === "not_found";
+    const isGone = failure?.error.code === "not_found" || failure?.error.code === "forbidden";
     if (failure && !isGone) return failure;
 
     if (isGone) await copy.stranded.addWholeGroup(() => workspace.confirmedRecords(copy));
