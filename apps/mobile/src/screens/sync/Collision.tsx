@@ -41,11 +41,9 @@ export function CollisionNotice({ item, error }: { item: OutboxItem; error: Erro
     );
     if (recorded.length === 0) return <FailureReason item={item} error={error} isOpenGroup />;
     const outcome = rest ? t("sync.collision.missing", { names: listOf(t, missing) }) : t("sync.collision.noneMissing");
-    // Her whole row for such a month is left out, though the other officer recorded less than she did.
-    const partWarning = error.rows?.some(({ paid, due }) => paid < due) && t("sync.collision.inPart");
     return (
         <Notice tone="warning" title={t("sync.collision.title", { names: authors.join(", ") })}>
-            {[listOf(t, recorded), (rest || !partWarning) && outcome, partWarning].filter(Boolean).join("\n")}
+            {`${listOf(t, recorded)}\n${outcome}`}
         </Notice>
     );
 }
