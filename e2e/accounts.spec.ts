@@ -39,6 +39,15 @@ test("check 6: a withdrawal larger than cash in hand is blocked, and nothing is 
     await expect(shown(page, "entry-row")).toContainText([t("entries.category.stationery")]);
     await expect(shown(page, "account-cash")).toContainText("₹750");
     await expect.poll(async () => (await group.get("/summary")).cashInHand).toBe(rupees(750));
+
+    // Money coming in must say what it is, so that a grant is never taken for profit.
+    await addEntry(page, t("accounts.move.moneyIn"));
+    await field(page, t("common.amount")).fill("15,000");
+    await save(page);
+    await expect(text(page, t("errors.field.choose"))).toBeVisible();
+    await page.getByRole("radio", { name: t("entries.category.grant") }).click();
+    await save(page);
+    await expect.poll(() => group.get("/summary")).toMatchObject({ grants: rupees(15_000), surplus: rupees(750) });
 });
 
 test("an account is added, filled from cash, emptied, closed and reopened", async ({ seed, phones }) => {

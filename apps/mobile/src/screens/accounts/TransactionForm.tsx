@@ -1,4 +1,4 @@
-import { CASH } from "@shg/core";
+import { CASH, EXTERNAL } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { categorySchema, depositCategorySchema, withdrawalCategorySchema } from "@shg/types";
 import { useEffect } from "react";
@@ -28,11 +28,16 @@ const schema = z
         date: typed.date(),
         note: typed.note(),
     })
-    .refine(({ from, to }) => from !== to, { path: ["to"], error: () => i18n.t("accounts.sameAccount") });
+    .refine(({ from, to }) => from !== to, { path: ["to"], error: () => i18n.t("accounts.sameAccount") })
+    // Money coming in has no default: a grant left as "other income" could be shared out as profit.
+    .refine(({ from, category }) => from !== EXTERNAL || category !== undefined, {
+        path: ["category"],
+        error: () => i18n.t("errors.field.choose"),
+    });
 
 /** A difference is booked only from a count, so those two categories are not offered. */
 const categories = {
-    deposit: { offered: depositCategorySchema.exclude(["countExcess"]).options, usual: "otherIncome" },
+    deposit: { offered: depositCategorySchema.exclude(["countExcess"]).options, usual: undefined },
     withdrawal: { offered: withdrawalCategorySchema.exclude(["countShortage"]).options, usual: "otherExpense" },
     transfer: undefined,
 } as const;
