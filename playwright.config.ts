@@ -13,6 +13,11 @@ export default defineConfig({
     // Longer than the ten seconds within which another phone sees a change.
     expect: { timeout: 15_000 },
     reporter: "list",
+    // The longest test starts first, so that it does not run on alone at the end.
+    projects: [
+        { name: "year", testMatch: "year.spec.ts" },
+        { name: "features", testIgnore: "year.spec.ts" },
+    ],
     use: {
         actionTimeout: 20_000,
         screenshot: "only-on-failure",
