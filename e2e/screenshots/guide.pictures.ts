@@ -58,7 +58,7 @@ test("a meeting day of the demo group", async ({ phones, server }) => {
     await picture(page, "entry");
 
     await openSection(page, t("group.sections.reports"));
-    await page.getByRole("radio", { name: t("common.period.financialYear") }).click();
+    await page.getByRole("radio", { name: t("statements.period.financialYear") }).click();
     await picture(page, "reports");
 
     // Saved without a signal, so the sheet and the instalments stay in the outbox.
