@@ -1,4 +1,4 @@
-import { matchesSearch, membersInOrder } from "@shg/core";
+import { isSaver, matchesSearch, membersInOrder } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
@@ -36,7 +36,7 @@ function MemberDialog({ title, chosenId, onChoose, onDismiss, include, describe 
     const { t } = useTranslation();
     const [query, setQuery] = useState("");
     const everyone = useBooks(membersInOrder);
-    const offered = everyone.filter(include ?? ((member) => member.active && member.saves));
+    const offered = everyone.filter(include ?? isSaver);
     const found = offered.filter((member) => matchesSearch(member.name, query));
     return (
         <Dialog
