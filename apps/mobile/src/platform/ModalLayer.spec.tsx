@@ -18,10 +18,11 @@ it("is dismissed by Android's Back", () => {
     expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
-it("needs no Modal on iOS", () => {
+it("needs no Modal on iOS, where VoiceOver's escape dismisses it", () => {
     const replaced = jest.replaceProperty(Platform, "OS", "ios");
-    renderLayer();
-    expect(screen.getByText("Sure?")).toBeOnTheScreen();
+    const onDismiss = renderLayer();
+    fireEvent(screen.getByText("Sure?"), "accessibilityEscape");
+    expect(onDismiss).toHaveBeenCalledTimes(1);
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
     replaced.restore();
 });

@@ -41,3 +41,17 @@ it("shows a wheel under the field on iOS", () => {
     expect(onChange).toHaveBeenCalledWith("2026-03-09");
     replaced.restore();
 });
+
+it.each([
+    ["an empty field whose range has ended", { value: "", max: "2020-03-31" }, "2020-03-31"],
+    ["a date before the range", { value: "2026-01-01", min: "2026-03-05", max: "2026-03-31" }, "2026-03-05"],
+    ["a clock that is behind the books", { value: "2010-01-01", min: "2026-03-05", max: "2010-01-01" }, "2026-03-05"],
+])("iOS's wheel and the field agree on %s", (_, props, expected) => {
+    const replaced = jest.replaceProperty(Platform, "OS", "ios");
+    const onChange = tapPicker({ mode: "date", ...props });
+    const { value, maximumDate } = screen.UNSAFE_getByType("DateTimePicker").props;
+    expect(onChange.mock.calls).toEqual([[expected]]);
+    expect(value).toEqual(new Date(`${expected}T12:00`));
+    expect(maximumDate >= value).toBe(true);
+    replaced.restore();
+});

@@ -18,20 +18,34 @@ function fromLocal(mode: MomentPickerProps["mode"], picked: Date): string {
         : `${twoDigits(picked.getHours())}:${twoDigits(picked.getMinutes())}`;
 }
 
-export function MomentPicker({ mode, value, onChange, min, max, children }: MomentPickerProps) {
+/** Where the picker starts, and how far it goes. */
+function rangeOf({ mode, value, min, max }: MomentPickerProps) {
+    // A phone whose clock was reset has a today before the books began, and iOS's picker throws on such a range.
+    const last = min && max && max < min ? min : max;
+    let first = value || fromLocal(mode, new Date());
+    if (min && first < min) first = min;
+    if (last && first > last) first = last;
+    return {
+        value: toLocal(mode, first),
+        minimumDate: min ? toLocal(mode, min) : undefined,
+        maximumDate: last ? toLocal(mode, last) : undefined,
+    };
+}
+
+export function MomentPicker(props: MomentPickerProps) {
+    const { mode, value, onChange, children } = props;
     const [isShownInline, setShownInline] = useState(false);
     const picker = () => ({
         mode,
-        value: value ? toLocal(mode, value) : new Date(),
-        minimumDate: min ? toLocal(mode, min) : undefined,
-        maximumDate: max ? toLocal(mode, max) : undefined,
+        ...rangeOf(props),
         onValueChange: (_event: unknown, picked: Date) => onChange(fromLocal(mode, picked)),
     });
     const open = () => {
         Keyboard.dismiss();
         if (Platform.OS === "android") return DateTimePickerAndroid.open(picker());
         // The wheel reports only turns, so what it first shows has to be taken as chosen.
-        if (!value) onChange(fromLocal(mode, picker().value));
+        const shown = fromLocal(mode, picker().value);
+        if (shown !== value) onChange(shown);
         setShownInline(!isShownInline);
     };
     return (

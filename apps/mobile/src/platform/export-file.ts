@@ -9,6 +9,8 @@ import { fontFamily } from "../theme/fonts";
 
 /** In points. Only iOS reads the margins; Android takes them from the page's own style. */
 const A4 = { width: 595, height: 842, margins: { top: 40, bottom: 40, left: 34, right: 34 } };
+/** Android's web view would otherwise enlarge the page's text by the phone's font setting. */
+const TEXT_ZOOM_PERCENT = 100;
 /** expo-print has no timeout of its own, and a job that hung would block every later export. */
 const PRINT_TIMEOUT_MS = 60_000;
 
@@ -20,7 +22,7 @@ async function inlined(family: string, font: number) {
 function printed(html: string): Promise<{ uri: string }> {
     return new Promise((resolve, reject) => {
         const timer = setTimeout(() => reject(new Error("Printing timed out")), PRINT_TIMEOUT_MS);
-        printToFileAsync({ html, ...A4 })
+        printToFileAsync({ html, ...A4, textZoom: TEXT_ZOOM_PERCENT })
             .then(resolve, reject)
             .finally(() => clearTimeout(timer));
     });

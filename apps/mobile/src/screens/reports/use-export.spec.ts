@@ -50,7 +50,7 @@ it("prints an A4 page with its fonts inlined and shares it under the report's na
     await act(() => result.current.exportAs("pdf", report));
 
     const { html, ...page } = printToFileAsync.mock.lastCall[0];
-    expect(page).toMatchObject({ width: 595, height: 842 });
+    expect(page).toMatchObject({ width: 595, height: 842, textZoom: 100 });
     expect(html.match(/src: url\(data:font\/ttf;base64,Zm9udA==\)/g)).toHaveLength(2);
     expect(html).toContain("₹100.00");
     expect(shareAsync).toHaveBeenCalledTimes(2);
