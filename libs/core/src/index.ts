@@ -1,5 +1,6 @@
 export * from "./accounts/mode";
 export * from "./activities/profit";
+export { type Archive, type ArchivedEntries, type KeyField, type Totals, TOTALS_VERSION } from "./books/archive";
 export * from "./books/books";
 export * from "./books/entries";
 export * from "./books/heads";
@@ -7,6 +8,7 @@ export * from "./books/lookup";
 export * from "./books/position";
 export { OPENING_DAY } from "./books/timeline";
 export * from "./books/verify";
+export * from "./books/warm-up";
 export { type Actor, type CommandContext, derivedId } from "./commands/draft";
 export * from "./commands/judge";
 export * from "./commands/validate";

@@ -1,3 +1,4 @@
+import type { Totals } from "./archive";
 import type { Head } from "./heads";
 import type { Post } from "./postings";
 import { Timeline } from "./timeline";
@@ -10,6 +11,10 @@ const UNTOUCHED: ReadonlyTimeline = new Timeline();
 export class Balances {
     private readonly timelines = new Map<Head, Timeline>();
 
+    constructor(carried: Totals["timelines"] = []) {
+        for (const [head, days, nets] of carried) this.timelines.set(head, new Timeline([...days], [...nets]));
+    }
+
     readonly post: Post = (head, amount, date) => {
         if (amount === 0) return;
         let timeline = this.timelines.get(head);
@@ -21,5 +26,9 @@ export class Balances {
 
     of(head: Head): ReadonlyTimeline {
         return this.timelines.get(head) ?? UNTOUCHED;
+    }
+
+    all(): Totals["timelines"] {
+        return [...this.timelines].map(([head, timeline]) => [head, ...timeline.changes()]);
     }
 }

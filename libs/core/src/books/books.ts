@@ -2,6 +2,7 @@ import type {
     Activity,
     BankAccount,
     BookRecord,
+    EditableRecord,
     Entry,
     Group,
     Id,
@@ -15,11 +16,14 @@ import type {
     RecordOf,
 } from "@shg/types";
 import type { LoanReplay } from "../loans/replay";
+import { type Archive, EMPTY_ARCHIVE, type Totals, TOTALS_VERSION } from "./archive";
 import { Balances, type ReadonlyTimeline } from "./balances";
 import { isEntry } from "./entries";
-import { EntryIndex } from "./entry-index";
+import type { EntryIndex } from "./entry-index";
+import { EntryTable } from "./entry-table";
 import type { Head } from "./heads";
 import { type LoanEntry, LoanRegister } from "./loan-register";
+import { MemberMonths } from "./member-months";
 import { postRecord } from "./postings";
 import { countUpTo } from "./timeline";
 
@@ -34,7 +38,6 @@ export class Books {
     /** Rises with every change. */
     version = 0;
 
-    private readonly entryById = new Map<Id, Entry>();
     private readonly editables = {
         group: new Map<Id, Group>(),
         member: new Map<Id, Member>(),
@@ -42,35 +45,41 @@ export class Books {
         meeting: new Map<Id, Meeting>(),
         activity: new Map<Id, Activity>(),
     };
-    private readonly balances = new Balances();
-    private readonly loanRegister = new LoanRegister(this.balances);
-
-    private readonly allEntries = () => this.entryById.values();
-    private readonly byDay = new EntryIndex((entry) => entry.date, this.allEntries);
-    private readonly byBatch = new EntryIndex((entry) => entry.batchId, this.allEntries);
-    private readonly byMember = new EntryIndex(
-        (entry) => ("memberId" in entry ? entry.memberId : null),
-        this.allEntries
-    );
-    private readonly byActivity = new EntryIndex(
-        (entry) => ("activityId" in entry ? entry.activityId : null),
-        this.allEntries
-    );
-    private readonly indexes = [this.byDay, this.byBatch, this.byMember, this.byActivity];
-    private readonly byMonthOfMember = new Map<Id, EntryIndex>();
+    private readonly editableTables: ReadonlyMap<Id, EditableRecord>[] = Object.values(this.editables);
+    private readonly entryTable: EntryTable;
+    private readonly index: Record<"day" | "batch" | "member" | "activity", EntryIndex>;
+    private readonly memberMonths: MemberMonths;
+    private readonly balances: Balances;
+    private readonly loanRegister: LoanRegister;
 
     readonly members: ReadonlyMap<Id, Member> = this.editables.member;
     readonly bankAccounts: ReadonlyMap<Id, BankAccount> = this.editables.bankAccount;
     readonly meetings: ReadonlyMap<Id, Meeting> = this.editables.meeting;
     readonly activities: ReadonlyMap<Id, Activity> = this.editables.activity;
-    readonly entries: ReadonlyMap<Id, Entry> = this.entryById;
-    /** The latest version of each loan, by origin id: the id that its repayments carry. */
-    readonly loans: ReadonlyMap<Id, Loan> = this.loanRegister.loans;
 
-    private readonly tables: ReadonlyMap<Id, BookRecord>[] = [...Object.values(this.editables), this.entryById];
-
-    constructor(records: Iterable<BookRecord> = []) {
+    /** The records go on top of the archive's. */
+    constructor(records: Iterable<BookRecord> = [], archive: Archive = EMPTY_ARCHIVE) {
+        const table = (this.entryTable = new EntryTable(archive.entries));
+        this.index = {
+            day: table.indexBy("date"),
+            batch: table.indexBy("batchId"),
+            member: table.indexBy("memberId"),
+            activity: table.indexBy("activityId"),
+        };
+        this.memberMonths = new MemberMonths(this.index.member);
+        this.balances = new Balances(archive.totals.timelines);
+        this.loanRegister = new LoanRegister(archive, table.indexBy("loanId"), this.balances);
+        for (const record of archive.editables) this.tableOf(record).set(record.id, record);
         for (const record of records) this.put(record);
+    }
+
+    get entries(): Readonly<Pick<EntryTable, "get" | "values" | "size">> {
+        return this.entryTable;
+    }
+
+    /** The latest version of each loan, by origin id: the id that its repayments carry. */
+    get loans(): ReadonlyMap<Id, Loan> {
+        return this.loanRegister.loans;
     }
 
     get hasGroup(): boolean {
@@ -84,15 +93,16 @@ export class Books {
     }
 
     get size(): number {
-        return this.tables.reduce((size, table) => size + table.size, 0);
+        return this.editableTables.reduce((size, table) => size + table.size, this.entries.size);
     }
 
     *records(): IterableIterator<BookRecord> {
-        for (const table of this.tables) yield* table.values();
+        for (const table of this.editableTables) yield* table.values();
+        yield* this.entries.values();
     }
 
     record(id: Id): BookRecord | undefined {
-        return this.tables.find((table) => table.has(id))?.get(id);
+        return this.editableTables.find((table) => table.has(id))?.get(id) ?? this.entries.get(id);
     }
 
     find<Kind extends RecordKind>(kind: Kind, id: Id): RecordOf<Kind> | undefined {
@@ -106,12 +116,12 @@ export class Books {
     }
 
     entriesOn(date: IsoDate): readonly Entry[] {
-        return this.byDay.get(date);
+        return this.index.day.get(date);
     }
 
     /** The days that have entries, both ends included, oldest first. */
     daysWithEntries(from: IsoDate, to: IsoDate): IsoDate[] {
-        const days = this.byDay.sortedKeys();
+        const days = this.index.day.sortedKeys();
         const first = countUpTo(days, from);
         return days.slice(days[first - 1] === from ? first - 1 : first, countUpTo(days, to));
     }
@@ -124,29 +134,26 @@ export class Books {
     }
 
     entriesOfBatch(batchId: Id): readonly Entry[] {
-        return this.byBatch.get(batchId);
+        return this.index.batch.get(batchId);
     }
 
     /** Those that name her. A repayment names its loan instead, unless it is a set-off. */
     entriesOfMember(memberId: Id): readonly Entry[] {
-        return this.byMember.get(memberId);
+        return this.index.member.get(memberId);
     }
 
     /** Her contributions and waivers that cover the month. */
     entriesCovering(memberId: Id, month: IsoMonth): readonly Entry[] {
-        let index = this.byMonthOfMember.get(memberId);
-        if (!index) {
-            index = new EntryIndex(
-                (entry) => ("month" in entry ? entry.month : null),
-                () => this.entriesOfMember(memberId)
-            );
-            this.byMonthOfMember.set(memberId, index);
-        }
-        return index.get(month);
+        return this.memberMonths.of(memberId).byMonth.get(month);
+    }
+
+    /** The same object for as long as her contributions and waivers stay as they are. */
+    savingsStampOf(memberId: Id): object {
+        return this.memberMonths.of(memberId).stamp;
     }
 
     entriesOfActivity(activityId: Id): readonly Entry[] {
-        return this.byActivity.get(activityId);
+        return this.index.activity.get(activityId);
     }
 
     entriesOfLoan(originId: Id): readonly LoanEntry[] {
@@ -156,6 +163,11 @@ export class Books {
     /** Undefined for a voided loan. */
     replayOf(originId: Id): LoanReplay | undefined {
         return this.loanRegister.replayOf(originId);
+    }
+
+    /** The day on which a standing loan was paid or written off in full. */
+    loanClosedOn(originId: Id): IsoDate | undefined {
+        return this.loanRegister.closedOn(originId);
     }
 
     timeline(head: Head): ReadonlyTimeline {
@@ -168,12 +180,23 @@ export class Books {
         return date === undefined ? this.timeline(head).total : this.timeline(head).atEndOf(date);
     }
 
+    /** To be stored with `records()`, as an archive. */
+    totals(): Totals {
+        const closedLoans = this.loanRegister.closedLoans();
+        this.loanRegister.catchUp();
+        return { version: TOTALS_VERSION, timelines: this.balances.all(), closedLoans };
+    }
+
     /** Adds the record or replaces the one with its id, and gives the one replaced. */
     put(record: BookRecord): BookRecord | undefined {
-        const table = this.tableOf(record);
-        const earlier = table.get(record.id);
+        let earlier: BookRecord | undefined;
+        if (isEntry(record)) {
+            this.entryTable.put(record, (earlier = this.entries.get(record.id)));
+        } else {
+            earlier = this.tableOf(record).get(record.id);
+            this.tableOf(record).set(record.id, record);
+        }
         if (earlier) this.track(earlier, "delete");
-        table.set(record.id, record);
         this.track(record, "add");
         return earlier;
     }
@@ -183,18 +206,20 @@ export class Books {
         const steps = records.map((record) => ({ record, earlier: this.put(record) }));
         return () => {
             for (const { record, earlier } of steps.splice(0).reverse()) {
-                if (earlier) {
-                    this.put(earlier);
-                } else {
-                    this.tableOf(record).delete(record.id);
-                    this.track(record, "delete");
-                }
+                if (earlier) this.put(earlier);
+                else this.takeOut(record);
             }
         };
     }
 
-    private tableOf(record: BookRecord): Map<Id, BookRecord> {
-        return isEntry(record) ? this.entryById : this.editables[record.kind];
+    private takeOut(record: BookRecord): void {
+        if (isEntry(record)) this.entryTable.delete(record);
+        else this.tableOf(record).delete(record.id);
+        this.track(record, "delete");
+    }
+
+    private tableOf(record: EditableRecord): Map<Id, EditableRecord> {
+        return this.editables[record.kind];
     }
 
     private track(record: BookRecord, change: "add" | "delete"): void {
@@ -202,7 +227,6 @@ export class Books {
         postRecord(record, change === "add" ? this.balances.post : this.balances.unpost);
         if (!isEntry(record)) return;
         this.loanRegister[change](record);
-        for (const index of this.indexes) index[change](record);
-        if ("month" in record) this.byMonthOfMember.get(record.memberId)?.[change](record);
+        if ("month" in record) this.memberMonths.track(record, change);
     }
 }

@@ -1,18 +1,25 @@
 import type { Entry } from "@shg/types";
+import type { KeyField } from "./archive";
 
 const NONE: readonly never[] = [];
 
-/** Entries by some key. Built on first use and kept up from then on, so opening the books pays only for totals. */
+/** Entries that are fetched a key at a time. */
+interface Reserve {
+    keys(): Iterable<string>;
+    get(key: string): readonly Entry[];
+}
+
+/** Entries by one of their fields. Built on first use and kept up from then on. */
 export class EntryIndex {
     private buckets: Map<string, Entry[]> | undefined;
     private orderedKeys: string[] | undefined;
-    private readonly keyOf: (entry: Entry) => string | null | undefined;
-    private readonly source: () => Iterable<Entry>;
+    private readonly fetchedKeys = new Set<string>();
 
-    constructor(keyOf: (entry: Entry) => string | null | undefined, source: () => Iterable<Entry>) {
-        this.keyOf = keyOf;
-        this.source = source;
-    }
+    constructor(
+        private readonly field: KeyField,
+        private readonly source: () => Iterable<Entry>,
+        private readonly reserve?: Reserve
+    ) {}
 
     private built(): Map<string, Entry[]> {
         if (!this.buckets) {
@@ -22,13 +29,24 @@ export class EntryIndex {
         return this.buckets;
     }
 
+    private keyOf(entry: Partial<Record<KeyField, string | null>>): string | null | undefined {
+        return entry[this.field];
+    }
+
     get(key: string): readonly Entry[] {
-        return this.built().get(key) ?? NONE;
+        const buckets = this.built();
+        if (this.reserve && !this.fetchedKeys.has(key)) {
+            const fetched = this.reserve.get(key);
+            if (fetched.length > 0) {
+                this.fetchedKeys.add(key);
+                buckets.set(key, fetched.concat(buckets.get(key) ?? NONE));
+            }
+        }
+        return buckets.get(key) ?? NONE;
     }
 
     sortedKeys(): readonly string[] {
-        const buckets = this.built();
-        return (this.orderedKeys ??= [...buckets.keys()].sort());
+        return (this.orderedKeys ??= [...new Set([...(this.reserve?.keys() ?? NONE), ...this.built().keys()])].sort());
     }
 
     add(entry: Entry): void {
@@ -46,8 +64,9 @@ export class EntryIndex {
     delete(entry: Entry): void {
         const key = this.buckets && this.keyOf(entry);
         const bucket = key ? this.buckets?.get(key) : undefined;
-        if (!key || !bucket) return;
-        bucket.splice(bucket.lastIndexOf(entry), 1);
+        const position = bucket?.lastIndexOf(entry) ?? -1;
+        if (!key || !bucket || position < 0) return;
+        bucket.splice(position, 1);
         if (bucket.length > 0) return;
         this.buckets?.delete(key);
         this.orderedKeys = undefined;

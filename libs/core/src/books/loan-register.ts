@@ -1,73 +1,95 @@
-import type { Entry, Id, InterestAdjustment, Loan, Repayment } from "@shg/types";
+import type { Entry, Id, InterestAdjustment, IsoDate, Loan, Repayment } from "@shg/types";
 import { type LoanReplay, replayLoan } from "../loans/replay";
+import type { Archive, Totals } from "./archive";
 import type { Balances } from "./balances";
 import { isStanding, originOf } from "./entries";
+import type { EntryIndex } from "./entry-index";
 import { type Post, postSplit } from "./postings";
 
 export type LoanEntry = Repayment | InterestAdjustment;
 
-function postReplay({ loan, splits }: LoanReplay, post: Post): void {
-    for (const [repayment, split] of splits) postSplit(loan, repayment, split, post);
+const isLoanEntry = (entry: Entry): entry is LoanEntry => "loanId" in entry;
+const isLatestLoan = (entry: Entry): entry is Loan => entry.kind === "loan" && !entry.replacedBy;
+
+function postReplay(replay: LoanReplay | undefined, post: Post): void {
+    if (replay) for (const [repayment, split] of replay.splits) postSplit(replay.loan, repayment, split, post);
+}
+
+function replayIfStanding(loan: Loan | undefined, entries: readonly Entry[]): LoanReplay | undefined {
+    return loan && isStanding(loan) ? replayLoan(loan, entries.filter(isLoanEntry)) : undefined;
 }
 
 /** Keeps each loan's replay, and its interest and principal in the balances, in step with its entries. */
 export class LoanRegister {
     /** The latest version of each loan, voided or not, by origin id. */
     readonly loans = new Map<Id, Loan>();
-    private readonly entries = new Map<Id, LoanEntry[]>();
-    private readonly replays = new Map<Id, LoanReplay>();
+    private readonly archivedLoans: ReadonlyMap<Id, Loan>;
+    private readonly replays = new Map<Id, LoanReplay | undefined>();
     private readonly stale = new Set<Id>();
-    private readonly balances: Balances;
 
-    constructor(balances: Balances) {
-        this.balances = balances;
+    constructor(
+        private readonly archive: Archive,
+        private readonly byLoan: EntryIndex,
+        private readonly balances: Balances
+    ) {
+        for (const loan of archive.entries.where("kind", "loan").filter(isLatestLoan))
+            this.loans.set(originOf(loan), loan);
+        this.archivedLoans = new Map(this.loans);
     }
 
     add(entry: Entry): void {
-        if (entry.kind === "loan" && !entry.replacedBy) {
-            this.loans.set(originOf(entry), entry);
-            this.stale.add(originOf(entry));
-        } else if (entry.kind === "repayment" || entry.kind === "interestAdjustment") {
-            const siblings = this.entries.get(entry.loanId);
-            if (siblings) siblings.push(entry);
-            else this.entries.set(entry.loanId, [entry]);
-            this.stale.add(entry.loanId);
-        }
+        if (isLatestLoan(entry)) this.loans.set(originOf(entry), entry);
+        this.markStale(entry);
     }
 
     delete(entry: Entry): void {
-        if (entry.kind === "loan" && this.loans.get(originOf(entry)) === entry) {
-            this.loans.delete(originOf(entry));
-            this.stale.add(originOf(entry));
-        } else if (entry.kind === "repayment" || entry.kind === "interestAdjustment") {
-            const siblings = this.entries.get(entry.loanId);
-            siblings?.splice(siblings.lastIndexOf(entry), 1);
-            this.stale.add(entry.loanId);
-        }
+        if (entry.kind === "loan" && this.loans.get(originOf(entry)) === entry) this.loans.delete(originOf(entry));
+        this.markStale(entry);
     }
 
     entriesOf(originId: Id): readonly LoanEntry[] {
-        return this.entries.get(originId) ?? [];
+        return this.byLoan.get(originId).filter(isLoanEntry);
     }
 
     replayOf(originId: Id): LoanReplay | undefined {
         this.catchUp();
-        return this.replays.get(originId);
+        return this.postedReplayOf(originId);
+    }
+
+    /** Known without a replay for an archived loan that has not changed. */
+    closedOn(originId: Id): IsoDate | undefined {
+        this.catchUp();
+        if (this.replays.has(originId)) return this.replays.get(originId)?.closedOn;
+        return this.archive.totals.closedLoans[originId];
+    }
+
+    closedLoans(): Totals["closedLoans"] {
+        return Object.fromEntries([...this.loans.keys()].map((originId) => [originId, this.closedOn(originId)]));
     }
 
     /** Replays wait until they are asked for, so that a loan loaded with sixty repayments is replayed once. */
     catchUp(): void {
         if (this.stale.size === 0) return;
         for (const originId of this.stale) {
-            const earlier = this.replays.get(originId);
-            if (earlier) postReplay(earlier, this.balances.unpost);
-            this.replays.delete(originId);
-            const loan = this.loans.get(originId);
-            if (!loan || !isStanding(loan)) continue;
-            const replay = replayLoan(loan, this.entriesOf(originId));
-            this.replays.set(originId, replay);
+            postReplay(this.postedReplayOf(originId), this.balances.unpost);
+            const replay = replayIfStanding(this.loans.get(originId), this.byLoan.get(originId));
+            if (replay || this.archivedLoans.has(originId)) this.replays.set(originId, replay);
+            else this.replays.delete(originId);
             postReplay(replay, this.balances.post);
         }
         this.stale.clear();
+    }
+
+    private markStale(entry: Entry): void {
+        if (entry.kind === "loan") this.stale.add(originOf(entry));
+        else if (isLoanEntry(entry)) this.stale.add(entry.loanId);
+    }
+
+    /** The replay that the balances hold. Until a loan changes, that is the one behind the archive's totals. */
+    private postedReplayOf(originId: Id): LoanReplay | undefined {
+        const archived = this.replays.has(originId) ? undefined : this.archivedLoans.get(originId);
+        if (archived)
+            this.replays.set(originId, replayIfStanding(archived, this.archive.entries.where("loanId", originId)));
+        return this.replays.get(originId);
     }
 }

@@ -18,9 +18,19 @@ export function countUpTo(days: readonly IsoDate[], date: IsoDate): number {
 
 /** One balance through time. Questions are answered backwards from the total, so recent days cost the least. */
 export class Timeline {
-    total: Paise = 0;
-    private readonly days: IsoDate[] = [];
-    private readonly nets: Paise[] = [];
+    total: Paise;
+
+    constructor(
+        private readonly days: IsoDate[] = [],
+        private readonly nets: Paise[] = []
+    ) {
+        this.total = this.sumOfNets(0, nets.length);
+    }
+
+    /** The days in order, and by how much the balance moved on each. */
+    changes(): [days: IsoDate[], nets: Paise[]] {
+        return [[...this.days], [...this.nets]];
+    }
 
     add(date: IsoDate, amount: Paise): void {
         this.total += amount;

@@ -1,4 +1,4 @@
-import type { InterestAdjustment, Loan, Paise, Repayment } from "@shg/types";
+import type { InterestAdjustment, IsoDate, Loan, Paise, Repayment } from "@shg/types";
 import { byCreation, compareText, isStanding } from "../books/entries";
 import { LoanAccount } from "./account";
 
@@ -12,6 +12,8 @@ export interface LoanReplay {
     account: LoanAccount;
     /** The standing repayments, in the order in which they count. */
     splits: Map<Repayment, Split>;
+    /** The day of the repayment that left nothing outstanding. */
+    closedOn?: IsoDate;
     /** The first repayment that is more than the loan needs. The replay stops there. */
     overpaidBy?: Repayment;
 }
@@ -40,11 +42,12 @@ export function replayLoan(loan: Loan, entries: readonly (Repayment | InterestAd
         }
     }
     const account = new LoanAccount(loan, adjustments);
-    const splits = new Map<Repayment, Split>();
+    const replay: LoanReplay = { loan, account, splits: new Map(), closedOn: undefined };
     for (const repayment of repayments.sort(inRepaymentOrder)) {
-        if (account.isOverpaidBy(repayment)) return { loan, account, splits, overpaidBy: repayment };
+        if (account.isOverpaidBy(repayment)) return { ...replay, overpaidBy: repayment };
         const principal = account.take(repayment);
-        splits.set(repayment, { interest: repayment.amount - principal, principal });
+        replay.splits.set(repayment, { interest: repayment.amount - principal, principal });
+        if (account.outstanding === 0) replay.closedOn = repayment.date;
     }
-    return { loan, account, splits };
+    return replay;
 }

@@ -66,7 +66,8 @@ export function closingAmountOf(books: Books, loan: Loan, date: IsoDate): Paise 
 
 /** Principal only. Cheaper than `standingOf`. */
 export function outstandingOf(books: Books, loan: Loan): Paise {
-    return isStanding(loan) ? (books.replayOf(originOf(loan))?.account.outstanding ?? 0) : 0;
+    if (!isStanding(loan) || books.loanClosedOn(originOf(loan))) return 0;
+    return books.replayOf(originOf(loan))?.account.outstanding ?? 0;
 }
 
 /** Zeros for a voided repayment. */

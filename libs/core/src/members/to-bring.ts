@@ -1,11 +1,11 @@
 import type { IsoDate, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { monthOf, monthsFromTo } from "../dates/months";
+import { monthOf } from "../dates/months";
 import { loanFiguresOf, openLoansOf, outstandingOf } from "../loans/standing";
 import { nextMeetingDayOf, nextMeetingOf } from "../meetings/calendar";
 import { sumOf } from "../money/sum";
-import { arrearsBefore, duesOf, paidFor } from "../savings/dues";
-import { suggestedPenalty } from "../savings/penalties";
+import { arrearsBefore, remainingFor } from "../savings/dues";
+import { openPenaltiesOf } from "../savings/penalties";
 import { isSaver } from "./savers";
 
 export interface ToBring {
@@ -31,16 +31,13 @@ export function nextGatheringOf(books: Books, today: IsoDate): IsoDate {
 }
 
 export function toBringOf(books: Books, member: Member, today: IsoDate): ToBring {
-    const { group } = books;
     const date = nextGatheringOf(books, today);
     const month = monthOf(date);
     const loans = openLoansOf(books, member.id);
     const parts = {
-        saving: isSaver(member) ? Math.max(0, duesOf(group, member)(month) - paidFor(books, member.id, month)) : 0,
+        saving: isSaver(member) ? remainingFor(books, member, month) : 0,
         arrears: arrearsBefore(books, member, month),
-        penalties: sumOf(monthsFromTo(group.booksStartDate, today), (each) =>
-            suggestedPenalty(books, member, each, today)
-        ),
+        penalties: sumOf(openPenaltiesOf(books, member, monthOf(today), today), ({ amount }) => amount),
         instalments: sumOf(loans, (loan) => loanFiguresOf(books, loan, date).dueThisMonth),
     };
     return {

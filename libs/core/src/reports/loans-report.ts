@@ -6,7 +6,8 @@ import { sumOf } from "../money/sum";
 
 /** Undefined for a loan that was voided, not yet given, or closed before the period. */
 function figuresOf(books: Books, loan: Loan, { from, to }: Period): LoanReportFigures | undefined {
-    const replay = loan.date <= to ? books.replayOf(originOf(loan)) : undefined;
+    const wasRunning = loan.date <= to && (books.loanClosedOn(originOf(loan)) ?? from) >= from;
+    const replay = wasRunning ? books.replayOf(originOf(loan)) : undefined;
     if (!replay) return undefined;
     const lent = loan.date >= from && !loan.opening ? loan.amount : 0;
     const figures = { opening: loan.amount - lent, lent, principalRepaid: 0, writtenOff: 0, closing: 0, interest: 0 };

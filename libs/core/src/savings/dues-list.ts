@@ -21,7 +21,7 @@ function duesRowOf(books: Books, member: Member, today: IsoDate): DuesRow {
         instalments,
         total: arrears + thisMonth + instalments,
         penaltiesSuggested: sumOf(openPenaltiesOf(books, member, month, today), ({ amount }) => amount),
-        unpaidMonths,
+        unpaidMonths: [...unpaidMonths],
     };
 }
 

@@ -5,6 +5,7 @@ import { monthOf, monthsFromTo, shiftMonth } from "../dates/months";
 import { termsIn } from "../group/terms";
 import { hasEverSaved, isSaver } from "../members/savers";
 import { sumOf } from "../money/sum";
+import { keptPerMember } from "./kept-per-member";
 
 /** Opening arrears are the due of this month. */
 export const openingArrearsMonthOf = (group: Group): IsoMonth => shiftMonth(group.booksStartDate, -1);
@@ -62,7 +63,7 @@ export interface UnpaidMonth {
 }
 
 /** Oldest first. A member who has left owes none. */
-export function unpaidMonthsBefore(books: Books, member: Member, before: IsoMonth): UnpaidMonth[] {
+export const unpaidMonthsBefore = keptPerMember((books, member, before: IsoMonth): readonly UnpaidMonth[] => {
     if (!isSaver(member)) return [];
     const dueIn = duesOf(books.group, member);
     const months: UnpaidMonth[] = [];
@@ -71,7 +72,7 @@ export function unpaidMonthsBefore(books: Books, member: Member, before: IsoMont
         if (unpaid > 0) months.push({ month, unpaid });
     }
     return months;
-}
+});
 
 export function arrearsBefore(books: Books, member: Member, before: IsoMonth): Paise {
     return sumOf(unpaidMonthsBefore(books, member, before), ({ unpaid }) => unpaid);

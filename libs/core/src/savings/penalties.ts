@@ -1,10 +1,11 @@
 import type { IsoDate, IsoMonth, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { isStanding } from "../books/entries";
-import { monthOf, monthsFromTo } from "../dates/months";
+import { monthsFromTo } from "../dates/months";
 import { meetingDateIn, termsIn } from "../group/terms";
 import { isSaver, wasSaverOn } from "../members/savers";
 import { duesOf, firstDueMonthOf, paidFor } from "./dues";
+import { keptPerMember } from "./kept-per-member";
 
 export function isPenaltyWaived(books: Books, member: Pick<Member, "id">, month: IsoMonth): boolean {
     return books.entriesCovering(member.id, month).some((entry) => entry.kind === "penaltyWaiver" && isStanding(entry));
@@ -34,14 +35,14 @@ export interface OpenPenalty {
     amount: Paise;
 }
 
+const openPenaltiesOn = keptPerMember((books, member, today: IsoDate): readonly OpenPenalty[] => {
+    const suggestionIn = suggestionsFor(books, member, today);
+    return monthsFromTo(firstDueMonthOf(books.group, member), today)
+        .map((month) => ({ month, amount: suggestionIn(month) }))
+        .filter(({ amount }) => amount > 0);
+});
+
 /** Every suggestion up to and including the month that has been neither received nor waived, oldest first. */
 export function openPenaltiesOf(books: Books, member: Member, upTo: IsoMonth, today: IsoDate): OpenPenalty[] {
-    const open: OpenPenalty[] = [];
-    const suggestionIn = suggestionsFor(books, member, today);
-    const last = upTo < monthOf(today) ? upTo : monthOf(today);
-    for (const month of monthsFromTo(firstDueMonthOf(books.group, member), last)) {
-        const amount = suggestionIn(month);
-        if (amount > 0) open.push({ month, amount });
-    }
-    return open;
+    return openPenaltiesOn(books, member, today).filter(({ month }) => month <= upTo);
 }

@@ -1,24 +1,18 @@
 import type { BookRecord } from "@shg/types";
 
 /** One field of a table's records: each value in turn, or the distinct values and which one each record has. */
-interface Column {
+export interface Column {
     field: string;
     values: unknown[];
     picks?: number[];
 }
 
 /** Records with the same kind and fields. `first` supplies every field that has no column. */
-interface Table {
-    first: BookRecord;
+export interface Table<Row extends BookRecord = BookRecord> {
+    first: Row;
     size: number;
     columns: Column[];
 }
-
-/**
- * Entries repeat the same few members, dates and amounts. Stored by column they take a quarter of the space, parse
- * in a fraction of the time, and share their strings in memory.
- */
-export type PackedRecords = Table[];
 
 type Fields = Record<string, unknown>;
 
@@ -38,7 +32,11 @@ function fieldsOf(record: Fields): string[] {
     return Object.keys(record).filter((field) => record[field] !== undefined);
 }
 
-export function packRecords(records: Iterable<BookRecord>): PackedRecords {
+/**
+ * Entries repeat the same few members, dates and amounts. Stored by column they take a quarter of the space, parse
+ * in a fraction of the time, and share their strings in memory.
+ */
+export function packRecords(records: Iterable<BookRecord>): Table[] {
     const shapes = new Map<string, [BookRecord, ...BookRecord[]]>();
     for (const record of records) {
         const shape = `${record.kind} ${fieldsOf(record).join()}`;
@@ -55,20 +53,13 @@ export function packRecords(records: Iterable<BookRecord>): PackedRecords {
     }));
 }
 
-function fillColumn(records: readonly Fields[], { field, values, picks }: Column): void {
-    for (let row = 0; row < records.length; row++) {
-        const record = records[row];
-        if (record) record[field] = values[picks?.[row] ?? row];
-    }
+export function unpackRow<Row extends BookRecord>({ first, columns }: Table<Row>, row: number): Row {
+    const record = { ...first };
+    const fields: Fields = record;
+    for (const { field, values, picks } of columns) fields[field] = values[picks?.[row] ?? row];
+    return record;
 }
 
-export function unpackRecords(tables: PackedRecords): BookRecord[] {
-    let all: BookRecord[] = [];
-    for (const { first, size, columns } of tables) {
-        const records: BookRecord[] = [];
-        for (let row = 0; row < size; row++) records.push({ ...first });
-        for (const column of columns) fillColumn(records, column);
-        all = all.concat(records);
-    }
-    return all;
+export function unpackRecords<Row extends BookRecord>(tables: readonly Table<Row>[]): Row[] {
+    return tables.flatMap((table) => Array.from({ length: table.size }, (_, row) => unpackRow(table, row)));
 }

@@ -2,10 +2,10 @@ import { Books, type CommandContext } from "@shg/core";
 import type { BookRecord, Id } from "@shg/types";
 import { Overlay } from "../outbox/overlay";
 import { isAcknowledged, type QueuedItem } from "../outbox/queued-item";
-import type { Segment } from "./segment";
+import { recordsIn, type Segment } from "./segment";
 
 function recordsOf(segments: readonly Segment[]): BookRecord[] {
-    return ([] as BookRecord[]).concat(...segments.map((segment) => segment.records));
+    return segments.flatMap(recordsIn);
 }
 
 /** The open group's books in memory: what the server has confirmed, and her queue on top. */
@@ -24,7 +24,7 @@ export class OpenGroup {
     ) {
         const wholeCount = stored.map((segment) => segment.whole).lastIndexOf(true) + 1;
         const [first, ...later] = stored.slice(0, wholeCount);
-        const books = new Books(first?.records);
+        const books = new Books(first?.records, first?.archive);
         for (const record of recordsOf(later)) books.put(record);
         this.overlay = new Overlay(books, contextAt);
         this.held = stored[wholeCount - 1];

@@ -1,9 +1,12 @@
+import { sumOf } from "@shg/core";
 import type { BookStorage } from "../ports";
 import { succeeds } from "../storage/attempts";
 import { removeTexts } from "../storage/remove-texts";
-import { decodeSegment, encodeSegment, isSome, joinSegments, type Segment } from "./segment";
+import { decodeSegment, encodeSegment, isSome, isWholeBooks, joinSegments, type Segment, sizeOf } from "./segment";
 
 const MOST_SEGMENTS = 16;
+/** Records after the first segment are posted one by one at every start. Its totals spare the rest. */
+const MOST_LATER_RECORDS = 500;
 
 interface Listed {
     name: string;
@@ -23,6 +26,8 @@ export class SegmentLog {
     private stored: Segment[] = [];
     private unstored: Segment[] = [];
     private hasLeftovers = false;
+    /** Whether the first segment is stored with totals that can be used. */
+    private hasTotals = false;
 
     constructor(
         private readonly storage: BookStorage,
@@ -49,6 +54,7 @@ export class SegmentLog {
         this.generation = chainGeneration;
         this.stored = [...chain];
         this.hasLeftovers = listed.length > chain.length;
+        this.hasTotals = chain[0]?.archive !== undefined;
         return chain;
     }
 
@@ -69,7 +75,7 @@ export class SegmentLog {
             if (!(await this.write(segment))) return false;
             this.unstored = [];
             this.stored.push(segment);
-            if (segment.whole && this.stored.length > MOST_SEGMENTS) await this.joinNewest();
+            if (segment.whole) await this.joinFrom(this.firstToJoin());
         }
         if (this.hasLeftovers) {
             const kept = new Set(this.stored.map((segment) => this.nameOf(segment)));
@@ -79,17 +85,19 @@ export class SegmentLog {
         return true;
     }
 
-    /** A segment is rewritten only once the later ones together outweigh it, so the big first one seldom is. */
-    private async joinNewest(): Promise<void> {
-        let start = this.stored.length - 2;
-        let later = 0;
-        for (let index = this.stored.length - 1; index >= 0; index--) {
-            const size = (this.stored[index]?.records.length ?? 0) + 1;
-            if (size <= later) start = Math.min(start, index);
-            later += size;
-        }
+    /** A later segment is rewritten only once those after it together outweigh it. */
+    private firstToJoin(): number {
+        const sizes = this.stored.map(sizeOf);
+        const sizeAfter = (index: number) => sumOf(sizes.slice(index + 1), (size) => size);
+        if (!this.hasTotals || sizeAfter(0) > MOST_LATER_RECORDS) return 0;
+        if (sizes.length <= MOST_SEGMENTS) return sizes.length;
+        const outweighed = sizes.findIndex((size, index) => index > 0 && size <= sizeAfter(index));
+        return outweighed < 0 ? sizes.length - 2 : outweighed;
+    }
+
+    private async joinFrom(start: number): Promise<void> {
         const newest = this.stored.slice(start);
-        if (!isSome(newest)) return;
+        if (!isSome(newest) || newest.length === 1) return;
         const joined = joinSegments(newest);
         this.hasLeftovers = true;
         if (await this.write(joined)) this.stored = [...this.stored.slice(0, start), joined];
@@ -103,6 +111,7 @@ export class SegmentLog {
                 this.hasLeftovers = newest !== undefined;
             }
             await this.storage.write(this.nameOf(segment), encodeSegment(segment));
+            if (segment.since === 0) this.hasTotals = isWholeBooks(segment);
         });
     }
 

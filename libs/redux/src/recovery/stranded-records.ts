@@ -1,6 +1,6 @@
 import { Books, recordsMissingFrom } from "@shg/core";
 import type { BookRecord } from "@shg/types";
-import { type PackedRecords, packRecords, unpackRecords } from "../books/columns";
+import { packRecords, type Table, unpackRecords } from "../books/columns";
 import type { Device } from "../device";
 import type { Stranded } from "../state/sync-slice";
 import { succeeds } from "../storage/attempts";
@@ -8,7 +8,7 @@ import { removeTexts } from "../storage/remove-texts";
 
 interface StoredStranded {
     gone: boolean;
-    tables: PackedRecords;
+    tables: Table[];
 }
 
 function decode(text: string | null): Stranded | undefined {

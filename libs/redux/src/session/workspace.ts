@@ -4,6 +4,7 @@ import type { BookRecord, Id, User } from "@shg/types";
 import { GroupCopy } from "../books/group-copy";
 import type { OpenGroup } from "../books/open-group";
 import { removeCopies } from "../books/remove-copies";
+import { warmingTask } from "../books/warm-up";
 import type { Device } from "../device";
 import { Queue } from "../outbox/queue";
 import { QueueStorage } from "../outbox/queue-storage";
@@ -45,6 +46,7 @@ export class Workspace {
     remembered: RememberedValues | undefined;
     isClosed = false;
     private readonly publisher = new Publisher(this);
+    private readonly warmer: Repeater;
     private openings = 0;
 
     constructor(
@@ -60,6 +62,10 @@ export class Workspace {
         this.directory = new Directory(device, this.owner, () => this.publish());
         this.sender = new Repeater(ports.clock, sendingTask(this));
         this.puller = new Repeater(ports.clock, pollingTask(this));
+        this.warmer = new Repeater(
+            ports.clock,
+            warmingTask(ports.clock, () => this.open?.books)
+        );
     }
 
     get open(): OpenGroup | undefined {
@@ -78,6 +84,7 @@ export class Workspace {
         this.link.token = undefined;
         this.sender.stop();
         this.puller.stop();
+        this.warmer.stop();
         this.putAway();
     }
 
@@ -138,6 +145,7 @@ export class Workspace {
     publish(): void {
         if (this.isClosed) return;
         this.publisher.publish();
+        this.warmer.nudge();
         if (this.queue.isAhead || nextToSend(this)) this.sender.nudge();
     }
 

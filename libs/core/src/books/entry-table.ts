@@ -1,0 +1,50 @@
+import type { Entry, Id } from "@shg/types";
+import type { ArchivedEntries, KeyField } from "./archive";
+import { EntryIndex } from "./entry-index";
+
+/** Entries by id: the archive's, and over them those that have been put since. */
+export class EntryTable {
+    size: number;
+    private readonly later = new Map<Id, Entry>();
+    private readonly indexes: EntryIndex[] = [];
+
+    constructor(private readonly archived: ArchivedEntries) {
+        this.size = archived.size;
+    }
+
+    get(id: Id): Entry | undefined {
+        return this.later.get(id) ?? this.archived.where("id", id)[0];
+    }
+
+    *values(): IterableIterator<Entry> {
+        for (const entry of this.archived.all()) if (!this.later.has(entry.id)) yield entry;
+        yield* this.later.values();
+    }
+
+    /** The table keeps the index up from then on. */
+    indexBy(field: KeyField): EntryIndex {
+        const index = new EntryIndex(field, () => this.later.values(), {
+            keys: () => this.archived.valuesOf(field),
+            get: (key) => this.archived.where(field, key).filter(({ id }) => !this.later.has(id)),
+        });
+        this.indexes.push(index);
+        return index;
+    }
+
+    /** `earlier` is the entry that it replaces. */
+    put(entry: Entry, earlier: Entry | undefined): void {
+        if (!earlier) this.size++;
+        this.later.set(entry.id, entry);
+        for (const index of this.indexes) {
+            if (earlier) index.delete(earlier);
+            index.add(entry);
+        }
+    }
+
+    /** Only for one that replaced nothing. */
+    delete(entry: Entry): void {
+        this.size--;
+        this.later.delete(entry.id);
+        for (const index of this.indexes) index.delete(entry);
+    }
+}

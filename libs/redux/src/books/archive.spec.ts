@@ -1,0 +1,94 @@
+import { createHash } from "node:crypto";
+import {
+    Books,
+    changesOf,
+    duesListOf,
+    historyOf,
+    judge,
+    loanListOf,
+    memberListOf,
+    passbookOf,
+    periodContaining,
+    reportOf,
+    summaryOf,
+    TOTALS_VERSION,
+    warmUpSteps,
+} from "@shg/core";
+import { randomBooks, randomCommand, seededRandom } from "@shg/core/testing";
+import { type BookRecord, reportTypes } from "@shg/types";
+import { describe, expect, it } from "vitest";
+import { decodeSegment, encodeSegment, recordsIn } from "./segment";
+
+const seeds = Array.from({ length: 20 }, (_, seed) => seed);
+const idsOf = (records: Iterable<BookRecord>) => [...records].map(({ id }) => id).sort();
+const asJson = (value: unknown) => JSON.parse(JSON.stringify(value));
+
+function textOf(books: Books): string {
+    const records = [...books.records()];
+    return encodeSegment({ since: 0, revision: 1, mark: "", role: "officer", whole: true, records });
+}
+
+/** Each asks the books another way, so whichever comes first meets them still packed. */
+const questions: ((books: Books, today: string) => unknown)[] = [
+    summaryOf,
+    duesListOf,
+    memberListOf,
+    (books) => [books.size, idsOf(books.records())],
+    (books) => changesOf(books).map(({ key }) => key),
+    (books) => historyOf(books).days.map(({ rows }) => rows.map((row) => [row.balance, idsOf(row.entries)])),
+    (books) => idsOf(books.members.values()).map((id) => passbookOf(books, id)),
+    (books) => idsOf(books.activities.values()).map((id) => idsOf(books.entriesOfActivity(id))),
+    (books, today) => [loanListOf(books, "issued", today), loanListOf(books, "received", today)],
+    (books, today) => reportTypes.map((type) => reportOf(books, type, periodContaining("month", today))),
+];
+
+describe("books opened from stored totals", () => {
+    it.each(seeds)("judge and answer as books built from every record do (seed %i)", (seed) => {
+        const { books: built, context, today } = randomBooks(seed, 100);
+        const { archive } = decodeSegment(textOf(built))!;
+        const opened = new Books([], archive);
+        const warmUp = warmUpSteps(opened, today);
+        const random = seededRandom(seed + 1000);
+        expect(archive?.entries.size).toBe(built.entries.size);
+
+        for (let step = 0; step < 40; step++) {
+            const command = randomCommand(built, random, today);
+            const [verdict, expected] = [judge(opened, command, context), judge(built, command, context)];
+            expect(verdict.ok && idsOf(verdict.records), command.name).toEqual(expected.ok && idsOf(expected.records));
+            if (verdict.ok && expected.ok) {
+                opened.apply(verdict.records);
+                built.apply(expected.records);
+            }
+            if (seed % 2 === 0) warmUp.next();
+            if (step % 4 < 3) continue;
+            const ask = questions[(seed + (step >> 2)) % questions.length]!;
+            expect(asJson(ask(opened, today))).toEqual(asJson(ask(new Books(built.records()), today)));
+        }
+    });
+
+    it.each([
+        ["has none", undefined],
+        ["has those of other rules", { version: TOTALS_VERSION + 1, timelines: [], closedLoans: {} }],
+    ])("are built from the records where the copy %s", (_, totals) => {
+        const { books, today } = randomBooks(1);
+        const segment = decodeSegment(JSON.stringify({ ...JSON.parse(textOf(books)), totals }))!;
+        expect(idsOf(recordsIn(segment))).toEqual(idsOf(books.records()));
+        expect(summaryOf(new Books(segment.records, segment.archive), today)).toEqual(summaryOf(books, today));
+    });
+
+    it("need TOTALS_VERSION raised whenever these sums change", () => {
+        const sums = seeds.map((seed) =>
+            new Books(randomBooks(seed).books.records())
+                .totals()
+                .timelines.map(([, days, nets]) => days.map((day, index) => `${day} ${nets[index]}`).join())
+                .sort()
+        );
+        const digest = createHash("sha256").update(JSON.stringify(sums)).digest("hex").slice(0, 12);
+        expect({ TOTALS_VERSION, digest }).toMatchInlineSnapshot(`
+          {
+            "TOTALS_VERSION": 1,
+            "digest": "2227f7b5105a",
+          }
+        `);
+    });
+});

@@ -1,0 +1,27 @@
+import { type Books, todayInIndia, warmUpSteps } from "@shg/core";
+import type { Clock } from "../ports";
+
+/** Lets the first screen be drawn first. */
+const WARM_UP_DELAY_MS = 200;
+/** Half a frame at a time, so that a tap is never kept waiting. */
+const SLICE_MS = 8;
+
+/** Builds the open books' indexes in the background. It rests once they are built, until other books are open. */
+export function warmingTask(clock: Clock, openBooks: () => Books | undefined): () => Promise<number | null> {
+    let warming: { books: Books; steps: Iterator<unknown> } | undefined;
+    return async () => {
+        const books = openBooks();
+        if (!books?.hasGroup) {
+            warming = undefined;
+            return null;
+        }
+        if (books !== warming?.books) {
+            warming = { books, steps: warmUpSteps(books, todayInIndia(clock.now())) };
+            return WARM_UP_DELAY_MS;
+        }
+        for (const start = clock.now(); Math.abs(clock.now() - start) < SLICE_MS;) {
+            if (warming.steps.next().done) return null;
+        }
+        return SLICE_MS;
+    };
+}
