@@ -6,6 +6,7 @@ export * from "./books/entries";
 export * from "./books/heads";
 export * from "./books/lookup";
 export * from "./books/position";
+export * from "./books/sorted";
 export { OPENING_DAY } from "./books/timeline";
 export * from "./books/verify";
 export * from "./books/warm-up";

@@ -25,7 +25,7 @@ import type { Head } from "./heads";
 import { type LoanEntry, LoanRegister } from "./loan-register";
 import { MemberMonths } from "./member-months";
 import { postRecord } from "./postings";
-import { countUpTo } from "./timeline";
+import { countUpTo } from "./sorted";
 
 const isOfKind = <Kind extends RecordKind>(record: BookRecord | undefined, kind: Kind): record is RecordOf<Kind> =>
     record?.kind === kind;

@@ -2,7 +2,7 @@ import type { Entry, Id, InterestAdjustment, IsoDate, Loan, Repayment } from "@s
 import { type LoanReplay, replayLoan } from "../loans/replay";
 import type { Archive, Totals } from "./archive";
 import type { Balances } from "./balances";
-import { isStanding, originOf } from "./entries";
+import { byCreation, isStanding, originOf } from "./entries";
 import type { EntryIndex } from "./entry-index";
 import { type Post, postSplit } from "./postings";
 
@@ -32,8 +32,8 @@ export class LoanRegister {
         private readonly byLoan: EntryIndex,
         private readonly balances: Balances
     ) {
-        for (const loan of archive.entries.where("kind", "loan").filter(isLatestLoan))
-            this.loans.set(originOf(loan), loan);
+        const archived = archive.entries.where("kind", "loan").filter(isLatestLoan).sort(byCreation);
+        for (const loan of archived) this.loans.set(originOf(loan), loan);
         this.archivedLoans = new Map(this.loans);
     }
 

@@ -1,20 +1,8 @@
 import type { IsoDate, Paise } from "@shg/types";
+import { countUpTo } from "./sorted";
 
 /** Opening figures are posted on this day, which sorts before every real one. */
 export const OPENING_DAY: IsoDate = "0000-00-00";
-
-/** How many of the sorted days are on or before the date. */
-export function countUpTo(days: readonly IsoDate[], date: IsoDate): number {
-    let low = 0;
-    let high = days.length;
-    if (high > 0 && (days[high - 1] ?? date) <= date) return high;
-    while (low < high) {
-        const middle = (low + high) >>> 1;
-        if ((days[middle] ?? date) <= date) low = middle + 1;
-        else high = middle;
-    }
-    return low;
-}
 
 /** One balance through time. Questions are answered backwards from the total, so recent days cost the least. */
 export class Timeline {

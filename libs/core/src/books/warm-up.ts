@@ -10,9 +10,8 @@ import type { Books } from "./books";
  * Asks for what the books build on first use, the most wanted first, so that no screen has to wait for it. Each step
  * is short, and the books may change between steps.
  */
-export function* warmUpSteps(books: Books, today: IsoDate): Generator<unknown> {
+export function* warmUpSteps(books: Books, today: IsoDate): Generator {
     // As a save does, which must find that its id is free.
-    yield books.entries.get(books.group.id);
     yield books.entriesOfBatch(books.group.id);
     const days = books.daysWithEntries(ALL_TIME.from, ALL_TIME.to).reverse();
     for (const member of books.members.values()) {

@@ -54,14 +54,14 @@ describe("books opened from stored totals", () => {
         for (let step = 0; step < 40; step++) {
             const command = randomCommand(built, random, today);
             const [verdict, expected] = [judge(opened, command, context), judge(built, command, context)];
-            expect(verdict.ok && idsOf(verdict.records), command.name).toEqual(expected.ok && idsOf(expected.records));
+            expect(verdict.ok && idsOf(verdict.records)).toEqual(expected.ok && idsOf(expected.records));
             if (verdict.ok && expected.ok) {
                 opened.apply(verdict.records);
                 built.apply(expected.records);
             }
             if (seed % 2 === 0) warmUp.next();
             if (step % 4 < 3) continue;
-            const ask = questions[(seed + (step >> 2)) % questions.length]!;
+            const ask = questions[(seed + (step >> 2)) % questions.length];
             expect(asJson(ask(opened, today))).toEqual(asJson(ask(new Books(built.records()), today)));
         }
     });

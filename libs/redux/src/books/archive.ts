@@ -1,6 +1,6 @@
-import { type Archive, type ArchivedEntries, isEntry, sumOf, type Totals } from "@shg/core";
-import type { EditableRecord, Entry } from "@shg/types";
-import { type Table, unpackRecords } from "./columns";
+import { type Archive, type ArchivedEntries, Books, compareText, isEntry, sumOf, type Totals } from "@shg/core";
+import type { BookRecord, EditableRecord, Entry } from "@shg/types";
+import { packRecords, type Table, unpackRecords } from "./columns";
 import { PackedEntries } from "./packed-entries";
 
 const holdsEntries = (table: Table): table is Table<Entry> => isEntry(table.first);
@@ -17,6 +17,13 @@ function entriesIn(tables: PackedEntries[]): ArchivedEntries {
             return found;
         },
     };
+}
+
+/** What `archiveOf` opens. */
+export function packWithTotals(records: readonly BookRecord[]): { tables: Table[]; totals: Totals } {
+    const entries = records.filter(isEntry).sort((first, second) => compareText(first.id, second.id));
+    const editables = records.filter((record) => !isEntry(record));
+    return { tables: packRecords([...editables, ...entries]), totals: new Books(records).totals() };
 }
 
 export function archiveOf(tables: readonly Table[], totals: Totals): Archive {

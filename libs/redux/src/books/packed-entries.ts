@@ -1,4 +1,4 @@
-import type { KeyField } from "@shg/core";
+import { countUpTo, type KeyField } from "@shg/core";
 import type { Entry } from "@shg/types";
 import { type Column, type Table, unpackRow } from "./columns";
 
@@ -17,7 +17,15 @@ function finderOf({ values, picks }: Column): RowFinder {
     };
 }
 
-/** One table of entries, searched by its columns. An entry is unpacked when it is first found. */
+/** Needs no index, which for ids would be as large as the books. */
+function idFinderOf({ values }: Column): RowFinder {
+    return (id) => {
+        const row = countUpTo(values, id) - 1;
+        return values[row] === id ? [row] : NO_ROWS;
+    };
+}
+
+/** One table of entries in the order of their ids, searched by its columns. An entry is unpacked when it is first found. */
 export class PackedEntries {
     private readonly unpacked: (Entry | undefined)[];
     private readonly finders: Partial<Record<KeyField, RowFinder>> = {};
@@ -60,7 +68,7 @@ export class PackedEntries {
 
     private finderFor(field: KeyField): RowFinder {
         const column = this.columnOf(field);
-        if (column) return finderOf(column);
+        if (column) return field === "id" ? idFinderOf(column) : finderOf(column);
         const shared = this.sharedValueOf(field);
         return (value) => (value === shared ? [...this.unpacked.keys()] : NO_ROWS);
     }

@@ -1,6 +1,6 @@
-import { type Archive, Books, type Totals, TOTALS_VERSION } from "@shg/core";
+import { type Archive, type Totals, TOTALS_VERSION } from "@shg/core";
 import type { BookRecord, Role } from "@shg/types";
-import { archiveOf } from "./archive";
+import { archiveOf, packWithTotals } from "./archive";
 import { packRecords, type Table, unpackRecords } from "./columns";
 
 /** The server's changes after revision `since`, up to `revision`. Segments that follow on from 0 make the books. */
@@ -40,9 +40,8 @@ const escaped = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padS
 export function encodeSegment(segment: Segment): string {
     const { since, revision, mark, role, whole } = segment;
     const records = recordsIn(segment);
-    const totals = isWholeBooks(segment) ? new Books(records).totals() : undefined;
-    const tables = packRecords(records);
-    const stored: StoredSegment = { format: FORMAT, since, revision, mark, role, whole, tables, totals };
+    const packed = isWholeBooks(segment) ? packWithTotals(records) : { tables: packRecords(records) };
+    const stored: StoredSegment = { format: FORMAT, since, revision, mark, role, whole, ...packed };
     return JSON.stringify(stored).replace(/[^ -~]/g, escaped);
 }
 
