@@ -102,7 +102,8 @@ export class Books {
     }
 
     record(id: Id): BookRecord | undefined {
-        return this.editableTables.find((table) => table.has(id))?.get(id) ?? this.entries.get(id);
+        for (const table of this.editableTables) if (table.has(id)) return table.get(id);
+        return this.entries.get(id);
     }
 
     find<Kind extends RecordKind>(kind: Kind, id: Id): RecordOf<Kind> | undefined {

@@ -40,9 +40,11 @@ function entryPairs({ books, authorId, entries }: Draft): Pair[] {
     // A command's new entries all share one date.
     const date = added[0]?.date;
     if (!date) return [];
+    const amounts = new Set(added.map(({ amount }) => amount));
     const byOthers = new Map<string | null, Entry>();
     for (let offset = -WINDOW_DAYS; offset <= WINDOW_DAYS; offset++) {
         for (const entry of books.entriesOn(addDays(date, offset))) {
+            if (!amounts.has(entry.amount)) continue;
             if (entry.authorId !== authorId && isStanding(entry)) byOthers.set(likenessOf(entry), entry);
         }
     }
