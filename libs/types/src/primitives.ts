@@ -23,7 +23,6 @@ export const monthSchema = z
     .string()
     .regex(/^\d{4}-(0[1-9]|1[0-2])$/, "Expected a month as YYYY-MM")
     .refine(isInKnownYears, knownYears);
-export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Expected a time as HH:mm");
 /** `2026-11`, the calendar year `2026` or the financial year `FY2026-27`. */
 export const periodSchema = z.string().max(20);
 
@@ -35,10 +34,19 @@ export const rateSchema = z
     .max(limits.annualRatePct)
     .refine((rate) => Number(rate.toFixed(2)) === rate, "A rate has at most two decimals");
 
-export const nameSchema = z.string().trim().min(1).max(limits.nameLength);
-export const shortTextSchema = z.string().trim().max(limits.nameLength);
-export const noteSchema = z.string().trim().max(limits.noteLength);
-export const reasonSchema = noteSchema.min(1);
+export const textUpTo = (maxLength: number) => z.string().trim().max(maxLength);
+
+/** For text that may be left blank, which many clients say with null. */
+export function orBlank(text: z.ZodString) {
+    return text.nullable().transform((value) => value ?? "");
+}
+
+export const nameSchema = textUpTo(limits.nameLength).min(1);
+export const reasonSchema = textUpTo(limits.noteLength).min(1);
+export const shortTextSchema = orBlank(textUpTo(limits.nameLength));
+export const noteSchema = orBlank(textUpTo(limits.noteLength));
+export const minutesSchema = orBlank(textUpTo(limits.minutesLength));
+export const timeSchema = orBlank(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, "Expected a time as HH:mm"));
 /** As typed; the ledger turns it into E.164. */
 export const typedPhoneSchema = z.string().max(40);
 

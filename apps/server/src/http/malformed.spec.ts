@@ -118,6 +118,27 @@ test("a refusal names the field", async () => {
     expect((await officer.send("GET", "/groups?cursor=x")).body).toMatchObject({ field: "cursor" });
 });
 
+test("null is blank text, and an empty value in a query is no value", async () => {
+    const group = await createGroup(officer);
+    const blank = { time: null, place: null, notes: null };
+    const meeting = await officer.post(`${group}/meetings`, {
+        date: lastYear,
+        time: "10:00",
+        place: "School",
+        notes: null,
+    });
+    const cleared = await officer.patch(`/meetings/${meeting.id}`, blank);
+    expect(cleared).toMatchObject({ time: "", place: "", notes: "" });
+    expect(await officer.patch(`/meetings/${meeting.id}`, cleared)).toEqual(cleared);
+    expect(await officer.post(`${group}/transactions`, { ...deposit(100), note: null })).toMatchObject({ note: "" });
+    expect((await officer.send("POST", `${group}/members`, { name: null, joinDate: lastYear })).body.field).toBe(
+        "name"
+    );
+
+    expect((await officer.get(`${group}/transactions?cursor=&month=&kind=&account=`)).items).toHaveLength(1);
+    expect(await officer.get("/groups?cursor=")).toEqual(await officer.get("/groups"));
+});
+
 test("any text comes back from the database as it was sent", async () => {
     const group = await createGroup(officer);
     const name = `आशा\0\ud800 '); drop table records; -- \\" ${"[".repeat(40)}`;

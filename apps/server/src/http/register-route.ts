@@ -4,6 +4,11 @@ import type * as z from "zod";
 
 export type RouteRequest = FastifyRequest<{ Params: Record<string, string> }>;
 
+/** `?cursor=&month=`, as a form or a paging loop writes it, means that neither is given. */
+function queryOf({ query }: FastifyRequest): object {
+    return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ""));
+}
+
 /**
  * Serves one row of the route table. `handle` gets the checked body, or for a GET the checked query. Replies are not
  * run through their schemas, which would cost more than the work itself; the tests hold them to it.
@@ -19,6 +24,6 @@ export function registerRoute<Input extends z.ZodType, Reply extends z.ZodType>(
         method: route.method,
         url: route.path,
         handler: (request, reply): Promise<unknown> =>
-            handle(route.input.parse(route.method === "GET" ? request.query : request.body), request, reply),
+            handle(route.input.parse(route.method === "GET" ? queryOf(request) : request.body), request, reply),
     });
 }

@@ -26,11 +26,7 @@ export function creationRequest(record: EditableRecord, creatorName: string | un
         case "bankAccount":
             return request("addBankAccount", validated(addBankAccount.input, fields), {});
         case "meeting":
-            return request(
-                "addMeeting",
-                validated(addMeeting.input, { ...fields, time: fields.time || undefined }),
-                {}
-            );
+            return request("addMeeting", validated(addMeeting.input, fields), {});
         case "activity":
             return request("addActivity", validated(addActivity.input, fields), {});
     }

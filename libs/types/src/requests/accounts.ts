@@ -6,6 +6,7 @@ import {
     amountSchema,
     monthSchema,
     nameSchema,
+    orBlank,
     placeSchema,
     shortTextSchema,
 } from "../primitives";
@@ -15,10 +16,7 @@ import { datedFields, newRecordFields, pageQuerySchema } from "./common";
 const bankAccountFields = z.object({
     bankName: nameSchema,
     branch: shortTextSchema.optional(),
-    accountLast4: z
-        .string()
-        .regex(/^(\d{4})?$/, "Expected the last four digits")
-        .optional(),
+    accountLast4: orBlank(z.string().regex(/^(\d{4})?$/, "Expected the last four digits")).optional(),
     openingBalance: amountOrZeroSchema.optional(),
     openedLater: z.boolean().optional(),
 });

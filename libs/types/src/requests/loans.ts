@@ -8,7 +8,7 @@ import {
     noteSchema,
     rateSchema,
     reasonSchema,
-    shortTextSchema,
+    textUpTo,
 } from "../primitives";
 import { interestBasisSchema, loanDirectionSchema } from "../records/entry";
 import { datedFields, modeFields, modeSchema, newRecordFields, paymentFields } from "./common";
@@ -19,7 +19,7 @@ export const newLoanSchema = z.object({
     ...newRecordFields,
     direction: loanDirectionSchema,
     memberId: idSchema.nullish(),
-    lenderName: shortTextSchema.nullish(),
+    lenderName: textUpTo(limits.nameLength).nullish(),
     principal: amountSchema,
     annualRatePct: rateSchema,
     startDate: dateSchema,

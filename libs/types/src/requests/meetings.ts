@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { limits } from "../limits";
-import { dateSchema, idSchema, noteSchema, shortTextSchema, timeSchema } from "../primitives";
+import { dateSchema, idSchema, minutesSchema, noteSchema, shortTextSchema, timeSchema } from "../primitives";
 import { meetingStatusSchema } from "../records/meeting";
 import { newRecordFields } from "./common";
 
@@ -13,7 +13,7 @@ export const meetingChangesSchema = z
         place: shortTextSchema,
         agenda: z.array(agendaItemSchema).max(limits.agendaItems),
         attendeeIds: z.array(idSchema).max(limits.membersPerGroup),
-        notes: z.string().trim().max(limits.minutesLength),
+        notes: minutesSchema,
         status: meetingStatusSchema,
     })
     .partial();
