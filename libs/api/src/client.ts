@@ -14,7 +14,7 @@ import type * as z from "zod";
 import { type Outcome, unreachable } from "./outcome";
 import { type Connection, request, type RequestParts } from "./request";
 
-export interface Acknowledgement {
+interface Acknowledgement {
     /** A revision of the group that holds the write. */
     revision: number;
     reply: object;

@@ -1,5 +1,5 @@
 export * from "./client";
 export { type Failure, type Outcome, unreachable } from "./outcome";
-export { type Connection, REQUEST_TIMEOUT_MS } from "./request";
+export { REQUEST_TIMEOUT_MS } from "./request";
 export * from "./server-address";
 export * from "./transport";

@@ -17,7 +17,7 @@ export interface RequestParts {
     timeoutMs?: number;
 }
 
-export interface Reply {
+interface Reply {
     body: unknown;
     headers: HttpResponse["headers"];
 }

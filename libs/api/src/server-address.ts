@@ -1,6 +1,6 @@
-export type ParsedServerAddress = { ok: true; value: string } | { ok: false; problem: "invalid" | "not_https" };
+type ParsedServerAddress = { ok: true; value: string } | { ok: false; problem: "invalid" | "not_https" };
 
-// React Native's `URL` checks nothing, so the address is matched here: no user, query or fragment.
+// Stricter than `URL`: no user, query or fragment.
 const addressPattern =
     /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[a-f\d:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
 

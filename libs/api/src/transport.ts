@@ -16,3 +16,8 @@ export type Fetch = (url: string, request: HttpRequest) => Promise<HttpResponse>
 
 /** Runs `task` once after a delay, and gives the function that cancels it. */
 export type Schedule = (task: () => void, delayMs: number) => () => void;
+
+export const scheduleOnTimer: Schedule = (task, delayMs) => {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+};

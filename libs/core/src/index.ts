@@ -57,6 +57,7 @@ export * from "./mistakes/collisions";
 export * from "./money/format";
 export * from "./money/interest";
 export * from "./money/sum";
+export * from "./recovery/divergence";
 export { recordsMissingFrom } from "./recovery/missing";
 export * from "./recovery/restore";
 export * from "./refusal";

@@ -1,4 +1,4 @@
-import type { Fetch, Schedule } from "@shg/api";
+import { type Fetch, type Schedule, scheduleOnTimer } from "@shg/api";
 import type { Language } from "@shg/types";
 
 /** AsyncStorage fits. A failure must reject: a resolved write is taken as stored. */
@@ -38,10 +38,7 @@ export interface Clock {
 
 export const systemClock: Clock = {
     now: () => Date.now(),
-    schedule(task, delayMs) {
-        const timer = setTimeout(task, delayMs);
-        return () => clearTimeout(timer);
-    },
+    schedule: scheduleOnTimer,
     random: () => Math.random(),
 };
 

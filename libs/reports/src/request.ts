@@ -19,7 +19,7 @@ export type ReportRequest = { period: Period } & (
     | { subject: "cashBook"; account?: AccountId }
 );
 
-export interface ReportContext {
+interface ReportContext {
     t: Translate;
     language: Language;
     today: IsoDate;

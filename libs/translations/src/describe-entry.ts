@@ -4,7 +4,7 @@ import { accountName } from "./account-name";
 import { formatShortMonth } from "./dates";
 import type { Translate } from "./translator";
 
-export interface EntryWords {
+interface EntryWords {
     /** The member, lender or activity; empty where there is none. */
     who: string;
     /** "Saving for Nov 2026", "Cash to bank". */

@@ -3,6 +3,7 @@ import type { ErrorBody, ErrorCode } from "@shg/types";
 import { accountName } from "./account-name";
 import { formatDate, formatMonth } from "./dates";
 import { en } from "./en";
+import { isKeyOf } from "./is-key-of";
 import type { Translate } from "./translator";
 
 /** The server's codes, and those for failures on the phone itself. */
@@ -11,7 +12,7 @@ type KnownCode = ErrorCode | keyof typeof en.errors.code;
 const MOST_ROWS_NAMED = 3;
 
 function isKnown(code: string): code is KnownCode {
-    return Object.keys(en.errors.code).includes(code);
+    return isKeyOf(en.errors.code, code);
 }
 
 function details(t: Translate, code: KnownCode, error: ErrorBody, books?: Books): string[] {

@@ -1,5 +1,5 @@
 import type { Language } from "@shg/types";
-import { createInstance, type i18n, type ParseKeys, type TFunction } from "i18next";
+import { createInstance, type i18n, type TFunction } from "i18next";
 import { en } from "./en";
 
 declare module "i18next" {
@@ -9,7 +9,6 @@ declare module "i18next" {
 }
 
 export type Translate = TFunction;
-export type TextKey = ParseKeys;
 
 /** Each in its own script, so that she can find hers whatever the app is showing. */
 export const languageNames: Record<Language, string> = { mr: "मराठी", hi: "हिन्दी", en: "English" };

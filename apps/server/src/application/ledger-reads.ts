@@ -4,7 +4,7 @@ import { type PathValues, requireMembership, targetOf } from "./ledger-access";
 import { type Caller, type LedgerContext, viewerOf } from "./ledger-context";
 import { fillUids } from "./ledger-uids";
 
-export interface ReadRequest {
+interface ReadRequest {
     name: ReadName;
     path: PathValues;
     query: unknown;

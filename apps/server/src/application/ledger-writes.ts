@@ -9,7 +9,7 @@ import { type Caller, type LedgerContext, viewerOf } from "./ledger-context";
 import { requestHash } from "./ledger-request-hash";
 import { fillUids } from "./ledger-uids";
 
-export interface WriteRequest {
+interface WriteRequest {
     name: CommandName;
     /** The idempotency key. */
     key: Id;

@@ -6,7 +6,7 @@ import type { Database } from "../database/schema";
 import { BACKUP_EXTENSION } from "./format";
 import { type BackupOptions, PARTIAL_SUFFIX, writeBackup } from "./write-backup";
 
-export type BackupReason = "daily" | "before-migration" | "before-restore" | "manual";
+type BackupReason = "daily" | "before-migration" | "before-restore" | "manual";
 export type BackupSettings = Pick<Config, "dataDir" | "backupsKept">;
 
 export function backupFolder(dataDir: string): string {

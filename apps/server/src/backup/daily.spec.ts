@@ -1,6 +1,6 @@
 import { existsSync, readdirSync } from "node:fs";
 import { expect, it } from "vitest";
-import { DAY_MS, HOUR_MS } from "../application/sign-in/durations";
+import { DAY_MS, HOUR_MS } from "../durations";
 import { migrateToLatest } from "../database/migrate";
 import { addBackup, backupFolder } from "./backup-folder";
 import { backUpIfDue } from "./daily";

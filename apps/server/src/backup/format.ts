@@ -19,7 +19,6 @@ export const headerSchema = z.object({
 export type Header = z.infer<typeof headerSchema>;
 
 const rowSchema = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
-export type Row = z.infer<typeof rowSchema>;
 
 export const pageSchema = z.object({ table: z.string(), rows: z.array(rowSchema).min(1) });
 export type Page = z.infer<typeof pageSchema>;

@@ -6,7 +6,7 @@ import { dropEveryTable, holdsAny, insertPage, lastingTables } from "../database
 import type { RowProgress } from "./format";
 import { readHeader, readPages } from "./read-backup";
 
-export interface RestoreOptions {
+interface RestoreOptions {
     /** Allows replacing a store that anyone has used, and runs first to save it. */
     beforeReplacing?: (() => Promise<void>) | undefined;
     onProgress?: RowProgress;

@@ -54,16 +54,10 @@ export async function writeBackup(db: Database, file: string, options: BackupOpt
     const partial = file + PARTIAL_SUFFIX;
     await rm(partial, { force: true });
     try {
-        await inSnapshot(db, (snapshot) =>
-            pipeline(
-                linesOf(snapshot, options),
-                createGzip(),
-                createWriteStream(partial, { flags: "wx", mode: 0o600 }),
-                {
-                    signal: options.signal,
-                }
-            )
-        );
+        await inSnapshot(db, (snapshot) => {
+            const output = createWriteStream(partial, { flags: "wx", mode: 0o600 });
+            return pipeline(linesOf(snapshot, options), createGzip(), output, { signal: options.signal });
+        });
         await flushToDisk(partial);
         await rename(partial, file);
     } finally {

@@ -1,3 +1,5 @@
+import type { BackupOptions } from "../backup/write-backup";
+
 const QUIET_MS = 2000;
 
 /** Gives a function to call with the count so far. It says nothing on quick work, then a line every two seconds. */
@@ -8,4 +10,8 @@ export function progressOf(activity: string, unit: string): (count: number) => v
         lastSpokeAt = Date.now();
         console.error(`${activity}: ${count} ${unit}…`);
     };
+}
+
+export function backingUpNow(): BackupOptions {
+    return { now: Date.now(), onProgress: progressOf("Backing up", "rows") };
 }

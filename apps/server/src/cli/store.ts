@@ -3,7 +3,7 @@ import { addBackup } from "../backup/backup-folder";
 import type { Config } from "../config/config";
 import { OperatorError } from "../config/operator-error";
 import { connectDatabase, openDatabase, sqlitePath, type Store } from "../database/open";
-import { progressOf } from "./progress";
+import { backingUpNow } from "./progress";
 
 /** Never the address itself, which holds a password. */
 export function storeName(config: Config): string {
@@ -15,8 +15,8 @@ export function openMigrated(config: Config): ReturnType<typeof openDatabase> {
         ...config,
         async beforeMigration({ db, engine }, pending) {
             if (engine === "sqlite") {
-                const options = { now: Date.now(), onProgress: progressOf("Backing up", "rows") };
-                console.log(`Backed up to ${await addBackup(db, config, "before-migration", options)}`);
+                const saved = await addBackup(db, config, "before-migration", backingUpNow());
+                console.log(`Backed up to ${saved}`);
             }
             console.log(`Migrating: ${pending.join(", ")}…`);
         },

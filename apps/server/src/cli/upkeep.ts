@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from "fastify";
-import { HOUR_MS } from "../application/sign-in/durations";
+import { HOUR_MS } from "../durations";
 import { sweepExpired } from "../application/sign-in/sweep";
 import { backUpIfDue } from "../backup/daily";
 import type { Config } from "../config/config";

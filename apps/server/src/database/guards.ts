@@ -7,7 +7,7 @@ export interface Guard {
     when: string;
 }
 
-export interface GuardedChange {
+interface GuardedChange {
     table: string;
     event: "insert" | "update" | "delete";
     guards: Guard[];

@@ -30,7 +30,7 @@ export async function groupExists(db: Database, groupId: Id): Promise<boolean> {
     return (await db.selectFrom("groups").select("id").where("id", "=", groupId).executeTakeFirst()) !== undefined;
 }
 
-export interface JoinedGroup {
+interface JoinedGroup {
     group: Group;
     role: Role;
     cashInHand: Paise;

@@ -30,7 +30,7 @@ export function connectDatabase({ dataDir, databaseUrl }: StoreLocation): Store 
     return { db, engine: databaseUrl ? "postgres" : "sqlite", close: () => db.destroy() };
 }
 
-export interface OpenOptions extends StoreLocation {
+interface OpenOptions extends StoreLocation {
     /** Runs before a store that already has tables is migrated. */
     beforeMigration?: (store: Store, pending: string[]) => Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { BookRecord, Entry, Id, RecordKind, RecordOf } from "@shg/types";
 import type { RecordsTable } from "./schema";
 
-export type StoredRecord = Pick<RecordsTable, "data" | "void" | "replaced_by">;
+type StoredRecord = Pick<RecordsTable, "data" | "void" | "replaced_by">;
 
 export interface Authorship {
     groupId: Id;

@@ -36,7 +36,7 @@ export async function saveRecords(db: Database, records: BookRecord[], authorshi
     }
 }
 
-export interface RecordPage {
+interface RecordPage {
     records: BookRecord[];
     /** The page holds every record last changed up to this revision. */
     revision: number;

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { invalidField } from "@shg/core";
-import { headerNames, type Id, idSchema, readRoutes, type Route, syncRoutes, writeRoutes } from "@shg/types";
+import { headerNames, type Id, idSchema, namesOf, readRoutes, type Route, syncRoutes, writeRoutes } from "@shg/types";
 import type { FastifyInstance } from "fastify";
 import * as z from "zod";
 import type { LedgerContext } from "../application/ledger-context";
@@ -14,11 +14,6 @@ function unchecked(route: Route): Route {
     return { ...route, input: z.unknown(), reply: z.unknown() };
 }
 
-function rowsOf<Name extends string>(table: Record<Name, Route>): [Name, Route][] {
-    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- Object.entries widens the keys to string
-    return Object.entries(table) as [Name, Route][];
-}
-
 function idempotencyKey(header: unknown): Id {
     if (header === undefined) return randomUUID();
     const key = idSchema.safeParse(header);
@@ -28,8 +23,8 @@ function idempotencyKey(header: unknown): Id {
 
 /** Serves every row of the read, write and sync tables. A new row needs no code here. */
 export function registerLedgerRoutes(app: FastifyInstance, ledger: LedgerContext): void {
-    for (const [name, route] of rowsOf(writeRoutes)) {
-        registerRoute(app, unchecked(route), async (body, { user, params, headers }, response) => {
+    for (const name of namesOf(writeRoutes)) {
+        registerRoute(app, unchecked(writeRoutes[name]), async (body, { user, params, headers }, response) => {
             const sentKey = headers[headerNames.idempotencyKey];
             const key = idempotencyKey(sentKey);
             const { reply, revision } = await writeBooks(ledger, user, { name, key, path: params, body });
@@ -37,8 +32,8 @@ export function registerLedgerRoutes(app: FastifyInstance, ledger: LedgerContext
             return reply;
         });
     }
-    for (const [name, route] of rowsOf(readRoutes)) {
-        registerRoute(app, unchecked(route), (query, { user, params }) =>
+    for (const name of namesOf(readRoutes)) {
+        registerRoute(app, unchecked(readRoutes[name]), (query, { user, params }) =>
             readBooks(ledger, user, { name, path: params, query })
         );
     }

@@ -2,7 +2,7 @@ import type { Route } from "@shg/types";
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from "fastify";
 import type * as z from "zod";
 
-export type RouteRequest = FastifyRequest<{ Params: Record<string, string> }>;
+type RouteRequest = FastifyRequest<{ Params: Record<string, string> }>;
 
 /** `?cursor=&month=`, as a form or a paging loop writes it, means that neither is given. */
 function queryOf({ query }: FastifyRequest): object {

@@ -3,7 +3,7 @@ const placeholder = /\{(\w+)\}/g;
 
 type PlaceholderName = (typeof placeholderNames)[number];
 export type Placeholders = Record<PlaceholderName, string>;
-export type Escape = (value: string) => string;
+type Escape = (value: string) => string;
 
 function isPlaceholder(name: string): name is PlaceholderName {
     return placeholderNames.some((known) => known === name);

@@ -1,6 +1,6 @@
 import type { User } from "@shg/types";
 
-export interface Answer {
+interface Answer {
     status: number;
     headers: Headers;
     text: string;

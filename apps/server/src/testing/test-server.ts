@@ -4,7 +4,7 @@ import { buildApp } from "../http/app";
 import { newPhone, signInAt } from "./test-client";
 import { createTestStore } from "./test-store";
 
-export interface TestServerOptions {
+interface TestServerOptions {
     clock?: () => number;
     /** A store that outlives the server. By default it gets an empty one, removed by `stop`. */
     location?: StoreLocation;

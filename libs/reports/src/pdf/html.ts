@@ -3,8 +3,6 @@ import type { Cell, ReportDocument, Table, TotalsGroup } from "../document";
 import { escapeMarkup, replaceUnwritable } from "../markup";
 import { type ReportFonts, styleOf } from "./style";
 
-export type { ReportFonts };
-
 /** Even if some text escaped its cell, the page could run and fetch nothing. */
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
 

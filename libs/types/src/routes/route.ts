@@ -41,3 +41,7 @@ export const nothing = z.object({});
 export function pageOf<Item extends z.ZodType>(item: Item) {
     return z.object({ items: z.array(item), next: z.string().nullable() });
 }
+
+export function namesOf<Name extends string>(table: Record<Name, Route>): Name[] {
+    return Object.keys(table).filter((name): name is Name => name in table);
+}

@@ -1,6 +1,6 @@
 import type { SignInConfig } from "../../config/config";
 import type { Allowance } from "./allowances";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../durations";
 
 export const CODE_LIFETIME_MS = 5 * MINUTE_MS;
 export const TRIES_PER_CODE = 5;

@@ -3,7 +3,7 @@ import type { Id, User } from "@shg/types";
 import { compiledOnce } from "../../database/compiled-once";
 import { DatabaseUnavailable } from "../../database/errors";
 import type { Database } from "../../database/schema";
-import { DAY_MS } from "./durations";
+import { DAY_MS } from "../../durations";
 import { SESSION_LIFETIME_MS } from "./limits";
 import { userColumns, userOf } from "./users";
 

@@ -1,7 +1,7 @@
 import { describe, expect, it, onTestFinished } from "vitest";
 import { newPhone, TestClient } from "../../testing/test-client";
 import { startTestServer } from "../../testing/test-server";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./durations";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../durations";
 import { sweepExpired } from "./sweep";
 
 async function setUp(env?: Record<string, string>) {
