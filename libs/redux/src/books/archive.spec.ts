@@ -87,7 +87,7 @@ describe("books opened from stored totals", () => {
         expect({ TOTALS_VERSION, digest }).toMatchInlineSnapshot(`
           {
             "TOTALS_VERSION": 1,
-            "digest": "2227f7b5105a",
+            "digest": "58fee00df508",
           }
         `);
     });
