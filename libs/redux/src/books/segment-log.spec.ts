@@ -36,6 +36,25 @@ describe("the stored copy of the books", () => {
         expect(byId(meena.books.records())).toEqual(byId(asha.books.records()));
     });
 
+    it("opens a copy that was stored without totals, and gives it them at the next change", async () => {
+        const { asha, meena, commands, members, clock } = await village();
+        await save(asha, commands.extra(members.rani, 5));
+        await clock.advance(10_000);
+        const texts = meena.stored.books;
+        const segments = () => [...texts].filter(([name]) => name.includes(".books."));
+        for (const [name, text] of segments())
+            texts.set(name, JSON.stringify({ ...JSON.parse(text), totals: undefined }));
+        await meena.restart();
+        expect(byId(meena.books.records())).toEqual(byId(asha.books.records()));
+
+        await save(asha, commands.extra(members.rani, 2));
+        await clock.advance(10_000);
+        expect(segments().map(([, text]) => "totals" in JSON.parse(text))).toEqual([true]);
+        meena.hasSignal = false;
+        await meena.restart();
+        expect(meena.summary.totalSavings).toBe(700);
+    });
+
     it("falls back to what comes before a damaged text, and fetches the rest again", async () => {
         const { asha, meena, commands, members, clock } = await village();
         for (const rupees of [1, 2, 4]) {

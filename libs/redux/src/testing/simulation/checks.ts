@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { verifyBooks } from "@shg/core";
+import { positionOf, verifyBooks } from "@shg/core";
 import type { FakeApi } from "@shg/fake-api";
 import type { BookRecord, Id } from "@shg/types";
 import type { Officer } from "./officer";
@@ -36,6 +36,7 @@ export function checkTheEnd(api: FakeApi, groupId: Id, officers: readonly Office
             "An item is stuck"
         );
         assert.deepEqual(asStored(phone.books.records()), asStored(books.records()), "A phone differs from the server");
+        assert.deepEqual(positionOf(phone.books), positionOf(books), "A phone's totals differ from the server's");
     }
     const known = new Set(officers.flatMap((officer) => [...officer.submitted]));
     assert(
