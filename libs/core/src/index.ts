@@ -71,6 +71,7 @@ export * from "./reports/loans-report";
 export * from "./reports/passbook-pages";
 export * from "./reports/report";
 export * from "./reports/savings-report";
+export * from "./same-json";
 export * from "./savings/dues";
 export * from "./savings/dues-list";
 export * from "./savings/lump-sum";

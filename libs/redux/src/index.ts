@@ -1,8 +1,9 @@
+export { isSameJson } from "@shg/core";
 export * from "./app-store";
 export type { PhoneErrorCode, Rejected, Result } from "./errors";
 export * from "./hooks/books";
 export * from "./hooks/outbox";
-export { isSameItems, isSameJson } from "./hooks/reading";
+export { isSameItems } from "./hooks/reading";
 export * from "./hooks/remembered";
 export * from "./hooks/ScreenStore";
 export * from "./hooks/session";

@@ -22,6 +22,16 @@ export function accountOf({ from, to }: Movement): AccountId | null {
 /** The id that stays the same through an entry's corrections. */
 export const originOf = (entry: Entry): Id => entry.originId ?? entry.id;
 
+/** The origin id of the loan that the entry is, repays or adjusts. */
+export function loanIdOf(entry: Entry): Id | undefined {
+    if (entry.kind === "loan") return originOf(entry);
+    return "loanId" in entry ? entry.loanId : undefined;
+}
+
+export const loanIdsOf = (entries: readonly Entry[]): Id[] => [
+    ...new Set(entries.flatMap((entry) => loanIdOf(entry) ?? [])),
+];
+
 export function compareText(first: string, second: string): number {
     return first < second ? -1 : first > second ? 1 : 0;
 }

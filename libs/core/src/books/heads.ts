@@ -40,3 +40,11 @@ export type NamedHead =
  * her id. Each counts upwards in its natural direction.
  */
 export type Head = NamedHead | (string & {});
+
+/** Heads, each with the sign by which it counts towards a figure. */
+export type Weights = [Head, number][];
+
+export const weighing = (heads: readonly Head[], weight = 1): Weights => heads.map((head) => [head, weight]);
+
+export const PROFIT: Weights = [...weighing(incomeHeads), ...weighing(expenseHeads, -1)];
+export const SURPLUS: Weights = [["openingSurplus", 1], ...PROFIT, ["profitShared", -1]];

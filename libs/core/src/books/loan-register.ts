@@ -2,7 +2,7 @@ import type { Entry, Id, InterestAdjustment, IsoDate, Loan, Repayment } from "@s
 import { type LoanReplay, replayLoan } from "../loans/replay";
 import type { Archive, Totals } from "./archive";
 import type { Balances } from "./balances";
-import { byCreation, isStanding, originOf } from "./entries";
+import { byCreation, isStanding, loanIdOf, originOf } from "./entries";
 import type { EntryIndex } from "./entry-index";
 import { type Post, postSplit } from "./postings";
 
@@ -81,8 +81,8 @@ export class LoanRegister {
     }
 
     private markStale(entry: Entry): void {
-        if (entry.kind === "loan") this.stale.add(originOf(entry));
-        else if (isLoanEntry(entry)) this.stale.add(entry.loanId);
+        const originId = loanIdOf(entry);
+        if (originId) this.stale.add(originId);
     }
 
     /** The replay that the balances hold. Until a loan changes, that is the one behind the archive's totals. */

@@ -2,7 +2,7 @@ import type { IsoDate, Paise } from "@shg/types";
 import { sumOf } from "../money/sum";
 import type { Books } from "./books";
 import { CASH } from "./entries";
-import { expenseHeads, type Head, incomeHeads } from "./heads";
+import { type Head, SURPLUS } from "./heads";
 
 /** cashInHand + bankBalance + loansIssuedOutstanding = totalSavings + loansReceivedOutstanding + grants + surplus */
 export interface Position {
@@ -17,10 +17,7 @@ export interface Position {
 
 /** Summed from the entries, never taken as the difference of the two sides, so that the identity is a real check. */
 export function surplusOf(books: Books, date?: IsoDate): Paise {
-    const balance = (head: Head) => books.balance(head, date);
-    return (
-        balance("openingSurplus") + sumOf(incomeHeads, balance) - sumOf(expenseHeads, balance) - balance("profitShared")
-    );
+    return sumOf(SURPLUS, ([head, weight]) => weight * books.balance(head, date));
 }
 
 /** Now, or at the end of a day. `OPENING_DAY` gives the opening balance sheet. */

@@ -1,12 +1,11 @@
 import type { AuditItem, EditableRecord, Id } from "@shg/types";
 import type { Draft } from "./draft";
-
-const isSame = (first: unknown, second: unknown) => JSON.stringify(first) === JSON.stringify(second);
+import { isSameJson } from "../same-json";
 
 export function auditOf(draft: Draft, earlier: object, changes: object): AuditItem[] {
     const earlierValues = new Map(Object.entries(earlier));
     return Object.entries(changes)
-        .filter(([field, value]) => value !== undefined && !isSame(value, earlierValues.get(field)))
+        .filter(([field, value]) => value !== undefined && !isSameJson(value, earlierValues.get(field)))
         .map(([field, value]: [string, unknown]) => ({
             field,
             earlier: earlierValues.get(field) as unknown,
@@ -28,5 +27,5 @@ export function editRecord<Edited extends EditableRecord>(
     const items = auditOf(draft, record, changes);
     const changed = Object.fromEntries(items.map(({ field, value }) => [field, value]));
     const edited = { ...record, ...changed, ...derived, audit: [...(derived.audit ?? record.audit), ...items] };
-    return isSame(edited, record) ? record.id : draft.put(edited);
+    return isSameJson(edited, record) ? record.id : draft.put(edited);
 }

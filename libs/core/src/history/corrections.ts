@@ -1,4 +1,4 @@
-import type { Entry } from "@shg/types";
+import type { Entry, Loan } from "@shg/types";
 import { modeOfAccount } from "../accounts/mode";
 import { accountOf } from "../books/entries";
 import type { Correction } from "../mistakes/corrected-facts";
@@ -61,24 +61,36 @@ export function fieldsOfEntry(entry: Entry): EntryFields {
     return { ...ownFields(entry), date: entry.date, note: entry.note };
 }
 
-/** Only what differs, so that it leaves another officer's correction of some other field standing. */
-export function correctionFrom(entry: Entry, edited: EntryFields): Correction {
-    const earlier = new Map(Object.entries(fieldsOfEntry(entry)));
-    const { account, ...changes }: EntryFields = Object.fromEntries(
-        Object.entries(edited).filter(
-            ([field, value]) => value !== undefined && earlier.has(field) && earlier.get(field) !== value
-        )
-    );
+function asCorrection({ account, ...changes }: EntryFields): Correction {
     if (account === undefined) return changes;
     return { ...changes, ...(account === CREDITED_TO_SAVINGS ? { mode: account } : modeOfAccount(account)) };
 }
 
+/** Only what differs, so that it leaves another officer's correction of some other field standing. */
+export function correctionFrom(entry: Entry, edited: EntryFields): Correction {
+    const earlier = new Map(Object.entries(fieldsOfEntry(entry)));
+    return asCorrection(
+        Object.fromEntries(
+            Object.entries(edited).filter(
+                ([field, value]) => value !== undefined && earlier.has(field) && earlier.get(field) !== value
+            )
+        )
+    );
+}
+
+function termsOf({ memberId, lenderName, annualRatePct, instalments, interestBasis }: Loan) {
+    return { memberId, lenderName, annualRatePct, instalments, interestBasis };
+}
+
+/** The correction that makes any other version of the entry into this one. */
+export function correctionTo(entry: Entry): Correction {
+    const correction = asCorrection(fieldsOfEntry(entry));
+    return entry.kind === "loan" ? { ...correction, ...termsOf(entry), opening: entry.opening } : correction;
+}
+
 function everyField(entry: Entry): Map<string, unknown> {
-    const fields = fieldsOfEntry(entry);
-    if (entry.kind !== "loan") return new Map(Object.entries(fields));
-    const { memberId, lenderName, annualRatePct, instalments, interestBasis, opening } = entry;
-    const terms = { memberId, lenderName, annualRatePct, instalments, interestBasis, ...opening };
-    return new Map(Object.entries({ ...fields, ...terms }));
+    const terms = entry.kind === "loan" ? { ...termsOf(entry), ...entry.opening } : {};
+    return new Map(Object.entries({ ...fieldsOfEntry(entry), ...terms }));
 }
 
 /** What a correction changed. */

@@ -1,6 +1,6 @@
 import type { AccountId, Entry, Id, Loan, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { EXTERNAL, isStanding, type Movement, originOf } from "../books/entries";
+import { EXTERNAL, isStanding, loanIdOf, type Movement, originOf } from "../books/entries";
 import { mustFindEntry } from "../books/lookup";
 import { sumOf } from "../money/sum";
 
@@ -23,8 +23,7 @@ export function netOf(entries: Iterable<Entry>, account?: AccountId): Paise {
 
 /** The latest version of the loan that the entry is, repays or adjusts. */
 export function loanBehind(books: Books, entry: Entry): Loan | undefined {
-    if (entry.kind === "loan") return books.loans.get(originOf(entry));
-    return "loanId" in entry ? books.loans.get(entry.loanId) : undefined;
+    return books.loans.get(loanIdOf(entry) ?? "");
 }
 
 export function memberBehind(books: Books, entry: Entry): Id | undefined {

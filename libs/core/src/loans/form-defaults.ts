@@ -1,6 +1,6 @@
 import type { AccountId, Id, IsoDate, Loan, LoanDirection, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { accountOf, byDate, CASH, isStanding, originOf } from "../books/entries";
+import { accountOf, byCreation, byDate, CASH, isStanding, originOf } from "../books/entries";
 import { sumOf } from "../money/sum";
 import { loanFiguresOf, openLoansOf } from "./standing";
 
@@ -16,7 +16,10 @@ export function lastLoanOf(books: Books, direction: LoanDirection): Loan | undef
 /** Members deal in cash. A lender deals with the account that `like` came into, or else the group's first. */
 export function usualAccountOf(books: Books, direction: LoanDirection, like?: Loan): AccountId {
     if (direction === "issued") return CASH;
-    const open = [...books.bankAccounts.values()].filter(({ closed }) => !closed).map(({ id }) => id);
+    const open = [...books.bankAccounts.values()]
+        .filter(({ closed }) => !closed)
+        .sort(byCreation)
+        .map(({ id }) => id);
     const used = like && accountOf(like);
     return used && (used === CASH || open.includes(used)) ? used : (open[0] ?? CASH);
 }

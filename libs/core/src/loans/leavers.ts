@@ -1,6 +1,6 @@
-import type { Entry, Id, Loan, Member, Paise } from "@shg/types";
+import type { Entry, Loan, Member, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { isStanding, originOf } from "../books/entries";
+import { isStanding, loanIdsOf, originOf } from "../books/entries";
 import { replayLoan } from "./replay";
 import { outstandingOf } from "./standing";
 
@@ -12,12 +12,7 @@ export interface LeaverDebt {
 }
 
 function loansOfLeavers(books: Books, entries: readonly Entry[]): Omit<LeaverDebt, "outstanding">[] {
-    const loanIds = new Set<Id>();
-    for (const entry of entries) {
-        if (entry.kind === "loan") loanIds.add(originOf(entry));
-        else if ("loanId" in entry) loanIds.add(entry.loanId);
-    }
-    return [...loanIds].flatMap((loanId) => {
+    return loanIdsOf(entries).flatMap((loanId) => {
         const loan = books.loans.get(loanId);
         const borrower = books.members.get(loan?.memberId ?? "");
         return loan && isStanding(loan) && borrower?.active === false ? [{ loan, borrower }] : [];

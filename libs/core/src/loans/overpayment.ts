@@ -1,6 +1,6 @@
-import type { Id, Loan, Paise, Repayment } from "@shg/types";
+import type { Loan, Paise, Repayment } from "@shg/types";
 import type { Books } from "../books/books";
-import { isStanding, originOf } from "../books/entries";
+import { isStanding, loanIdsOf, originOf } from "../books/entries";
 import type { Draft } from "../commands/draft";
 import { Refusal } from "../refusal";
 import { replayLoan } from "./replay";
@@ -20,12 +20,7 @@ export function mostPayable(books: Books, loan: Loan, repayment: Repayment): Pai
 
 /** Every write to a loan replays it, and is refused if any of its repayments would then overpay. */
 export function checkLoansNotOverpaid({ books, entries }: Draft): void {
-    const touched = new Set<Id>();
-    for (const entry of entries) {
-        if (entry.kind === "loan") touched.add(originOf(entry));
-        else if ("loanId" in entry) touched.add(entry.loanId);
-    }
-    for (const loanId of touched) {
+    for (const loanId of loanIdsOf(entries)) {
         const replay = books.replayOf(loanId);
         if (!replay?.overpaidBy) continue;
         const written = entries.find(

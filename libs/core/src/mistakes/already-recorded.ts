@@ -1,21 +1,17 @@
-import type { Command, Entry, ErrorBody, Id } from "@shg/types";
+import type { Command, Entry, ErrorBody } from "@shg/types";
 import type { Books } from "../books/books";
-import { isStanding } from "../books/entries";
 import { nameBehind } from "../history/entry-facts";
+import { isStandingSaving } from "../savings/monthly-cap";
 
-function savingsFor(books: Books, memberId: Id, month: string): Entry[] {
-    return books
-        .entriesOfMember(memberId)
-        .filter((entry) => entry.kind === "contribution" && entry.type === "saving" && entry.month === month)
-        .filter(isStanding);
+/** The entries that another officer seems to have recorded already. */
+export function standingCopies(books: Books, { duplicates = [] }: ErrorBody): Entry[] {
+    return duplicates.flatMap(({ existingId }) => books.entries.get(existingId) ?? []);
 }
 
 /** The standing entries that a refused sheet or collection ran into. */
-export function alreadyRecordedOf(books: Books, { rows = [], duplicates = [] }: ErrorBody): Entry[] {
-    return [
-        ...rows.flatMap(({ memberId, month }) => savingsFor(books, memberId, month)),
-        ...duplicates.flatMap(({ existingId }) => books.entries.get(existingId) ?? []),
-    ];
+export function alreadyRecordedOf(books: Books, refusal: ErrorBody): Entry[] {
+    const overpaid = (refusal.rows ?? []).flatMap(({ memberId, month }) => books.entriesCovering(memberId, month));
+    return [...overpaid.filter(isStandingSaving), ...standingCopies(books, refusal)];
 }
 
 /** Whose payments a sheet or collection holds, each name once. */

@@ -3,23 +3,19 @@ import type { Books } from "../books/books";
 import { originOf } from "../books/entries";
 import type { CommandContext } from "../commands/draft";
 import { judge } from "../commands/judge";
+import { recordsSomething } from "../savings/sheet";
+import { standingCopies } from "./already-recorded";
 
 type Sheet = Command<"saveSheet">;
 type Batch = Command<"saveSheet" | "collectRepayments">;
 
 const FIELD_OF_TYPE = { saving: "amount", extra: "extra", penalty: "penalty" } as const;
 
-function standingCopies(books: Books, { duplicates = [] }: ErrorBody) {
-    return duplicates.flatMap(({ existingId }) => books.entries.get(existingId) ?? []);
-}
-
 const covers = (sheet: Sheet, row: SheetPayment, { memberId, month }: { memberId: Id; month: IsoMonth }) =>
     memberId === row.memberId && month === (row.month ?? sheet.params.month);
 
 function withRows(sheet: Sheet, change: (row: SheetPayment) => SheetPayment): Sheet {
-    const rows = sheet.body.rows
-        .map(change)
-        .filter((row) => row.amount || row.extra || row.penalty || row.waivePenalty);
+    const rows = sheet.body.rows.map(change).filter(recordsSomething);
     return { ...sheet, body: { ...sheet.body, rows } };
 }
 

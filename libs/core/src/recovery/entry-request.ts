@@ -7,7 +7,7 @@ import { type Request, request } from "./step";
 
 export type Entries = [Entry, ...Entry[]];
 
-export const modeOf = (entry: Entry) => modeOfAccount(accountOf(entry) ?? CASH);
+const modeOf = (entry: Entry) => modeOfAccount(accountOf(entry) ?? CASH);
 
 /** The rest of a member's leaving comes back entry by entry, with her deactivation as an edit. */
 export function comesBackInBatch(entry: Entry): entry is Entry & { batchId: string } {

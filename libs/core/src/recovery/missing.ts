@@ -1,15 +1,14 @@
 import type { AuditItem, BookRecord, EditableRecord, Entry } from "@shg/types";
 import type { Books } from "../books/books";
 import { isEntry } from "../books/entries";
-
-const isSame = (first: unknown, second: unknown) => JSON.stringify(first) === JSON.stringify(second);
+import { isSameJson } from "../same-json";
 
 /** Of one field: the lost changes that have not been made again, unless somebody has since set it otherwise. */
 function stillLost(lost: AuditItem[], since: AuditItem[], standingValue: unknown): AuditItem[] {
-    const wereMadeAgain = since.every((item, index) => isSame(item.value, lost[index]?.value));
+    const wereMadeAgain = since.every((item, index) => isSameJson(item.value, lost[index]?.value));
     if (!wereMadeAgain) return [];
     const rest = lost.slice(since.length);
-    return isSame(rest[0]?.value, standingValue) ? rest.slice(1) : rest;
+    return isSameJson(rest[0]?.value, standingValue) ? rest.slice(1) : rest;
 }
 
 /** The changes in a record's audit that the books lack, oldest first. */

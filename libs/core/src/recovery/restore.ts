@@ -3,7 +3,7 @@ import type { Books } from "../books/books";
 import { compareText, isEntry } from "../books/entries";
 import { derivedId } from "../commands/draft";
 import { creatorIdOf } from "../group/commands";
-import { correctionRequest } from "./correction-request";
+import { correctionTo } from "../history/corrections";
 import { asCreated, creationRequest, editSteps } from "./editable-steps";
 import { comesBackInBatch, type Entries, entryRequest } from "./entry-request";
 import { isVoidMissing, missingEdits } from "./missing";
@@ -55,7 +55,11 @@ function entrySteps(books: Books, entries: readonly Entry[]): Step[] {
         const [entry] = records;
         const { replaces } = entry;
         const again = replaces
-            ? correctionRequest(replaces, entry, reasons.get(replaces) ?? "Correction")
+            ? request(
+                  "correctEntry",
+                  { ...correctionTo(entry), reason: reasons.get(replaces) ?? "Correction" },
+                  { id: replaces }
+              )
             : entryRequest(records);
         return { id, request: again, at: entry.createdAt, records };
     });

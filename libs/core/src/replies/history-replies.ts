@@ -6,9 +6,9 @@ import { type Change, changesOf } from "../history/changes";
 import { differencesBetween } from "../history/corrections";
 import { historyFiguresOf } from "../history/figures";
 import { visibleMember } from "../members/privacy";
-import { invalidField } from "../refusal";
 import { balanceSheetOf, incomeAndExpensesOf, receiptsAndPaymentsOf } from "../statements/statements";
 import type { Reading } from "./reading";
+import { unknownCursor } from "./pages";
 
 export function historyFiguresReply({ books }: Reading, { account, period }: ReadQuery<"historyFigures">) {
     if (account !== undefined && account !== CASH) mustFind(books, "bankAccount", account, "account");
@@ -48,7 +48,7 @@ function changeReply({ viewing }: Reading, change: Change): ChangeReply {
 
 export function auditTrailReply(reading: Reading, { type, cursor }: ReadQuery<"auditTrail">): ReadReply<"auditTrail"> {
     if (cursor && !/^[\dTZ:.-]+_[\w-]+$/.test(cursor)) {
-        throw invalidField("cursor", "not one that a page gave");
+        throw unknownCursor();
     }
     const rest = changesOf(reading.books, type).filter(({ key }) => !cursor || key < cursor);
     const page = rest.slice(0, limits.pageSize);

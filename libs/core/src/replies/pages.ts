@@ -1,7 +1,7 @@
 import { type BookRecord, type Entry, type IsoDate, limits } from "@shg/types";
 import type { Books } from "../books/books";
 import { byCreation, byDate, isEntry } from "../books/entries";
-import { invalidField } from "../refusal";
+import { invalidField, type Refusal } from "../refusal";
 
 export interface Page<Item> {
     items: Item[];
@@ -11,9 +11,10 @@ export interface Page<Item> {
 /** A cursor is the sort key of the last item sent, so a write between two pages repeats nothing. */
 const keyOf = (record: BookRecord) => `${isEntry(record) ? record.date : ""}_${record.createdAt}_${record.id}`;
 
+export const unknownCursor = (): Refusal => invalidField("cursor", "not one that a page gave");
+
 function checkCursor(cursor: string | undefined): void {
-    if (cursor && !/^[\d-]*_[\dTZ:.-]+_[\da-f-]+$/.test(cursor))
-        throw invalidField("cursor", "not one that a page gave");
+    if (cursor && !/^[\d-]*_[\dTZ:.-]+_[\da-f-]+$/.test(cursor)) throw unknownCursor();
 }
 
 function pageFrom<Found extends BookRecord, Item>(

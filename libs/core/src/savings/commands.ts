@@ -9,6 +9,7 @@ import { sumOf } from "../money/sum";
 import { invalidField, Refusal } from "../refusal";
 import { isPenaltyWaived } from "./penalties";
 import { shareableSurplus, sharesOf } from "./profit-share";
+import { recordsSomething } from "./sheet";
 
 export const savingsCommands = {
     addContribution(draft, body) {
@@ -20,7 +21,7 @@ export const savingsCommands = {
     saveSheet(draft, body, params) {
         const sheetMonth = validated(monthSchema, params.month, "month");
         const movement = into(accountFromMode(body));
-        if (!body.rows.some((row) => row.amount || row.extra || row.penalty || row.waivePenalty)) {
+        if (!body.rows.some(recordsSomething)) {
             throw invalidField("rows", "nothing to save");
         }
         for (const row of body.rows) {

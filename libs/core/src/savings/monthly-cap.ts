@@ -7,7 +7,7 @@ import { duesOf, isAwayIn, paidFor } from "./dues";
 
 type OverpaidMonth = NonNullable<ErrorDetails["rows"]>[number];
 
-const isStandingSaving = (entry: Entry): entry is Contribution =>
+export const isStandingSaving = (entry: Entry): entry is Contribution =>
     entry.kind === "contribution" && entry.type === "saving" && isStanding(entry);
 
 /** Months paid ahead by a member who then left are simply her savings. */

@@ -1,8 +1,12 @@
-import type { IsoDate, IsoMonth, Member, SheetRow } from "@shg/types";
+import type { IsoDate, IsoMonth, Member, SheetPayment, SheetRow } from "@shg/types";
 import type { Books } from "../books/books";
 import { saversOf } from "../members/savers";
 import { arrearsBefore, arrearsEndOn, duesOf, paidFor } from "./dues";
 import { suggestedPenalty } from "./penalties";
+
+export function recordsSomething(row: Pick<SheetPayment, "amount" | "extra" | "penalty" | "waivePenalty">): boolean {
+    return Boolean(row.amount || row.extra || row.penalty || row.waivePenalty);
+}
 
 export function sheetRowOf(books: Books, member: Member, month: IsoMonth, today: IsoDate): SheetRow {
     return {

@@ -1,6 +1,6 @@
 import type { IsoDate, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { expenseHeads, type Head, incomeHeads } from "../books/heads";
+import { expenseHeads, type Head, incomeHeads, PROFIT, SURPLUS, weighing } from "../books/heads";
 import { accountBalancesOf } from "../history/account-list";
 import { type DateSpan, dayBefore } from "../history/figures";
 import { sumOf } from "../money/sum";
@@ -15,10 +15,6 @@ export interface Formula {
     after?: IsoDate;
     upTo: IsoDate;
 }
-
-const weighing = (heads: readonly Head[], weight = 1) => heads.map((head): [Head, number] => [head, weight]);
-const PROFIT = [...weighing(incomeHeads), ...weighing(expenseHeads, -1)];
-const SURPLUS = [...weighing(["openingSurplus"]), ...PROFIT, ...weighing(["profitShared"], -1)];
 
 type Days = Omit<Formula, "weights">;
 

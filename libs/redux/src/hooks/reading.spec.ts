@@ -1,7 +1,7 @@
-import type { Books } from "@shg/core";
+import { type Books, isSameJson } from "@shg/core";
 import { TestGroup } from "@shg/core/testing";
 import { describe, expect, it } from "vitest";
-import { isSameJson, isSameUnchanging, Reading } from "./reading";
+import { isSameUnchanging, Reading } from "./reading";
 
 describe("a component that reads the books, after a deposit", () => {
     it.each([

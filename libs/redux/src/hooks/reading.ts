@@ -12,10 +12,6 @@ export function isSameUnchanging(earlier: unknown, later: unknown): boolean {
 /** For a new list of records, or a new object of plain values. */
 export const isSameItems: IsSame<unknown> = shallowEqual;
 
-export function isSameJson(earlier: unknown, later: unknown): boolean {
-    return JSON.stringify(earlier) === JSON.stringify(later);
-}
-
 /** One component's last result, in a box that is replaced only when the component has to be drawn again. */
 export class Reading<Value> {
     private deps: DependencyList | undefined;

@@ -1,13 +1,12 @@
+import { sumOf } from "@shg/core";
 import type { Command, IsoDate, Paise } from "@shg/types";
-
-const sum = (amounts: Paise[]) => amounts.reduce((total, amount) => total + amount, 0);
 
 /** The figure by which an officer knows the entry. It needs no books, which the phone may no longer hold. */
 export function amountOfCommand(command: Command): Paise | undefined {
     if (command.name === "saveSheet") {
-        return sum(command.body.rows.flatMap(({ amount, extra = 0, penalty = 0 }) => [amount, extra, penalty]));
+        return sumOf(command.body.rows, ({ amount, extra = 0, penalty = 0 }) => amount + extra + penalty);
     }
-    if (command.name === "collectRepayments") return sum(command.body.rows.map((row) => row.amount));
+    if (command.name === "collectRepayments") return sumOf(command.body.rows, ({ amount }) => amount);
     if (command.name === "checkBalance") return command.body.counted;
     if (command.name === "adjustInterest") return command.body.interest;
     if (command.name === "leaveGroup") return command.body.payout;

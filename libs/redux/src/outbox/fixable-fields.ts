@@ -1,3 +1,4 @@
+import { CASH, EXTERNAL, modeOfAccount, recordsSomething } from "@shg/core";
 import type { Command, Id, IsoMonth } from "@shg/types";
 
 const bodyFields = {
@@ -63,12 +64,12 @@ export function fixableFields(command: Command): FixableField[] {
     for (const [name, [type, label]] of Object.entries(bodyFields)) {
         const value = body[name];
         // A meeting's date may be ahead, which a money entry's date field does not offer.
-        const isOffered = value !== "external" && !command.name.endsWith("Meeting");
+        const isOffered = value !== EXTERNAL && !command.name.endsWith("Meeting");
         if (isOffered && (typeof value === "string" || typeof value === "number"))
             fields.push({ name, type, label, value });
     }
     if (body.mode === "cash" || body.mode === "bank") {
-        const value = body.mode === "bank" ? String(body.bankAccountId) : "cash";
+        const value = body.mode === "bank" ? String(body.bankAccountId) : CASH;
         fields.push({ name: "account", type: "account", label: "account", value });
     }
     return fields;
@@ -78,8 +79,7 @@ export function fixableFields(command: Command): FixableField[] {
 export function fixedBody(command: Command, values: Record<string, FixableField["value"]>): object {
     const changes: Record<string, unknown> = {};
     for (const name of Object.keys(bodyFields)) if (name in values) changes[name] = values[name];
-    if (values.account === "cash") Object.assign(changes, { mode: "cash", bankAccountId: undefined });
-    else if (values.account) Object.assign(changes, { mode: "bank", bankAccountId: values.account });
+    if (values.account) Object.assign(changes, { bankAccountId: undefined }, modeOfAccount(String(values.account)));
     if (command.name === "shareProfit" && changes.amount !== command.body.amount) changes.shares = undefined;
 
     const rows = rowsOf(command).map((row, index) => {
@@ -87,6 +87,6 @@ export function fixedBody(command: Command, values: Record<string, FixableField[
         for (const part of rowAmounts) if (row[part]) fixed[part] = Number(values[`${part}${index}`]);
         return fixed;
     });
-    if (rows.length > 0) changes.rows = rows.filter((row) => row.waivePenalty || rowAmounts.some((part) => row[part]));
+    if (rows.length > 0) changes.rows = rows.filter(recordsSomething);
     return changes;
 }

@@ -1,4 +1,4 @@
-import type { Books } from "@shg/core";
+import { type Books, isSameJson } from "@shg/core";
 import { outboxView } from "../outbox/outbox-view";
 import { groupsChanged, type OpenStatus } from "../state/groups-slice";
 import { outboxChanged } from "../state/outbox-slice";
@@ -30,7 +30,7 @@ export class Publisher {
         this.shown = open && { books: open.books, version: open.books.version };
         workspace.dispatch(
             groupsChanged({
-                list: JSON.stringify(list) === JSON.stringify(state.groups.list) ? state.groups.list : list,
+                list: isSameJson(list, state.groups.list) ? state.groups.list : list,
                 listStatus: directory.status,
                 openId: directory.openId,
                 openStatus: openStatusOf(workspace),
