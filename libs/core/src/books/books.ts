@@ -18,7 +18,7 @@ import type {
 import type { LoanReplay } from "../loans/replay";
 import { type Archive, EMPTY_ARCHIVE, type Totals, TOTALS_VERSION } from "./archive";
 import { Balances, type ReadonlyTimeline } from "./balances";
-import { isEntry } from "./entries";
+import { isEntry, isIrregular } from "./entries";
 import type { EntryIndex } from "./entry-index";
 import { EntryTable } from "./entry-table";
 import type { Head } from "./heads";
@@ -57,6 +57,9 @@ export class Books {
     readonly meetings: ReadonlyMap<Id, Meeting> = this.editables.meeting;
     readonly activities: ReadonlyMap<Id, Activity> = this.editables.activity;
 
+    /** Those that were voided, replace another or were back-dated. */
+    readonly irregularEntries: () => readonly Entry[];
+
     /** The records go on top of the archive's. */
     constructor(records: Iterable<BookRecord> = [], archive: Archive = EMPTY_ARCHIVE) {
         const table = (this.entryTable = new EntryTable(archive.entries));
@@ -66,6 +69,7 @@ export class Books {
             member: table.indexBy("memberId"),
             activity: table.indexBy("activityId"),
         };
+        this.irregularEntries = table.selection(isIrregular);
         this.memberMonths = new MemberMonths(this.index.member);
         this.balances = new Balances(archive.totals.timelines);
         this.loanRegister = new LoanRegister(archive, table.indexBy("loanId"), this.balances);

@@ -32,6 +32,16 @@ export const loanIdsOf = (entries: readonly Entry[]): Id[] => [
     ...new Set(entries.flatMap((entry) => loanIdOf(entry) ?? [])),
 ];
 
+/** A day in India ends at 18:30 UTC. Compared as text, since every entry in the books is asked. */
+export function isBackDated(entry: Entry): boolean {
+    if (entry.replaces || (entry.kind === "loan" && entry.opening)) return false;
+    const { createdAt, date } = entry;
+    return createdAt.startsWith(date) ? createdAt.slice(11) >= "18:30" : createdAt > date;
+}
+
+export const isIrregular = (entry: Entry): boolean =>
+    !isStanding(entry) || entry.replaces !== undefined || isBackDated(entry);
+
 export function compareText(first: string, second: string): number {
     return first < second ? -1 : first > second ? 1 : 0;
 }

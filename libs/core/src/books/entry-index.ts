@@ -9,14 +9,20 @@ interface Reserve {
     get(key: string): readonly Entry[];
 }
 
-/** Entries by one of their fields. Built on first use and kept up from then on. */
+type KeyOf = (entry: Entry) => string | null | undefined;
+
+export function byField(field: KeyField): KeyOf {
+    return (entry: Partial<Record<KeyField, string | null>>) => entry[field];
+}
+
+/** Entries by some key. Built on first use and kept up from then on. */
 export class EntryIndex {
     private buckets: Map<string, Entry[]> | undefined;
     private orderedKeys: string[] | undefined;
     private readonly fetchedKeys = new Set<string>();
 
     constructor(
-        private readonly field: KeyField,
+        private readonly keyOf: KeyOf,
         private readonly source: () => Iterable<Entry>,
         private readonly reserve?: Reserve
     ) {}
@@ -27,10 +33,6 @@ export class EntryIndex {
             for (const entry of this.source()) this.add(entry);
         }
         return this.buckets;
-    }
-
-    private keyOf(entry: Partial<Record<KeyField, string | null>>): string | null | undefined {
-        return entry[this.field];
     }
 
     get(key: string): readonly Entry[] {

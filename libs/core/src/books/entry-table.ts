@@ -1,6 +1,6 @@
 import type { Entry, Id } from "@shg/types";
 import type { ArchivedEntries, KeyField } from "./archive";
-import { EntryIndex } from "./entry-index";
+import { byField, EntryIndex } from "./entry-index";
 
 /** Entries by id: the archive's, and over them those that have been put since. */
 export class EntryTable {
@@ -23,12 +23,22 @@ export class EntryTable {
 
     /** The table keeps the index up from then on. */
     indexBy(field: KeyField): EntryIndex {
-        const index = new EntryIndex(field, () => this.later.values(), {
+        const index = new EntryIndex(byField(field), () => this.later.values(), {
             keys: () => this.archived.valuesOf(field),
             get: (key) => this.archived.where(field, key).filter(({ id }) => !this.later.has(id)),
         });
         this.indexes.push(index);
         return index;
+    }
+
+    /** Gives the function that lists the entries which pass. Only its first call goes through them all. */
+    selection(passes: (entry: Entry) => boolean): () => readonly Entry[] {
+        const index = new EntryIndex(
+            (entry) => (passes(entry) ? "passes" : null),
+            () => this.values()
+        );
+        this.indexes.push(index);
+        return () => index.get("passes");
     }
 
     /** `earlier` is the entry that it replaces. */

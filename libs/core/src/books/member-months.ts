@@ -1,5 +1,5 @@
 import type { Entry, Id, IsoMonth } from "@shg/types";
-import { EntryIndex } from "./entry-index";
+import { byField, EntryIndex } from "./entry-index";
 
 interface Hers {
     byMonth: EntryIndex;
@@ -15,7 +15,7 @@ export class MemberMonths {
     of(memberId: Id): Readonly<Hers> {
         let hers = this.members.get(memberId);
         if (!hers) {
-            hers = { byMonth: new EntryIndex("month", () => this.byMember.get(memberId)), stamp: {} };
+            hers = { byMonth: new EntryIndex(byField("month"), () => this.byMember.get(memberId)), stamp: {} };
             this.members.set(memberId, hers);
         }
         return hers;

@@ -1,6 +1,6 @@
 import type { AuditItem, ChangeType, EditableRecord, Entry, Id, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { compareText } from "../books/entries";
+import { compareText, isBackDated } from "../books/entries";
 import { mustFindEntry } from "../books/lookup";
 
 export type FieldChange = Pick<AuditItem, "field" | "earlier" | "value" | "effectiveMonth">;
@@ -27,13 +27,6 @@ export type Change = Stamp &
         | { type: "edit"; record: EditableRecord; fields: FieldChange[] }
     );
 
-/** A day in India ends at 18:30 UTC. Compared as text, since every entry in the books is asked. */
-function isBackDated(entry: Entry): boolean {
-    if (entry.replaces || (entry.kind === "loan" && entry.opening)) return false;
-    const { createdAt, date } = entry;
-    return createdAt.startsWith(date) ? createdAt.slice(11) >= "18:30" : createdAt > date;
-}
-
 function entryChanges(books: Books): Change[] {
     const changes: Change[] = [];
     const ofBatches = new Map<Id, (Stamp & BatchChange)[]>();
@@ -52,7 +45,7 @@ function entryChanges(books: Books): Change[] {
             changes.push(change);
         }
     };
-    for (const entry of books.entries.values()) {
+    for (const entry of books.irregularEntries()) {
         const { createdAt: at, authorId } = entry;
         if (entry.void && !entry.replacedBy) note("void", entry, entry.void.at, entry.void.authorId);
         if (isBackDated(entry)) note("backDated", entry, at, authorId);
