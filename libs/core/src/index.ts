@@ -8,6 +8,7 @@ export * from "./books/lookup";
 export * from "./books/position";
 export * from "./books/sorted";
 export { OPENING_DAY } from "./books/timeline";
+export { flowOf, type MoneyFlow } from "./books/turnover";
 export * from "./books/verify";
 export * from "./books/warm-up";
 export { type Actor, type CommandContext, derivedId } from "./commands/draft";

@@ -2,7 +2,7 @@ import type { EditableRecord, Entry, Id, IsoDate, Paise } from "@shg/types";
 import type { Head } from "./heads";
 
 /** Raise it when the same records would give other totals, so that stored ones are worked out afresh. */
-export const TOTALS_VERSION = 1;
+export const TOTALS_VERSION = 2;
 
 /** What a whole set of records adds up to, as plain data. */
 export interface Totals {

@@ -26,6 +26,7 @@ import { type LoanEntry, LoanRegister } from "./loan-register";
 import { MemberMonths } from "./member-months";
 import { postRecord } from "./postings";
 import { countUpTo } from "./sorted";
+import { postTurnover } from "./turnover";
 
 const isOfKind = <Kind extends RecordKind>(record: BookRecord | undefined, kind: Kind): record is RecordOf<Kind> =>
     record?.kind === kind;
@@ -229,8 +230,10 @@ export class Books {
 
     private track(record: BookRecord, change: "add" | "delete"): void {
         this.version++;
-        postRecord(record, change === "add" ? this.balances.post : this.balances.unpost);
+        const post = change === "add" ? this.balances.post : this.balances.unpost;
+        postRecord(record, post);
         if (!isEntry(record)) return;
+        postTurnover(record, post);
         this.loanRegister[change](record);
         if ("month" in record) this.memberMonths.track(record, change);
     }

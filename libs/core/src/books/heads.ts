@@ -36,8 +36,8 @@ export type NamedHead =
     | "profitShared";
 
 /**
- * Something with a balance: a named head, "cash", a bank account by its id, or one member's share of "savings" by
- * her id. Each counts upwards in its natural direction.
+ * Something with a balance: a named head, "cash", a bank account by its id, one member's share of "savings" by her
+ * id, or a turnover. Each counts upwards in its natural direction.
  */
 export type Head = NamedHead | (string & {});
 

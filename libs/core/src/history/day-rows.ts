@@ -1,8 +1,9 @@
 import type { AccountId, Entry, IsoDate, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { byCreation, isStanding, movesMoney } from "../books/entries";
+import { flowOf, type MoneyFlow } from "../books/turnover";
 import { totalOfEntries } from "./batches";
-import { flowOf, type MoneyFlow, netOf } from "./entry-facts";
+import { netOf } from "./entry-facts";
 import { moneyHeld } from "./figures";
 
 export interface HistoryRow {

@@ -1,17 +1,9 @@
 import type { AccountId, Entry, Id, Loan, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { EXTERNAL, isStanding, loanIdOf, type Movement, originOf } from "../books/entries";
+import { isStanding, loanIdOf, originOf } from "../books/entries";
 import { mustFindEntry } from "../books/lookup";
+import { flowOf } from "../books/turnover";
 import { sumOf } from "../money/sum";
-
-export type MoneyFlow = "in" | "out";
-
-/** As one account sees it, or as the whole group does, for which a transfer is neither in nor out. */
-export function flowOf({ from, to }: Movement, account?: AccountId): MoneyFlow | undefined {
-    if (from === to) return undefined;
-    if (account === undefined ? from === EXTERNAL : to === account) return "in";
-    return (account === undefined ? to === EXTERNAL : from === account) ? "out" : undefined;
-}
 
 /** Money in less money out, leaving out what is voided. */
 export function netOf(entries: Iterable<Entry>, account?: AccountId): Paise {

@@ -1,10 +1,10 @@
 import type { AccountId, HistoryFigures, IsoDate, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { CASH, isStanding } from "../books/entries";
+import { CASH } from "../books/entries";
 import { OPENING_DAY } from "../books/timeline";
+import { type MoneyFlow, turnoverHeadOf } from "../books/turnover";
 import { addDays } from "../dates/days";
 import { sumOf } from "../money/sum";
-import { flowOf } from "./entry-facts";
 
 /** Both days included. A `Period` is one. */
 export interface DateSpan {
@@ -21,19 +21,13 @@ export function moneyHeld(books: Books, account: AccountId | undefined, date: Is
     return sumOf(account ? [account] : [CASH, ...books.bankAccounts.keys()], (each) => books.balance(each, date));
 }
 
-/** In and out are summed from the entries and the two ends come from the balances, so each checks the other. */
 export function historyFiguresOf(books: Books, account?: AccountId, span: DateSpan = ALL_TIME): HistoryFigures {
-    const moved = { in: 0, out: 0 };
-    for (const day of books.daysWithEntries(span.from, span.to)) {
-        for (const entry of books.entriesOn(day)) {
-            const flow = isStanding(entry) && flowOf(entry, account);
-            if (flow) moved[flow] += entry.amount;
-        }
-    }
+    const moved = (flow: MoneyFlow) =>
+        books.timeline(turnoverHeadOf(flow, account)).changeBetween(dayBefore(span), span.to);
     return {
         opening: moneyHeld(books, account, dayBefore(span)),
-        moneyIn: moved.in,
-        moneyOut: moved.out,
+        moneyIn: moved("in"),
+        moneyOut: moved("out"),
         closing: moneyHeld(books, account, span.to),
     };
 }

@@ -40,6 +40,7 @@ function* daysOf(books: Books, dates: IsoDate[], { account, type, search = "" }:
     const searching = searchFor(books, search);
     for (const date of dates) {
         if (type && !books.entriesOn(date).some((entry) => typeOf(entry) === type)) continue;
+        if (searching && !searching.isAmount && !books.entriesOn(date).some(searching.findsEntry)) continue;
         const all = rowsOn(books, date, account);
         if (!searching) addBalances(books, date, account, all);
         const ofType = type ? all.filter((row) => typeOf(row.entry) === type) : all;

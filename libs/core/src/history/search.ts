@@ -8,6 +8,7 @@ export interface EntrySearch {
     findsEntry: (entry: Entry) => boolean;
     /** For a sheet's total, which is no entry's own amount. */
     findsAmount: (amount: Paise) => boolean;
+    isAmount: boolean;
 }
 
 /** "412" also finds ₹412.50. */
@@ -36,6 +37,7 @@ export function searchFor(books: Books, query: string): EntrySearch | undefined 
     });
     return {
         findsAmount: (amount) => isAmount(amount, wholeAmount),
+        isAmount: wholeAmount !== undefined,
         findsEntry: (entry) =>
             words.every(
                 ({ amount, isIn }) =>

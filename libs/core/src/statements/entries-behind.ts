@@ -5,7 +5,7 @@ import type { Head } from "../books/heads";
 import { postingsOf } from "../books/lookup";
 import { OPENING_DAY } from "../books/timeline";
 import { addDays } from "../dates/days";
-import { flowOf } from "../history/entry-facts";
+import { flowOf } from "../books/turnover";
 import type { DateSpan } from "../history/figures";
 import { sumOf } from "../money/sum";
 import { type BalanceSection, formulasOf, totalFormulaOf, valueOf } from "./formulas";

@@ -2,7 +2,7 @@ import type { Entry, Paise } from "@shg/types";
 import type { Books } from "../books/books";
 import { expenseHeads, type Head, incomeHeads } from "../books/heads";
 import { postingsOf } from "../books/lookup";
-import { flowOf } from "../history/entry-facts";
+import { flowOf } from "../books/turnover";
 
 /** In the order of the statement. Accounts, each member's own savings and the chart's memo are not among them. */
 export const moneyHeads = [

@@ -2,7 +2,7 @@ import type { BalanceSheet, IncomeAndExpenses, Paise, ReceiptsAndPayments, State
 import type { Books } from "../books/books";
 import { CASH } from "../books/entries";
 import type { Head } from "../books/heads";
-import { flowOf } from "../history/entry-facts";
+import { flowOf } from "../books/turnover";
 import type { DateSpan } from "../history/figures";
 import { sumOf } from "../money/sum";
 import { type BalanceSection, formulasOf, valueOf } from "./formulas";

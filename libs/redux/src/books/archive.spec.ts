@@ -86,8 +86,8 @@ describe("books opened from stored totals", () => {
         const digest = createHash("sha256").update(JSON.stringify(sums)).digest("hex").slice(0, 12);
         expect({ TOTALS_VERSION, digest }).toMatchInlineSnapshot(`
           {
-            "TOTALS_VERSION": 1,
-            "digest": "58fee00df508",
+            "TOTALS_VERSION": 2,
+            "digest": "6e005806376d",
           }
         `);
     });
