@@ -9,11 +9,13 @@ import {
     goOffline,
     goOnline,
     rupees,
+    save,
+    shown,
     t,
     test,
     text,
 } from "./support";
-import { addEntry, openBankAndCash, save, saveSheet, shown } from "./support/bank-and-cash";
+import { addEntry, openBankAndCash, saveSheet } from "./support/bank-and-cash";
 
 const BANK = "Bank of Maharashtra ••4821";
 const balance = (amount: string) => t("accounts.history.balance", { amount });

@@ -1,7 +1,20 @@
 import { addDays } from "@shg/core";
 import { formatDate } from "@shg/translations";
-import { button, checkScreen, chooseMember, expect, field, goBack, rupees, t, test, text } from "./support";
-import { openBankAndCash, save, saveSheet, shown } from "./support/bank-and-cash";
+import {
+    button,
+    checkScreen,
+    chooseMember,
+    expect,
+    field,
+    goBack,
+    rupees,
+    save,
+    shown,
+    t,
+    test,
+    text,
+} from "./support";
+import { openBankAndCash, saveSheet } from "./support/bank-and-cash";
 
 test("check 12: a voided contribution leaves the totals and stays visible, struck through", async ({
     seed,

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { addMonths, shiftMonth } from "@shg/core";
-import { button, checkScreen, chooseFromMenu, field, newPhone, rupees, t, test, text } from "./support";
+import { button, checkScreen, chooseFromMenu, field, newPhone, rupees, save, t, test, text } from "./support";
 
 test("check 2: a new group shows its opening cash and 0 members", async ({ phones }) => {
     const page = await phones.signIn(newPhone());
@@ -10,12 +10,12 @@ test("check 2: a new group shows its opening cash and 0 members", async ({ phone
     await field(page, t("group.fields.monthlySaving")).fill("१००");
     await field(page, t("group.fields.meetingDay")).fill("32");
     await field(page, t("group.fields.creatorName")).fill("Sunita");
-    await button(page, t("common.save")).click();
+    await save(page);
     await expect(text(page, t("errors.field.range", { min: 1, max: 31 }))).toBeVisible();
     await checkScreen(page, "group-form");
 
     await field(page, t("group.fields.meetingDay")).fill("10");
-    await button(page, t("common.save")).click();
+    await save(page);
     await expect(page.getByTestId("cash-in-hand")).toContainText("₹1,000");
     await expect(text(page, t("group.memberCount", { number: 0 }))).toBeVisible();
     await checkScreen(page, "group-home-new");
@@ -54,14 +54,14 @@ test("Group home keeps both sides of the loans apart, and warns of a bank instal
     await checkScreen(page, "group-home-chart");
 });
 
-test("a raised saving starts next month, and only changed fields are sent", async ({ phones, seed }) => {
+test("a raised saving starts next month, sends only changed fields, and can be postponed", async ({ phones, seed }) => {
     const group = await seed();
     const page = await phones.openGroup(group);
     await chooseFromMenu(page, t("group.edit"));
     await field(page, t("group.fields.monthlySaving")).fill("200");
     await group.write("editGroup", {}, { village: "Khed" });
     await checkScreen(page, "group-edit");
-    await button(page, t("common.save")).click();
+    await save(page);
 
     await expect
         .poll(() => group.get(""))
@@ -72,4 +72,12 @@ test("a raised saving starts next month, and only changed fields are sent", asyn
                 { fromMonth: shiftMonth(phones.today(), 1), monthlySaving: rupees(200) },
             ],
         });
+
+    const later = shiftMonth(phones.today(), 3);
+    await chooseFromMenu(page, t("group.edit"));
+    await button(page, t("common.nextMonth")).click({ clickCount: 2 });
+    await save(page);
+    await expect
+        .poll(async () => (await group.get("")).terms)
+        .toMatchObject([{ monthlySaving: rupees(100) }, { fromMonth: later, monthlySaving: rupees(200) }]);
 });

@@ -1,5 +1,18 @@
-import { button, checkScreen, chooseFromMenu, expect, field, goBack, rupees, t, test, text } from "./support";
-import { instalment, inView, lend, openLoan, openLoans, refusal, save } from "./support/loans";
+import {
+    button,
+    checkScreen,
+    chooseFromMenu,
+    expect,
+    field,
+    goBack,
+    rupees,
+    save,
+    shown,
+    t,
+    test,
+    text,
+} from "./support";
+import { instalment, lend, openLoan, openLoans, refusal } from "./support/loans";
 
 const oldGroup = { formationDate: "2026-01-01", openingCash: rupees(50_000) };
 
@@ -18,7 +31,7 @@ test("a bank's loan is recorded, matched to its passbook and closed early", asyn
     await field(page, t("loans.form.instalments")).fill("50");
     await save(page);
 
-    await expect(inView(page, "outstanding")).toContainText("₹10,00,000");
+    await expect(shown(page, "outstanding")).toContainText("₹10,00,000");
     await chooseFromMenu(page, t("loans.adjust.action"));
     await field(page, t("loans.adjust.interest")).fill("10,019");
     await field(page, t("common.reason")).fill("Passbook");
@@ -47,10 +60,11 @@ test("a bank's loan is recorded, matched to its passbook and closed early", asyn
     await save(page);
 
     await expect(text(page, t("loans.detail.closed"))).toBeVisible();
-    await expect(instalment(page, 2).last()).toContainText(t("loans.schedule.change.closedEarly"));
+    await expect(instalment(page, 2).last()).toHaveText(t("loans.schedule.change.closedEarly"));
     await checkScreen(page, "loan-detail-closed");
     await button(page, t("loans.schedule.showAll", { number: 50 })).click();
     await expect(instalment(page, 50).first()).toHaveText("50. 15/05/31");
+    await expect(text(page, t("loans.schedule.change.closedEarly"))).toHaveCount(1);
     await expect.poll(() => group.get("/summary")).toMatchObject({ loansReceivedOutstanding: 0, bankBalance: 0 });
 });
 
@@ -67,20 +81,31 @@ test("a loan is corrected, paid from savings and written off; another is voided"
     await expect(refusal(page)).toHaveText(t("loans.form.unchanged"));
     await field(page, t("loans.form.principal")).fill("10000");
     await save(page);
-    await expect(inView(page, "outstanding")).toContainText("₹10,000");
+    await expect(shown(page, "outstanding")).toContainText("₹10,000");
 
     await chooseFromMenu(page, t("loans.setOff.action"));
-    await expect(inView(page, "split")).toContainText(t("loans.repay.outstandingAfter", { amount: "₹2,200" }));
+    await expect(shown(page, "split")).toContainText(t("loans.repay.outstandingAfter", { amount: "₹2,200" }));
     await checkScreen(page, "set-off");
     await save(page);
-    await expect(inView(page, "outstanding")).toContainText("₹2,200");
+    await expect(shown(page, "outstanding")).toContainText("₹2,200");
     await expect(text(page, t("loans.detail.closeToday", { amount: "₹2,200" }))).toBeVisible();
     await chooseFromMenu(page, t("loans.writeOff.action"));
     await field(page, t("common.reason")).fill("Moved away");
     await checkScreen(page, "write-off");
     await button(page, t("loans.writeOff.confirm", { amount: "₹2,200" })).click();
     await expect(text(page, t("loans.detail.closed"))).toBeVisible();
-    await inView(page, "entry-row").last().scrollIntoViewIfNeeded();
+    const writtenOff = t("loans.schedule.state.writtenOff");
+    const why = t("loans.schedule.change.writtenOff", { amount: "₹2,200", reason: "Moved away" });
+    await expect(instalment(page, 7)).toHaveText([
+        /^7/,
+        "1,000.00",
+        "0.00",
+        "1,000.00",
+        t("loans.schedule.state.paid"),
+    ]);
+    await expect(instalment(page, 8)).toHaveText([/^8/, "1,000.00", "0.00", "800.00", writtenOff, why]);
+    await expect(instalment(page, 9)).toHaveText([/^9/, "1,000.00", "0.00", "0.00", writtenOff]);
+    await shown(page, "entry-row").last().scrollIntoViewIfNeeded();
     await checkScreen(page, "loan-history");
 
     await goBack(page);
@@ -89,7 +114,7 @@ test("a loan is corrected, paid from savings and written off; another is voided"
     await chooseFromMenu(page, t("loans.void.action"));
     await field(page, t("common.reason")).fill("Never given");
     await button(page.getByRole("dialog"), t("loans.void.action")).click();
-    await expect(inView(page, "entry-row")).toContainText(t("common.voided", { reason: "Never given" }));
+    await expect(shown(page, "entry-row")).toContainText(t("common.voided", { reason: "Never given" }));
     await expect
         .poll(() => group.get("/summary"))
         .toMatchObject({ loansIssuedOutstanding: 0, totalSavings: 0, cashInHand: rupees(40_000) });
@@ -107,7 +132,7 @@ test("the officer is told when a void or a correction reopens the loan of a memb
     await openLoans(page);
     await button(page, t("loans.list.showClosed", { number: 1 })).click();
     await openLoan(page, "Asha");
-    await inView(page, "entry-row").first().click();
+    await shown(page, "entry-row").first().click();
 
     await button(page, t("entries.void.action")).click();
     await expect(page.getByRole("dialog")).toContainText(t("loans.leaver.willOwe", { amount: "₹1,200" }));
@@ -121,7 +146,7 @@ test("the officer is told when a void or a correction reopens the loan of a memb
     await expect(text(page, owes)).toBeVisible();
 
     await page.getByRole("button", { name: t("loans.leaver.open"), exact: true }).click();
-    await expect(inView(page, "outstanding")).toContainText("₹800");
+    await expect(shown(page, "outstanding")).toContainText("₹800");
     await expect(text(page, owes)).toBeVisible();
     await checkScreen(page, "loan-of-leaver");
     await expect.poll(() => group.get("/summary")).toMatchObject({ loansIssuedOutstanding: rupees(800) });

@@ -8,11 +8,13 @@ import {
     goOffline,
     goOnline,
     rupees,
+    save,
+    shown,
     t,
     test,
     text,
 } from "./support";
-import { instalment, inView, lend, openLoan, openLoans, refusal, save } from "./support/loans";
+import { instalment, lend, openLoan, openLoans, refusal } from "./support/loans";
 
 const oldGroup = { formationDate: "2026-01-01", openingCash: rupees(50_000) };
 
@@ -44,7 +46,7 @@ test("acceptance 4 and 5: a loan's schedule, and a repayment that pays its first
     await expect(refusal(page)).toContainText(t("errors.code.insufficient_balance"));
 
     await field(page, t("loans.form.principal")).fill("1,200");
-    await expect(inView(page, "loan-summary")).toHaveText(/₹412\D+₹24$/);
+    await expect(shown(page, "loan-summary")).toHaveText(/₹412\D+₹24$/);
     await checkScreen(page, "loan-form");
     await expect(instalment(page, 1)).toHaveText(["1. 15/04/27", "400.00", "12.00", "412.00"]);
     await expect(instalment(page, 2)).toHaveText(["2. 15/05/27", "400.00", "8.00", "408.00"]);
@@ -60,16 +62,16 @@ test("acceptance 4 and 5: a loan's schedule, and a repayment that pays its first
     await expect(refusal(page)).toContainText(t("errors.detail.mostPayable", { amount: "₹1,224" }));
     await field(page, t("common.amount")).fill("412");
     const split = t("loans.detail.split", { interest: "₹12", principal: "₹400" });
-    await expect(inView(page, "split")).toContainText(split);
+    await expect(shown(page, "split")).toContainText(split);
     await checkScreen(page, "repayment");
     await save(page);
 
-    await expect(inView(page, "outstanding")).toContainText("₹800");
-    await expect(inView(page, "still-payable")).toContainText("₹812");
+    await expect(shown(page, "outstanding")).toContainText("₹800");
+    await expect(shown(page, "still-payable")).toContainText("₹812");
     const paid = t("loans.schedule.state.paid");
     await expect(instalment(page, 1)).toHaveText(["1. 15/04/27", "400.00", "12.00", "412.00", paid]);
     await checkScreen(page, "loan-detail");
-    await expect(inView(page, "entry-row").first()).toContainText(split);
+    await expect(shown(page, "entry-row").first()).toContainText(split);
     await expect
         .poll(() => group.get("/summary"))
         .toMatchObject({ loansIssuedOutstanding: rupees(800), cashInHand: rupees(1212) });
@@ -90,36 +92,36 @@ test("instalments are collected together, offline, and the ticks survive leaving
     const page = await phones.openGroup(group);
     await goOffline(page);
     await openLoans(page);
-    await expect(inView(page, "loan-row")).toContainText([t("loans.daysLate", { days: 33 }), "Asha"]);
-    await expect(inView(page, "loan-row")).toHaveCount(2);
+    await expect(shown(page, "loan-row")).toContainText([t("loans.daysLate", { days: 33 }), "Asha"]);
+    await expect(shown(page, "loan-row")).toHaveCount(2);
     await button(page, t("loans.list.showClosed", { number: 1 })).click();
-    await expect(inView(page, "loan-row").last()).toContainText(t("loans.status.closed"));
+    await expect(shown(page, "loan-row").last()).toContainText(t("loans.status.closed"));
     await checkScreen(page, "loans");
 
     await button(page, t("loans.collection.title")).click();
     await save(page);
     await expect(refusal(page)).toContainText(t("loans.collection.nothingTicked"));
     await button(page, t("loans.collection.tickAll")).click();
-    await expect(inView(page, "collection-total")).toContainText("₹1,232");
+    await expect(shown(page, "collection-total")).toContainText("₹1,232");
     const amended = field(page, t("loans.collection.amountOf", { name: second.name }));
     await amended.fill("5000");
     await save(page);
     await expect(refusal(page)).toContainText(t("loans.collection.check", { name: second.name }));
     const most = t("errors.detail.mostPayable", { amount: "₹1,224" });
-    await expect(inView(page, "collection-row").last()).toContainText(most);
+    await expect(shown(page, "collection-row").last()).toContainText(most);
     await checkScreen(page, "collection-refused");
     await amended.fill("500");
     await goBack(page);
     await button(page, t("loans.collection.title")).click();
-    await expect(inView(page, "collection-total")).toContainText("₹912");
+    await expect(shown(page, "collection-total")).toContainText("₹912");
     await checkScreen(page, "collection");
     await save(page);
 
-    await expect(inView(page, "loan-row").first()).toContainText(t("common.pending"));
+    await expect(shown(page, "loan-row").first()).toContainText(t("common.pending"));
     await goOnline(page);
     await expect.poll(() => group.get("/summary")).toMatchObject({ loansIssuedOutstanding: rupees(1520) });
     await button(page, t("loans.collection.title")).click();
-    await expect(inView(page, "collection-row")).toHaveCount(1);
+    await expect(shown(page, "collection-row")).toHaveCount(1);
     await expect(amended).toHaveValue("");
 });
 
@@ -137,9 +139,9 @@ test("a member finds a loan and sees it, with nothing that writes", async ({ see
 
     await button(page, t("common.search")).click();
     await page.getByRole("searchbox").fill("mee");
-    await expect(inView(page, "loan-row")).toHaveCount(1);
+    await expect(shown(page, "loan-row")).toHaveCount(1);
     await openLoan(page, "Meena");
-    await expect(inView(page, "overdue")).toContainText("₹820");
+    await expect(shown(page, "overdue")).toContainText("₹820");
     await expect(button(page, t("loans.repay.action"))).toHaveCount(0);
     await button(page, t("common.menu")).click();
     await expect(page.getByRole("menuitem")).toContainText([t("loans.detail.openMember")]);

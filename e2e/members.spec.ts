@@ -1,17 +1,29 @@
 import type { Page } from "@playwright/test";
-import { button, checkScreen, chooseFromMenu, expect, field, goBack, newPhone, rupees, t, test, text } from "./support";
+import {
+    button,
+    checkScreen,
+    chooseFromMenu,
+    expect,
+    field,
+    goBack,
+    newPhone,
+    openSection,
+    rupees,
+    save,
+    t,
+    test,
+    text,
+} from "./support";
 
 const oldGroup = { formationDate: "2020-11-01", booksStartDate: "2026-11-01", meetingDay: 10 };
 const loanTerms = { direction: "issued", annualRatePct: 24, instalments: 10, mode: "cash" } as const;
 
-const openMembers = (page: Page) => button(page.getByRole("navigation"), t("group.sections.members")).click();
-const save = (page: Page) => button(page, t("common.save")).click();
 const openDetails = (page: Page) => page.getByRole("tab", { name: t("members.profile.details") }).click();
 
 test("an officer adds members and herself, and an edit keeps another officer's change", async ({ seed, phones }) => {
     const group = await seed({ members: [] });
     const page = await phones.openGroup(group);
-    await openMembers(page);
+    await openSection(page, "members");
     await expect(text(page, t("members.empty"))).toBeVisible();
     await checkScreen(page, "members-empty");
 
@@ -61,7 +73,7 @@ test("opening figures are only for someone who was there when the books started"
     await phones.travelTo("2026-11-05");
     const group = await seed({ ...oldGroup, members: [] });
     const page = await phones.openGroup(group);
-    await openMembers(page);
+    await openSection(page, "members");
     await button(page, t("members.addMyself")).click();
     await expect(field(page, t("members.fields.joinDate"))).toHaveValue("2026-11-05");
     await expect(field(page, t("members.fields.openingSavings"))).toBeHidden();
@@ -113,7 +125,7 @@ test("a member sees what to bring and her passbook, but no controls or others' p
     await expect(text(page, t("members.fields.phone"))).toBeVisible();
 
     await goBack(page);
-    await openMembers(page);
+    await openSection(page, "members");
     await expect(button(page, t("members.add"))).toBeHidden();
     await button(page, "Meena").click();
     await openDetails(page);
@@ -133,7 +145,7 @@ test("members leave in one step, a reopened debt stays in view, and one comes ba
     const loan = await group.write("addLoan", {}, lent);
     const page = await phones.openGroup(group);
     const leave = () => button(page, t("members.leaving.title")).click();
-    await openMembers(page);
+    await openSection(page, "members");
 
     await button(page, "Asha").click();
     await chooseFromMenu(page, t("members.leaving.title"));

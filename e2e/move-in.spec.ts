@@ -8,7 +8,9 @@ import {
     expect,
     field,
     newPhone,
+    openSection,
     rupees,
+    save,
     t,
     test,
     text,
@@ -18,7 +20,6 @@ const names = "Asha Meena Rekha Lata Kamal Shobha Nanda Usha Vimal Sarita Jyoti 
 
 const exactly = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const next = (page: Page) => exactly(page, t("common.next")).click();
-const save = (page: Page) => button(page, t("common.save")).click();
 
 async function fillLoan(page: Page, principal: string): Promise<void> {
     await field(page, t("loans.form.principalLeft")).fill(principal);
@@ -91,7 +92,7 @@ test("a six-year-old group moves in and runs its next month", async ({ phones, s
     await expect(button(page, t("group.firstStep.moveIn.action"))).toBeHidden();
 
     await phones.travelTo("2026-11-10");
-    await button(page.getByRole("navigation"), t("group.sections.savings")).click();
+    await openSection(page, "savings");
     await text(page, t("savings.allPaid")).click();
     await save(page);
 
@@ -116,6 +117,9 @@ test("exceptions, the group's own loan and a grant go in, and are corrected late
     const group = await seed({ formationDate: "2020-11-01", booksStartDate: "2026-11-01", movedIn: false });
     const page = await phones.openGroup(group);
     await button(page, t("group.firstStep.moveIn.action")).click();
+    await chooseFromMenu(page, t("moveIn.skip"));
+    await checkScreen(page, "move-in-skip");
+    await button(page.getByRole("dialog"), t("common.cancel")).click();
     await page.getByRole("radio", { name: t("moveIn.start.yes") }).click();
     await next(page);
     await expect(field(page, t("common.cashInHand"))).toHaveValue("1000");
@@ -146,7 +150,7 @@ test("exceptions, the group's own loan and a grant go in, and are corrected late
     await expect(text(page, t("moveIn.check.shortfall"))).toBeVisible();
     await button(page, t("moveIn.check.finish")).click();
 
-    await chooseFromMenu(page, t("group.openingFigures"));
+    await chooseFromMenu(page, t("moveIn.title"));
     await button(page, t("common.cashInHand")).click();
     await field(page, t("common.cashInHand")).fill("60,000");
     await exactly(page, t("common.done")).click();
@@ -162,4 +166,23 @@ test("exceptions, the group's own loan and a grant go in, and are corrected late
     );
     const { rows } = await group.get("/savings-sheets/2026-11");
     expect(rows[1]).toMatchObject({ due: 0, arrears: rupees(200) });
+
+    // Rekha has drawn more than the new figure, so it fails for her alone, until that is voided.
+    const drawn = { memberId: group.members[2].id, amount: rupees(7400), date: "2026-11-05", mode: "cash" } as const;
+    const { id } = await group.write("payOutSavings", {}, drawn);
+    await page.reload();
+    await chooseFromMenu(page, t("moveIn.title"));
+    await button(page, t("moveIn.savings.total")).click();
+    await field(page, t("moveIn.savings.each")).fill("7,000");
+    await exactly(page, t("common.done")).click();
+    await expect(page.getByRole("main").getByRole("alert")).toContainText("Rekha");
+    await expect(page.getByTestId("opening-savings")).toContainText("₹28,500");
+    await checkScreen(page, "move-in-savings-missed");
+    await group.write("voidEntry", { id }, { reason: "Never paid" });
+    await expect(async () => {
+        await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+        await button(page, t("moveIn.savings.apply")).click();
+        await expect(page.getByTestId("opening-savings")).toContainText("₹28,100", { timeout: 500 });
+    }).toPass();
+    await expect(page.getByRole("main").getByRole("alert")).toBeHidden();
 });

@@ -9,15 +9,15 @@ import {
     expect,
     field,
     goBack,
+    openSection,
     rupees,
+    save,
     t,
     test,
     text,
 } from "./support";
 import { redrawsDuring, watchRedraws } from "./support/redraws";
 
-const openSheet = (page: Page) => button(page.getByRole("navigation"), t("group.sections.savings")).click();
-const save = (page: Page) => page.getByRole("button", { name: t("common.save"), exact: true }).click();
 const tick = (page: Page, name: string) => page.getByRole("checkbox", { name });
 const rowOf = (page: Page, name: string) => page.getByTestId("sheet-row").filter({ hasText: name });
 const openRow = (page: Page, name: string) => button(page, t("savings.row.change", { name })).click();
@@ -32,7 +32,7 @@ const today = "2027-11-20";
 test("check 3: three taps record a month that everyone paid", async ({ seed, phones }) => {
     const group = await seed();
     const page = await phones.openGroup(group);
-    await openSheet(page);
+    await openSection(page, "savings");
     await button(page, t("savings.allPaid")).click();
     await expect(page.getByTestId("sheet-total")).toHaveText("₹300");
     await checkScreen(page, "sheet-all-paid");
@@ -65,7 +65,7 @@ test("check 7: a member sees the sheet, the register and the dues, and can chang
     ];
     await group.write("saveSheet", { month: "2027-11" }, { date: "2027-11-10", mode: "cash", rows });
     const page = await phones.openGroup(group, { as: meena });
-    await openSheet(page);
+    await openSection(page, "savings");
     await expect(rowOf(page, "Meena")).toContainText(t("savings.paid", { amount: "₹40" }));
     await expect(page.getByRole("checkbox").or(page.getByRole("textbox"))).toHaveCount(0);
     for (const name of [
@@ -100,7 +100,7 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
     await phones.travelTo(today);
     const group = await seed(threeMonthsOld);
     const page = await phones.openGroup(group);
-    await openSheet(page);
+    await openSection(page, "savings");
     await expect(rowOf(page, "Asha")).toContainText(t("savings.arrears", { amount: "₹200" }));
 
     await openRow(page, "Asha");
@@ -124,7 +124,7 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
     await checkScreen(page, "sheet-mixed");
 
     await page.reload();
-    await openSheet(page);
+    await openSection(page, "savings");
     await expect(page.getByTestId("sheet-total")).toHaveText("₹400");
     await save(page);
     await expect
@@ -135,7 +135,7 @@ test("lump sums, part payments and penalties survive a restart and are saved onc
             { paid: rupees(100), arrears: rupees(200), penaltyPaid: 0, penaltySuggested: rupees(10) },
         ]);
     await page.reload();
-    await openSheet(page);
+    await openSection(page, "savings");
     await expect(page.getByTestId("sheet-total")).toHaveText("₹0");
     await expect(rowOf(page, "Asha")).not.toContainText(t("savings.penalty.earlier", { amount: "₹20" }));
 });
@@ -149,7 +149,7 @@ test("a sheet paid into the bank by the meeting day suggests no penalty", async 
         { bankName: "Gramin Bank", branch: "", accountLast4: "4821", openingBalance: 0 }
     );
     const page = await phones.openGroup(group);
-    await openSheet(page);
+    await openSection(page, "savings");
     await tick(page, "Asha").click();
     await page.getByTestId("sheet-details").click();
     await field(page, t("common.date")).fill("2027-11-10");
@@ -173,7 +173,7 @@ test("with 200 members, a tick redraws its row and the total only", async ({ see
     const group = await seed({ members: Array.from({ length: 200 }, (_, index) => `Member ${index + 101}`) });
     const page = await phones.openGroup(group);
     await watchRedraws(page);
-    await openSheet(page);
+    await openSection(page, "savings");
     await tick(page, "Member 101").click();
 
     // Tried again while the list is still filling the space below the window.
@@ -200,7 +200,7 @@ test("one contribution is split and paid ahead, then profit is shared and saving
     await phones.travelTo(today);
     const group = await seed(threeMonthsOld);
     const page = await phones.openGroup(group);
-    await openSheet(page);
+    await openSection(page, "savings");
 
     await chooseFromMenu(page, t("savings.contribution.title"));
     await chooseMember(page, "Asha");
@@ -220,7 +220,10 @@ test("one contribution is split and paid ahead, then profit is shared and saving
     await page.getByRole("radio", { name: t("savings.share.equally") }).click();
     await expect(page.getByTestId("shares")).toContainText(/Asha₹333\.33Meena₹333\.33Rekha₹333\.33.*₹999\.99.*₹0\.01/);
     await checkScreen(page, "profit-share");
-    await save(page);
+    await button(page, t("savings.share.title")).click();
+    await expect(page.getByRole("dialog")).toContainText(t("savings.share.confirmTitle", { amount: "₹999.99" }));
+    await checkScreen(page, "profit-share-question");
+    await button(page, t("savings.share.confirm")).click();
 
     await chooseFromMenu(page, t("savings.payout.title"));
     await chooseMember(page, "Meena");

@@ -1,4 +1,4 @@
-import { checkScreen, expect, newPhone, test, text } from "./support";
+import { checkScreen, expect, newPhone, shown, test, text } from "./support";
 import { expectGroupHome, expectStatements } from "./year/closing";
 import * as paper from "./year/figures";
 import { collect, payBankInstalment, recordMeeting } from "./year/meeting-day";
@@ -7,7 +7,7 @@ import * as money from "./year/money";
 import { createGroup, moveIn } from "./year/moving-in";
 import { bothEnterTheMeeting } from "./year/no-signal";
 import { anita, asha, GROUP, kamal, lata, meena, nanda, rekha, secretary, shobha, usha, vimal } from "./year/people";
-import { back, expectFigures, inRupees, shown, t, tap } from "./year/screen";
+import { back, expectFigures, inRupees, t, tap } from "./year/screen";
 
 test("a six-year-old group moves in, runs a year and closes its books", async ({ phones }) => {
     test.setTimeout(600_000);

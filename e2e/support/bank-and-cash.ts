@@ -1,16 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import { monthOf } from "@shg/core";
-import { button, t } from "./controls";
+import { button, openSection, t } from "./controls";
 import { rupees, type SeededGroup } from "./seed";
 
-export const shown = (page: Page, testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
-export const save = (page: Page) => button(page, t("common.save")).click();
-
 export async function openBankAndCash(page: Page): Promise<Page> {
-    await page
-        .getByRole("navigation")
-        .getByRole("button", { name: t("group.sections.bankAndCash") })
-        .click();
+    await openSection(page, "bankAndCash");
     await expect(page.getByRole("heading", { name: t("accounts.history.title") })).toBeVisible();
     return page;
 }

@@ -23,6 +23,29 @@ export function text(page: Page | Locator, words: string | RegExp): Locator {
     return page.getByText(words).filter({ visible: true });
 }
 
+export function shown(page: Page, testId: string | RegExp): Locator {
+    return page.getByTestId(testId).filter({ visible: true });
+}
+
+export function save(page: Page): Promise<void> {
+    return page.getByRole("button", { name: t("common.save"), exact: true }).click();
+}
+
+export type Section =
+    | "savings"
+    | "loans"
+    | "bankAndCash"
+    | "members"
+    | "meetings"
+    | "activities"
+    | "reports"
+    | "statements";
+
+/** Taps a tile on Group home. */
+export function openSection(page: Page, section: Section, words = t): Promise<void> {
+    return button(page.getByRole("navigation"), words(`group.sections.${section}`)).click();
+}
+
 /** Picks a name in a MemberField. */
 export async function chooseMember(page: Page, name: string, label: string = t("common.member")): Promise<void> {
     await page.getByRole("main").getByRole("button", { name: label }).first().click();

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { CommandBody } from "@shg/types";
-import { button, t } from "./controls";
+import { openSection, shown } from "./controls";
 import { rupees, type SeededGroup } from "./seed";
 
 /** ₹1,200 at 12% over 3 months from 10 January 2027, to the first member, unless `terms` differ. */
@@ -10,18 +10,12 @@ export function lend(group: SeededGroup, terms: Partial<CommandBody<"addLoan">> 
     return group.write("addLoan", {}, { direction: "issued", mode: "cash", ...party, ...usual, ...terms });
 }
 
-export const inView = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
+export const instalment = (page: Page, index: number) => shown(page, `instalment-${index}`).getByRole("cell");
 
-export const instalment = (page: Page, index: number) => inView(page, `instalment-${index}`).getByRole("cell");
-
-export const save = (page: Page) => page.getByRole("button", { name: t("common.save"), exact: true }).click();
-
-export function openLoans(page: Page): Promise<void> {
-    return button(page.getByRole("navigation"), t("group.sections.loans")).click();
-}
+export const openLoans = (page: Page) => openSection(page, "loans");
 
 export function openLoan(page: Page, party: string): Promise<void> {
-    return inView(page, "loan-row").filter({ hasText: party }).click();
+    return shown(page, "loan-row").filter({ hasText: party }).click();
 }
 
 /** Errors on the screen itself; a toast is an alert too. */

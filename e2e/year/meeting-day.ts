@@ -1,17 +1,17 @@
 import type { Page } from "@playwright/test";
-import { button, expect } from "../support";
+import { button, expect, shown } from "../support";
 import { BANK } from "./people";
-import { back, choose, save, saveForm, scrollTo, shown, t, tap, tapExactly, type, within } from "./screen";
+import { back, choose, save, saveForm, scrollTo, t, tap, tapExactly, type, within } from "./screen";
 
 /** How this month differs from everyone paying what is due. */
-export interface Exceptions {
+interface Exceptions {
     absent?: string[];
     pays?: { name: string; amount: number; penalty?: "received" | "waived" }[];
     /** What a borrower pays in place of her instalment. */
     repays?: Record<string, number | "">;
 }
 
-export async function collectSavings(page: Page, { absent = [], pays = [] }: Exceptions = {}): Promise<void> {
+async function collectSavings(page: Page, { absent = [], pays = [] }: Exceptions = {}): Promise<void> {
     await tapExactly(page, t("savings.allPaid"));
     for (const name of absent) await (await scrollTo(page, page.getByRole("checkbox", { name }))).click();
     for (const { name, amount, penalty } of pays) {
@@ -24,7 +24,7 @@ export async function collectSavings(page: Page, { absent = [], pays = [] }: Exc
     await expect(shown(page, "sheet-total")).toContainText("₹0");
 }
 
-export async function collectInstalments(page: Page, { repays = {} }: Exceptions = {}): Promise<void> {
+async function collectInstalments(page: Page, { repays = {} }: Exceptions = {}): Promise<void> {
     await tapExactly(page, t("savings.instalments"));
     await expect(shown(page, "collection-total")).toBeVisible();
     await tapExactly(page, t("loans.collection.tickAll"));

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button, expect } from "../support";
+import { button, expect, shown } from "../support";
 import {
     back,
     choose,
@@ -50,7 +50,7 @@ export function leaveInDebt(page: Page, name: string, writtenOff: number): Promi
 export function expectPassbook(page: Page, name: string, saved: number, owes: number): Promise<void> {
     return onProfile(page, name, async () => {
         await expectFigures(page, { "member-saved": saved, "member-owes": owes });
-        const newestLine = page.getByTestId("entry-row").filter({ visible: true }).first();
+        const newestLine = shown(page, "entry-row").first();
         await expect(newestLine).toContainText(t("members.passbook.savings", { amount: inRupees(saved) }));
     });
 }

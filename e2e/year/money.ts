@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
-import { button, chooseMember, expect, text } from "../support";
+import { button, chooseMember, expect, shown, text } from "../support";
 import { BANK, DAIRY } from "./people";
-import { back, choose, fromMenu, inRupees, saveForm, shown, t, tap, type, within } from "./screen";
+import { back, choose, fromMenu, inRupees, saveForm, t, tap, type, within } from "./screen";
 
 interface Movement {
     move: "moneyIn" | "moneyOut" | "cashToBank";
@@ -103,10 +103,12 @@ export async function raiseSaving(page: Page, amount: number): Promise<void> {
 
 /** In proportion to savings, and credited to them. */
 export function shareProfit(page: Page, amount: number): Promise<void> {
-    return within(page, "savings", async () => {
-        await fromMenu(page, t("savings.share.title"));
+    return within(page, "statements", async () => {
+        await page.getByRole("tab", { name: t("statements.incomeAndExpenses") }).click();
+        await tap(page, t("savings.share.title"));
         await type(page, t("savings.share.amount"), amount);
-        await page.getByRole("button", { name: t("common.save"), exact: true }).click();
-        await expect(shown(page, "sheet-total")).toBeVisible();
+        await tap(page, t("savings.share.title"));
+        await tap(page.getByRole("dialog"), t("savings.share.confirm"));
+        await expect(page.getByRole("heading", { name: t("statements.title") })).toBeVisible();
     });
 }

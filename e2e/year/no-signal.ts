@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
-import { checkScreen, expect, goOffline, goOnline } from "../support";
+import { checkScreen, expect, goOffline, goOnline, shown } from "../support";
 import { collect } from "./meeting-day";
 import { anita } from "./people";
-import { back, shown, t, tap } from "./screen";
+import { back, t, tap } from "./screen";
 
 /** The treasurer enters the meeting with no signal. So does the secretary, who has signal and misses one saving. */
 export async function bothEnterTheMeeting(treasurer: Page, secretary: Page): Promise<void> {

@@ -1,11 +1,10 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { translatorFor } from "@shg/translations";
-import { button, chooseFromMenu, field, goBack } from "../support";
+import { button, chooseFromMenu, field, goBack, openSection, type Section, shown } from "../support";
 
 /** The year is always lived in Marathi. */
 export const t = await translatorFor("mr");
 
-export const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 export const tap = (page: Page | Locator, name: string) => button(page, name).click();
 export const tapExactly = (page: Page | Locator, name: string) =>
     page.getByRole("button", { name, exact: true }).click();
@@ -21,15 +20,9 @@ export async function saveForm(page: Page): Promise<void> {
     await expect(page.getByRole("button", { name: t("common.save"), exact: true })).toBeHidden();
 }
 
-type Section = "savings" | "loans" | "bankAndCash" | "members" | "meetings" | "activities" | "statements";
-
-export function open(page: Page, section: Section): Promise<void> {
-    return tap(page.getByRole("navigation"), t(`group.sections.${section}`));
-}
-
 /** Goes from Group home into a section, does the job and comes back. */
 export async function within(page: Page, section: Section, job: () => Promise<void>): Promise<void> {
-    await open(page, section);
+    await openSection(page, section, t);
     await job();
     await back(page);
     await expect(page.getByRole("navigation")).toBeVisible();

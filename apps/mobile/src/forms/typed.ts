@@ -1,6 +1,6 @@
-import { type Parsed, parseAmount, parseCount, parseDate, parsePhone, parseRate } from "@shg/core";
+import { amountAsTyped, type Parsed, parseAmount, parseCount, parseDate, parsePhone, parseRate } from "@shg/core";
 import { problemText } from "@shg/translations";
-import { limits } from "@shg/types";
+import { limits, type Paise } from "@shg/types";
 import * as z from "zod";
 import { i18n } from "../i18n";
 
@@ -49,6 +49,9 @@ export const typed = {
     /** A member, account, month or time that must be chosen. */
     chosen: () => z.string().min(1, { error: () => i18n.t("errors.field.choose") }),
 };
+
+/** A stored amount as an AmountField's text, in which zero is blank. */
+export const amountOrBlank = (amount: Paise | undefined): string => (amount ? amountAsTyped(amount) : "");
 
 /** A stored number as people write it, and as a PhoneField's text: "98765 43210". */
 export function phoneText(phone: string | null | undefined): string {

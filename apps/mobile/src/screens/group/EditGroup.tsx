@@ -1,27 +1,35 @@
-import { amountAsTyped, formatRupees, latestTermsOf, monthOf, shiftMonth } from "@shg/core";
+import { amountAsTyped, latestTermsOf, monthOf, shiftMonth, termsIn } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { formatDate, formatMonth } from "@shg/translations";
 import { limits } from "@shg/types";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type * as z from "zod";
 import { MonthField } from "../../components/fields/MonthField";
 import { FormScreen } from "../../components/FormScreen";
-import { Hint } from "../../components/Hint";
 import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useSave } from "../../forms/use-save";
 import { GroupFields, groupFieldsSchema } from "./GroupFields";
+import { TermsHistory } from "./TermsHistory";
 
 const schema = groupFieldsSchema.extend({ effectiveMonth: typed.chosen() });
+type Values = z.output<typeof schema>;
 
 export function EditGroup() {
     const { t } = useTranslation();
     const today = useToday();
     // As it stood when the form opened: what another officer changes meanwhile is not this form's change.
     const [group] = useState(useBooks((books) => books.group));
-    const { fromMonth: _fromMonth, ...terms } = latestTermsOf(group);
-    const nextMonth = shiftMonth(today, 1);
+    const { fromMonth, ...terms } = latestTermsOf(group);
+    const isScheduled = fromMonth > monthOf(today);
+    const shownMonth = isScheduled ? fromMonth : shiftMonth(today, 1);
+    // Choosing another month and none of the figures moves the start of the figures shown.
+    const movesTerms = (values: Values) =>
+        values.effectiveMonth !== shownMonth &&
+        !Object.keys(terms).some((field) => field in changedFields(terms, values));
 
     const form = useCommandForm({
         schema,
@@ -34,19 +42,32 @@ export function EditGroup() {
             monthlySaving: amountAsTyped(terms.monthlySaving),
             penaltyAmount: amountAsTyped(terms.penaltyAmount),
             meetingDay: String(terms.meetingDay),
-            effectiveMonth: nextMonth,
+            effectiveMonth: shownMonth,
         },
-        command({ effectiveMonth, ...values }) {
+        command(values) {
             const changes = changedFields({ ...group, ...terms }, values);
-            // Choosing another month and nothing else moves the start of the figures shown.
-            const movesTerms = effectiveMonth !== nextMonth && !Object.keys(terms).some((field) => field in changes);
-            return { name: "editGroup", params: {}, body: { ...(movesTerms && terms), ...changes, effectiveMonth } };
+            const body = { ...(movesTerms(values) && terms), ...changes, effectiveMonth: values.effectiveMonth };
+            return { name: "editGroup", params: {}, body };
         },
         fields: { insufficient_balance: "openingCash", exceeds_due: "effectiveMonth", booksStartDate: "formationDate" },
     });
 
+    // An edit leaves the months before its own as they are, so a postponed change is first called off.
+    const callOff = useSave();
+    async function submit(values: Values): Promise<void> {
+        if (isScheduled && movesTerms(values) && values.effectiveMonth > fromMonth) {
+            const { fromMonth: _since, ...earlier } = termsIn(group, shiftMonth(fromMonth, -1));
+            const body = { ...earlier, effectiveMonth: fromMonth };
+            if (!(await callOff.save({ name: "editGroup", params: {}, body }, { savedText: null }))) return;
+        }
+        form.submit();
+    }
+
     return (
-        <FormScreen title={t("group.edit")} form={form}>
+        <FormScreen
+            title={t("group.edit")}
+            form={{ ...form, submit: () => void form.handleSubmit(submit)(), error: callOff.error ?? form.error }}
+        >
             <FormProvider {...form}>
                 <GroupFields
                     openingCashHint={t("group.hints.openingCash", { date: formatDate(t, group.booksStartDate) })}
@@ -61,17 +82,7 @@ export function EditGroup() {
                 min={monthOf(group.booksStartDate)}
                 max={shiftMonth(today, limits.monthsAhead)}
             />
-            {group.terms.length > 1 &&
-                group.terms.map(({ fromMonth, monthlySaving, penaltyAmount, meetingDay }) => (
-                    <Hint key={fromMonth}>
-                        {t("group.termsFrom", {
-                            month: formatMonth(t, fromMonth),
-                            saving: formatRupees(monthlySaving),
-                            penalty: formatRupees(penaltyAmount),
-                            day: meetingDay,
-                        })}
-                    </Hint>
-                ))}
+            {group.terms.length > 1 && <TermsHistory group={group} />}
         </FormScreen>
     );
 }

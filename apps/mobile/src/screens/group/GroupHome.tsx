@@ -30,7 +30,7 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
         },
         {
             icon: "book-arrow-right-outline",
-            label: t("group.openingFigures"),
+            label: t("moveIn.title"),
             onPress: () => navigation.navigate("MoveIn"),
         },
     ];

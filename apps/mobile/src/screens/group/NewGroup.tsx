@@ -21,8 +21,8 @@ export function NewGroup() {
     const { user } = useSession();
     // A group from an earlier month has paper books. Starting here from its formation would show years of arrears.
     const firstOfMonth = `${monthOf(today)}-01`;
-    const hasPaperBooks = (formed: IsoDate) => formed < firstOfMonth;
-    const startOf = (formed: IsoDate) => (hasPaperBooks(formed) ? firstOfMonth : formed);
+    const isOlder = (formed: IsoDate) => formed < firstOfMonth;
+    const startOf = (formed: IsoDate) => (isOlder(formed) ? firstOfMonth : formed);
 
     const form = useCommandForm({
         schema,
@@ -43,11 +43,11 @@ export function NewGroup() {
             body: {
                 ...values,
                 booksStartDate: startOf(values.formationDate),
-                movedIn: !hasPaperBooks(values.formationDate),
+                movedIn: !isOlder(values.formationDate),
             },
         }),
         onSaved: (groupId, { formationDate }) =>
-            enterGroup(app, groupId, hasPaperBooks(formationDate) ? "MoveIn" : undefined),
+            enterGroup(app, groupId, isOlder(formationDate) ? "MoveIn" : undefined),
     });
     const formationDate = useWatch({ control: form.control, name: "formationDate" }) || today;
 
@@ -65,7 +65,7 @@ export function NewGroup() {
                 hint={t("group.hints.creatorName")}
                 autoCapitalize="words"
             />
-            {hasPaperBooks(formationDate) && <Notice>{t("group.hints.paperBooks")}</Notice>}
+            {isOlder(formationDate) && <Notice>{t("group.hints.paperBooks")}</Notice>}
         </FormScreen>
     );
 }

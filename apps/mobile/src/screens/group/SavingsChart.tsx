@@ -17,7 +17,6 @@ export function SavingsChart({ months }: { months: Summary["savingsByMonth"] }) 
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const highest = Math.max(...months.map(({ amount }) => amount));
-    if (highest <= 0) return null;
     const slotPct = 100 / months.length;
     const spoken = months.map(({ month, amount }) => `${formatMonth(t, month)}: ${formatRupees(amount)}`).join(", ");
     const quiet = { color: colors.onSurfaceVariant };
@@ -26,12 +25,12 @@ export function SavingsChart({ months }: { months: Summary["savingsByMonth"] }) 
             <Subheading>{t("group.chart.title")}</Subheading>
             <View accessible role="img" aria-label={spoken} style={styles.chart}>
                 <Text variant="bodySmall" style={quiet}>
-                    {formatRupees(highest)}
+                    {highest > 0 ? formatRupees(highest) : t("group.chart.empty")}
                 </Text>
                 <Svg width="100%" height={HEIGHT}>
                     <Line x1="0" x2="100%" y1={0.5} y2={0.5} stroke={colors.outlineVariant} strokeDasharray="4 4" />
                     {months.map(({ month, amount }, position) => {
-                        const height = Math.max(EMPTY_BAR_HEIGHT, (amount / highest) * HEIGHT);
+                        const height = Math.max(EMPTY_BAR_HEIGHT, amount > 0 ? (amount / highest) * HEIGHT : 0);
                         return (
                             <Rect
                                 key={month}

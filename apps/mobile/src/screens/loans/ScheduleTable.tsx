@@ -1,7 +1,7 @@
 import { formatRupees, scheduleTotalsOf, unpaidOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatNumericDate, type Translate } from "@shg/translations";
-import type { Instalment, Paise } from "@shg/types";
+import type { Entry, Instalment, Paise } from "@shg/types";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -23,8 +23,8 @@ const CHARACTER_WIDTH = 6.6;
 const figure = (amount: Paise) => formatRupees(amount, { alwaysPaise: true, bare: true });
 
 /** Columns share the width by their longest figure, so that lakhs fit on one line too. */
-const widthOf = (rows: Instalment[], amountOf: (row: Instalment) => Paise) =>
-    Math.max(8, ...rows.map((row) => figure(amountOf(row)).length));
+const widthOf = (rows: Instalment[], amountOf: (row: Instalment) => Paise, least = 8) =>
+    Math.max(least, ...rows.map((row) => figure(amountOf(row)).length));
 
 const tones = {
     due: "neutral",
@@ -44,10 +44,10 @@ function Status({ state }: { state: keyof typeof tones }) {
     );
 }
 
-function changeText(t: Translate, { change, interestDue }: Instalment, reason = ""): string | undefined {
-    if (!change) return undefined;
-    const why = t(`loans.schedule.change.${change.cause}`, { reason });
-    if (change.earlierInterest === interestDue) return why;
+function changeText(t: Translate, { change, interestDue }: Instalment, entry: Entry | undefined): string | undefined {
+    if (!change || !entry) return undefined;
+    const why = t(`loans.schedule.change.${change.cause}`, { reason: entry.note, amount: formatRupees(entry.amount) });
+    if (change.cause !== "adjusted" || change.earlierInterest === interestDue) return why;
     return `${t("loans.schedule.interestWas", { amount: formatRupees(change.earlierInterest) })} ${why}`;
 }
 
@@ -60,8 +60,8 @@ interface Props {
 export function ScheduleTable({ schedule, isPreview }: Props) {
     const { t } = useTranslation();
     const [showsAll, setShowsAll] = useState(false);
-    const reasons = useBooks(
-        (books) => schedule.map(({ change }) => change && books.entries.get(change.entryId)?.note),
+    const causes = useBooks(
+        (books) => schedule.map(({ change }) => change && books.entries.get(change.entryId)),
         [schedule]
     );
     const totals = scheduleTotalsOf(schedule);
@@ -73,22 +73,19 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
 
     const columns: Column[] = [
         { title: t("loans.schedule.dueDate"), flex: 12 },
-        {
-            title: t("loans.principal"),
-            flex: Math.max(
-                9,
-                widthOf(schedule, (row) => row.principalDue)
-            ),
-        },
+        { title: t("loans.principal"), flex: widthOf(schedule, (row) => row.principalDue, 9) },
         { title: t("loans.interest"), flex: widthOf(schedule, (row) => row.interestDue) },
         ...(isPreview
-            ? [{ title: t("loans.schedule.instalment"), flex: Math.max(10, widthOf(schedule, unpaidOf)) }]
+            ? [{ title: t("loans.schedule.instalment"), flex: widthOf(schedule, unpaidOf, 10) }]
             : [
                   { title: t("loans.schedule.paid"), flex: widthOf(schedule, (row) => row.paid) },
                   { title: t("loans.schedule.status"), flex: 9 },
               ]),
     ];
     const minWidth = columns.reduce((sum, { flex = 1 }) => sum + flex * CHARACTER_WIDTH, 0);
+    // A closure or a write-off changes every instalment that is left, and is told once, at the first.
+    const isFirstOfItsChange = (row: Instalment) =>
+        shown.find(({ change }) => change?.entryId === row.change?.entryId) === row;
     const rowOf = (row: Instalment): TableRow => ({
         key: String(row.index),
         testID: `instalment-${row.index}`,
@@ -99,7 +96,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
             figure(isPreview ? unpaidOf(row) : row.paid),
             <Status key="status" state={row.change?.cause === "writtenOff" ? "writtenOff" : row.status} />,
         ],
-        note: changeText(t, row, reasons[row.index - 1]),
+        note: isFirstOfItsChange(row) ? changeText(t, row, causes[row.index - 1]) : undefined,
     });
 
     return (

@@ -11,7 +11,7 @@ export function findLoan(books: Books, id: Id): Loan | undefined {
     return version && loanBehind(books, version);
 }
 
-export interface LoanProps {
+interface LoanProps {
     loan: Loan;
     /** Its borrower or lender. */
     party: string;

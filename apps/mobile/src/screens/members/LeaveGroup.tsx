@@ -1,4 +1,4 @@
-import { formatRupees, leavingTotalsOf, modeOfAccount, planLeaving, settlementsOf } from "@shg/core";
+import { CASH, formatRupees, leavingTotalsOf, modeOfAccount, planLeaving, settlementsOf } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,7 +34,7 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
 
     const form = useCommandForm({
         schema,
-        defaults: { date: today, rest: "repay", paysNow: true, account: "cash", note: "" },
+        defaults: { date: today, rest: "repay", paysNow: true, account: CASH, note: "" },
         command: (values): Draft => ({
             name: "leaveGroup",
             params: { id: memberId },
@@ -103,11 +103,11 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
             {isAsking && (
                 <ConfirmDialog
                     title={t("members.leaving.confirmTitle", { name })}
-                    message={t("members.leaving.effect")}
                     confirm={{ ...leave, label: t("members.leaving.confirm"), onPress: confirm }}
                     onDismiss={() => setAsking(false)}
                 >
                     {outcome ? <Text variant="titleMedium">{outcome}</Text> : null}
+                    <Text variant="bodyLarge">{t("members.leaving.effect")}</Text>
                 </ConfirmDialog>
             )}
         </FormScreen>

@@ -26,7 +26,7 @@ export function MemberFigures({ member, rejoin }: { member: Member; rejoin?: Act
         }),
         [member]
     );
-    const leftOn = member.absences[member.absences.length - 1]?.from;
+    const leftOn = member.absences.at(-1)?.from;
     return (
         <>
             {!member.active && (

@@ -41,7 +41,7 @@ function Profile({ member, navigation }: { member: Member } & Pick<ScreenProps<"
                 onPress: opens("ContributionForm"),
             },
         active && { icon: "hand-coin-outline", label: t("members.profile.giveLoan"), onPress: opens("LoanForm") },
-        hasSavings && { icon: "cash-minus", label: t("members.profile.payOut"), onPress: opens("PayoutForm") },
+        hasSavings && { icon: "cash-minus", label: t("savings.payout.title"), onPress: opens("PayoutForm") },
     ];
     const entries = offered.filter((action) => action !== false);
     const edit: Action = { icon: "pencil-outline", label: t("common.edit"), onPress: opens("MemberForm") };

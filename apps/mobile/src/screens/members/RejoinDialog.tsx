@@ -31,7 +31,7 @@ export function RejoinDialog({ member, onClose }: { member: Member; onClose: () 
                 label={t("members.rejoin.date")}
                 value={effectiveDate}
                 onChange={setDate}
-                min={member.absences[member.absences.length - 1]?.from}
+                min={member.absences.at(-1)?.from}
             />
         </ConfirmDialog>
     );

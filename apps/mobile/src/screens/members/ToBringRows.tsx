@@ -10,7 +10,7 @@ export function ToBringRows({ toBring }: { toBring: ToBring }) {
     if (toBring.total === 0) return <ValueRow flush label={t("members.bring.nothing", { date })} />;
     const parts = [
         { label: t("members.bring.saving", { month: formatMonth(t, toBring.date) }), amount: toBring.saving },
-        { label: t("members.profile.arrears"), amount: toBring.arrears },
+        { label: t("savings.dues.arrears"), amount: toBring.arrears },
         { label: t("members.bring.penalties"), amount: toBring.penalties },
         { label: t("members.bring.instalments"), amount: toBring.instalments },
     ].filter(({ amount }) => amount > 0 && toBring.saving !== toBring.total);

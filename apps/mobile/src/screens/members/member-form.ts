@@ -1,8 +1,9 @@
-import { amountAsTyped, hasEverSaved, hasPaperBooks } from "@shg/core";
-import { type CommandBody, type Group, type IsoDate, type Member, roleSchema, titleSchema } from "@shg/types";
+import { hasEverSaved, hasPaperBooks } from "@shg/core";
+import { type Group, type IsoDate, type Member, roleSchema, titleSchema } from "@shg/types";
 import * as z from "zod";
+import { changedFields } from "../../forms/changed-fields";
 import type { Draft } from "../../forms/draft";
-import { phoneText, typed } from "../../forms/typed";
+import { amountOrBlank, phoneText, typed } from "../../forms/typed";
 import { i18n } from "../../i18n";
 
 export const memberFormSchema = z
@@ -41,20 +42,14 @@ export function typedMember(member: Member | undefined, joinDate: IsoDate): Type
         title: member?.title ?? "none",
         role: member?.role ?? "member",
         saves: member?.saves ?? true,
-        openingSavings: member?.openingSavings ? amountAsTyped(member.openingSavings) : "",
-        openingArrears: member?.openingArrears ? amountAsTyped(member.openingArrears) : "",
+        openingSavings: amountOrBlank(member?.openingSavings),
+        openingArrears: amountOrBlank(member?.openingArrears),
         address: member?.address ?? "",
         spouseOrGuardian: member?.spouseOrGuardian ?? "",
         dependents: member?.dependents ? String(member.dependents) : "",
         education: member?.education ?? "",
         occupation: member?.occupation ?? "",
     };
-}
-
-/** Only what differs, so that a stale form cannot undo another officer's edit. */
-export function changedFields(earlier: object, values: CommandBody<"editMember">): CommandBody<"editMember"> {
-    const earlierValues = new Map<string, unknown>(Object.entries(earlier));
-    return Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== earlierValues.get(field)));
 }
 
 export function editCommand(member: Member, values: MemberValues): Draft {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { OPENING_DAY, openingArrearsOf, openingMembersOf, positionOf, totalAssetsOf, totalFundsOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
@@ -10,21 +9,17 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
-import { useSave } from "../../forms/use-save";
+import { PinnedRefusal } from "../savings/PinnedRefusal";
 import type { Step, StepProps } from "./steps";
+import { useFinish } from "./use-finish";
 
 function Finish() {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { save, isSaving, error } = useSave();
-    async function finish() {
-        const savedText = t("moveIn.check.finished");
-        if (await save({ name: "editGroup", params: {}, body: { movedIn: true } }, { savedText })) navigation.goBack();
-    }
+    const { finish, isSaving, error } = useFinish(t("moveIn.check.finished"));
     return (
         <>
-            {error ? <Notice tone="error">{error}</Notice> : null}
-            <Button icon="check" label={t("moveIn.check.finish")} busy={isSaving} onPress={() => void finish()} />
+            <PinnedRefusal>{error}</PinnedRefusal>
+            <Button icon="check" label={t("moveIn.check.finish")} busy={isSaving} onPress={finish} />
         </>
     );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { amountAsTyped, nameBehind, openingLoansOf } from "@shg/core";
+import { nameBehind, openingLoansOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { LoanDirection } from "@shg/types";
@@ -11,7 +11,7 @@ import { Button } from "../../components/Button";
 import { AmountField } from "../../components/fields/TextField";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
-import { typed } from "../../forms/typed";
+import { amountOrBlank, typed } from "../../forms/typed";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";
 import { useStepForm } from "./use-step-form";
@@ -58,7 +58,7 @@ export function LoansStep({ group, guide }: StepProps) {
     const { t } = useTranslation();
     const { form, leaveFor } = useStepForm(guide, {
         schema,
-        defaults: { openingGrants: group.openingGrants ? amountAsTyped(group.openingGrants) : "" },
+        defaults: { openingGrants: amountOrBlank(group.openingGrants) },
         command: (body) => ({ name: "editGroup", params: {}, body }),
     });
     return (

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { amountAsTyped } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatDate } from "@shg/translations";
 import { useTranslation } from "react-i18next";
@@ -10,7 +9,7 @@ import { Button } from "../../components/Button";
 import { AmountField } from "../../components/fields/TextField";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
-import { typed } from "../../forms/typed";
+import { amountOrBlank, typed } from "../../forms/typed";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";
 import { useStepForm } from "./use-step-form";
@@ -27,7 +26,7 @@ export function MoneyStep({ group, guide }: StepProps) {
     );
     const { form, leaveFor } = useStepForm(guide, {
         schema,
-        defaults: { openingCash: group.openingCash ? amountAsTyped(group.openingCash) : "" },
+        defaults: { openingCash: amountOrBlank(group.openingCash) },
         command: (body) => ({ name: "editGroup", params: {}, body }),
         fields: { insufficient_balance: "openingCash" },
     });

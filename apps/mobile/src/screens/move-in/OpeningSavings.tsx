@@ -15,10 +15,10 @@ import { Button } from "../../components/Button";
 import { ChoiceField } from "../../components/fields/ChoiceField";
 import { AmountField, CountField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
-import { typed } from "../../forms/typed";
+import { changedFields } from "../../forms/changed-fields";
+import { amountOrBlank, typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
-import { changedFields } from "../members/member-form";
 
 const MOST_MONTHS = 600;
 
@@ -43,10 +43,10 @@ export function OpeningSavings({ route }: ScreenProps<"OpeningSavings">) {
     const form = useCommandForm({
         schema,
         defaults: {
-            openingSavings: member?.openingSavings ? amountAsTyped(member.openingSavings) : "",
+            openingSavings: amountOrBlank(member?.openingSavings),
             unit: member?.openingArrears ? "rupees" : "months",
             months: "",
-            openingArrears: member?.openingArrears ? amountAsTyped(member.openingArrears) : "",
+            openingArrears: amountOrBlank(member?.openingArrears),
         },
         command: (values) => ({
             name: "editMember",

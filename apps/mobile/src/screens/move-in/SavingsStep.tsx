@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { amountAsTyped, formatRupees, fullSavingsOf, OPENING_DAY, openingMembersOf } from "@shg/core";
+import { formatRupees, fullSavingsOf, OPENING_DAY, openingMembersOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { AmountField } from "../../components/fields/TextField";
+import { FormError } from "../../components/FormError";
 import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { ValueRow } from "../../components/ValueRow";
+import { hasLargeText } from "../../theme";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";
 import { useSameSavings } from "./use-same-savings";
@@ -21,6 +23,9 @@ export function SavingsStep({ group, guide }: StepProps) {
     const same = useSameSavings(members);
     const full = fullSavingsOf(group);
 
+    const totalRow = (
+        <ValueRow flush strong label={t("moveIn.savings.total")} amount={total} testID="opening-savings" />
+    );
     const header = (
         <Block>
             <AmountField
@@ -29,12 +34,13 @@ export function SavingsStep({ group, guide }: StepProps) {
                 label={t("moveIn.savings.each")}
                 onSubmit={() => same.apply()}
             />
+            {same.failure ? <FormError>{same.failure}</FormError> : null}
             {same.isBlank && full.amount > 0 ? (
                 <Button
                     mode="outlined"
                     icon="calculator-variant-outline"
                     label={t("moveIn.savings.suggestion", { amount: formatRupees(full.amount), months: full.months })}
-                    onPress={() => same.applyAmount(amountAsTyped(full.amount))}
+                    onPress={() => same.applyAmount(full.amount)}
                 />
             ) : (
                 same.isUnapplied && (
@@ -46,6 +52,7 @@ export function SavingsStep({ group, guide }: StepProps) {
                     />
                 )
             )}
+            {hasLargeText && totalRow}
             <Hint>{t("moveIn.savings.exceptions")}</Hint>
         </Block>
     );
@@ -55,7 +62,7 @@ export function SavingsStep({ group, guide }: StepProps) {
             form={same}
             leaveFor={(step) => (same.isDirty ? same.apply(() => guide.goTo(step)) : guide.goTo(step))}
             body="list"
-            footer={<ValueRow flush strong label={t("moveIn.savings.total")} amount={total} testID="opening-savings" />}
+            footer={!hasLargeText && totalRow}
         >
             <List
                 items={members}

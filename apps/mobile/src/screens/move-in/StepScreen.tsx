@@ -5,17 +5,17 @@ import { StyleSheet, View } from "react-native";
 import type { Action } from "../../components/action";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
-import { Notice } from "../../components/Notice";
 import { Screen, type ScreenProps } from "../../components/Screen";
-import { useSave } from "../../forms/use-save";
 import { useAppTheme } from "../../theme";
+import { PinnedRefusal } from "../savings/PinnedRefusal";
 import { type Guide, type Step, steps } from "./steps";
+import { useFinish } from "./use-finish";
 
 interface Props extends Pick<ScreenProps, "body" | "children" | "footer"> {
     guide: Guide;
     /** Saves what is typed, and then moves to the step. */
     leaveFor: (step: Step) => void;
-    form: { isSaving: boolean; error: string | undefined; dialogs: ReactNode };
+    form: { isSaving: boolean; error?: string; dialogs: ReactNode };
 }
 
 function Progress({ step }: { step: Step }) {
@@ -32,17 +32,12 @@ function Progress({ step }: { step: Step }) {
 
 function SkipDialog({ onDismiss }: { onDismiss: () => void }) {
     const { t } = useTranslation();
-    const navigation = useNavigation();
-    const { save, error } = useSave();
-    async function skip() {
-        if (!(await save({ name: "editGroup", params: {}, body: { movedIn: true } }, { savedText: null }))) return;
-        navigation.goBack();
-    }
+    const { finish, error } = useFinish(null);
     return (
         <ConfirmDialog
             title={t("moveIn.skipTitle")}
             message={t("moveIn.skipBody")}
-            confirm={{ icon: "skip-next-outline", label: t("moveIn.skip"), onPress: () => void skip() }}
+            confirm={{ icon: "skip-next-outline", label: t("moveIn.skip"), onPress: finish }}
             error={error}
             onDismiss={onDismiss}
         />
@@ -69,7 +64,7 @@ export function StepScreen({ guide, leaveFor, form, footer, children, body }: Pr
             body={body}
             footer={
                 <>
-                    {form.error ? <Notice tone="error">{form.error}</Notice> : null}
+                    <PinnedRefusal>{form.error}</PinnedRefusal>
                     {footer}
                     <Button
                         icon={isCorrecting ? "check" : "arrow-right"}

@@ -1,13 +1,4 @@
-import {
-    amountAsTyped,
-    CASH,
-    formatRupees,
-    modeOfAccount,
-    monthOf,
-    parseAmount,
-    sheetLineOf,
-    termsIn,
-} from "@shg/core";
+import { CASH, formatRupees, modeOfAccount, monthOf, parseAmount, sheetLineOf, termsIn } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { contributionTypeSchema } from "@shg/types";
 import { useEffect, useState } from "react";
@@ -22,7 +13,7 @@ import { MonthField } from "../../components/fields/MonthField";
 import { AmountField, TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import type { Draft } from "../../forms/draft";
-import { typed } from "../../forms/typed";
+import { amountOrBlank, typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
 import { describeMonth } from "./saving-words";
@@ -84,8 +75,7 @@ export function ContributionForm({ route }: ScreenProps<"ContributionForm">) {
     // The amount follows the member, type and month until she types her own.
     const usual = { saving: line?.remaining ?? 0, extra: 0, penalty }[type];
     useEffect(() => {
-        if (!getFieldState("amount").isDirty)
-            resetField("amount", { defaultValue: usual > 0 ? amountAsTyped(usual) : "" });
+        if (!getFieldState("amount").isDirty) resetField("amount", { defaultValue: amountOrBlank(usual) });
     }, [usual, getFieldState, resetField]);
 
     const arrears = line?.arrears ? ` · ${t("savings.arrears", { amount: formatRupees(line.arrears) })}` : "";

@@ -1,10 +1,12 @@
-import { modeOfAccount, parseAmount, previewShares, shareableSurplus } from "@shg/core";
+import { formatRupees, modeOfAccount, parseAmount, previewShares, shareableSurplus } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
+import { accountName } from "@shg/translations";
 import { shareBasisSchema } from "@shg/types";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { EmptyState } from "../../components/EmptyState";
 import { AccountField } from "../../components/fields/AccountField";
 import { ChoiceField } from "../../components/fields/ChoiceField";
@@ -33,14 +35,17 @@ export function ProfitShare() {
     const form = useCommandForm({
         schema,
         defaults: { amount: "", basis: "savings", account: TO_SAVINGS, date: today, note: "" },
-        command: ({ account, ...values }): Draft => {
-            const mode = account === TO_SAVINGS ? ({ mode: TO_SAVINGS } as const) : modeOfAccount(account);
+        command: ({ account: from, ...values }): Draft => {
+            const mode = from === TO_SAVINGS ? ({ mode: TO_SAVINGS } as const) : modeOfAccount(from);
             // The shares that she saw are the ones recorded, even if savings change before this reaches the server.
             return { name: "shareProfit", params: {}, body: { ...values, ...mode, shares: preview?.shares } };
         },
     });
     const { control } = form;
-    const [amountText, basis, pickedDate] = useWatch({ control, name: ["amount", "basis", "date"] });
+    const [amountText, basis, account, pickedDate] = useWatch({
+        control,
+        name: ["amount", "basis", "account", "date"],
+    });
     const date = pickedDate || today;
     const { available, start, preview } = useBooks(
         (books) => {
@@ -53,7 +58,9 @@ export function ProfitShare() {
         },
         [amountText, basis, date]
     );
+    const paidFrom = useBooks((books) => account !== TO_SAVINGS && accountName(t, account, books), [t, account]);
     const [hadProfit] = useState(available > 0);
+    const [isAsking, setAsking] = useState(false);
 
     if (!hadProfit && available === 0) {
         return (
@@ -71,8 +78,17 @@ export function ProfitShare() {
         label: t("savings.share.toSavings"),
         description: t("savings.share.toSavingsHint"),
     };
+    const share = { icon: "chart-pie", label: t("savings.share.title") } as const;
+    // What is sure to be refused gets its reason at once, with no question first.
+    const canShare = preview !== undefined && preview.shares.length > 0 && preview.shared <= available;
+    const ask = () => void form.handleSubmit(() => setAsking(true))();
+    const confirm = () => {
+        setAsking(false);
+        form.submit();
+    };
+
     return (
-        <FormScreen title={t("savings.share.title")} form={form}>
+        <FormScreen title={share.label} form={canShare ? { ...form, submit: ask } : form} save={share}>
             <ValueRow flush strong label={t("savings.share.available")} amount={available} />
             <AmountField control={control} name="amount" label={t("savings.share.amount")} />
             <ChoiceField control={control} name="basis" label={t("savings.share.basis")} options={bases} />
@@ -80,6 +96,17 @@ export function ProfitShare() {
             <SharesPreview preview={preview} />
             <DateField control={control} name="date" label={t("common.date")} min={start} />
             <TextField control={control} name="note" label={t("common.note")} optional />
+            {isAsking && preview && (
+                <ConfirmDialog
+                    title={t("savings.share.confirmTitle", { amount: formatRupees(preview.shared) })}
+                    message={t(paidFrom ? "savings.share.confirmPaid" : "savings.share.confirmCredited", {
+                        members: preview.shares.length,
+                        account: paidFrom,
+                    })}
+                    confirm={{ ...share, label: t("savings.share.confirm"), onPress: confirm }}
+                    onDismiss={() => setAsking(false)}
+                />
+            )}
         </FormScreen>
     );
 }

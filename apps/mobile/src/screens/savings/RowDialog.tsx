@@ -10,6 +10,7 @@ import { Dialog } from "../../components/Dialog";
 import { AmountInput } from "../../components/fields/Input";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { amountOrBlank } from "../../forms/typed";
 import { space } from "../../theme";
 import { EntryRow } from "../entries/EntryRow";
 import { PenaltyChoices } from "./PenaltyChoices";
@@ -23,7 +24,7 @@ export function RowDialog({ member, month, onClose }: { member: Member; month: I
     const navigation = useNavigation();
     const { line, entries, draft, mark } = useSheetLine(member, month);
     const { plan } = line;
-    const [typed, setTyped] = useState(plan.saving > 0 ? amountAsTyped(plan.saving) : "");
+    const [typed, setTyped] = useState(amountOrBlank(plan.saving));
     const [error, setError] = useState<string>();
 
     function type(text: string): void {

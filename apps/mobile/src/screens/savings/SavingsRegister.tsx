@@ -5,11 +5,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { Block } from "../../components/Block";
 import { List } from "../../components/List";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import { ValueRow } from "../../components/ValueRow";
-import { space } from "../../theme";
+import { hasLargeText, space } from "../../theme";
 import { MonthHeads, RegisterRow } from "./RegisterRow";
 import { StatusMark } from "./StatusMark";
 
@@ -27,6 +28,7 @@ export function SavingsRegister() {
         [kind, dayInYear]
     );
 
+    const hasRows = register.rows.length > 0;
     const header = (
         <>
             <PeriodStepper
@@ -35,7 +37,7 @@ export function SavingsRegister() {
                 min={yearOf(start)}
                 max={yearOf(`${shiftMonth(today, limits.monthsAhead)}-01`)}
             />
-            {register.rows.length > 0 && <MonthHeads months={register.months} />}
+            {hasRows && <MonthHeads months={register.months} />}
         </>
     );
     const legend = (
@@ -53,7 +55,7 @@ export function SavingsRegister() {
             title={t("savings.register.title")}
             body="list"
             header={header}
-            footer={register.rows.length > 0 && legend}
+            footer={hasRows && !hasLargeText && legend}
             menu={yearKinds.map((each) => ({
                 icon: "calendar-range",
                 label: t(`common.period.${each}`),
@@ -65,12 +67,9 @@ export function SavingsRegister() {
                 items={register.rows}
                 rowsInView={6}
                 keyOf={({ memberId }) => memberId}
+                header={hasRows && hasLargeText ? <Block>{legend}</Block> : null}
                 renderItem={(row) => <RegisterRow row={row} />}
-                footer={
-                    register.rows.length > 0 ? (
-                        <ValueRow strong label={t("common.total")} amount={register.paid} />
-                    ) : null
-                }
+                footer={hasRows ? <ValueRow strong label={t("common.total")} amount={register.paid} /> : null}
                 empty={{ icon: "table", title: t("savings.register.empty"), hint: t("savings.register.emptyHint") }}
             />
         </Screen>

@@ -48,7 +48,7 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
     ];
     const addMember: Action = {
         icon: "account-plus",
-        label: t("savings.addMember"),
+        label: t("members.add"),
         onPress: () => navigation.navigate("MemberForm"),
     };
     const clear = () => {

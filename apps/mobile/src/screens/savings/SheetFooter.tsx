@@ -4,11 +4,11 @@ import type { IsoMonth } from "@shg/types";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Notice } from "../../components/Notice";
 import { showToast } from "../../components/toast";
 import { TotalAndSave } from "../../components/TotalAndSave";
 import { useSave } from "../../forms/use-save";
 import { space } from "../../theme";
+import { PinnedRefusal } from "./PinnedRefusal";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 
 /** The running total, and Save. */
@@ -35,7 +35,7 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
 
     return (
         <View testID="sheet-footer" style={styles.footer}>
-            {error ? <Notice tone="error">{error}</Notice> : null}
+            <PinnedRefusal>{error}</PinnedRefusal>
             <TotalAndSave
                 testID="sheet-total"
                 label={t(account === CASH ? "savings.cashToHold" : "savings.toBank")}

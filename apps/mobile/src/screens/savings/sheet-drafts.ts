@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { v4 as uuid } from "uuid";
 
 /** A month's half-filled sheet, kept across restarts. */
-export interface SheetDraft {
+interface SheetDraft {
     /** Becomes the id of the saved batch. */
     id: Id;
     /** The day of the first mark, unless she picks another. */

@@ -15,7 +15,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { phoneText, typed } from "../../forms/typed";
 import { server } from "../../platform/server";
-import { space } from "../../theme";
+import { hasLargeText, space } from "../../theme";
 import { LanguageChoice } from "./LanguageChoice";
 import { Logo } from "./Logo";
 import { useSignInRequest } from "./use-sign-in-request";
@@ -56,11 +56,12 @@ export function PhoneStep({ initialPhone, onSent }: { initialPhone: string; onSe
         <Screen title={t("auth.title")} footer={footer}>
             {!user && (
                 <View style={styles.welcome}>
-                    <Logo size={88} />
-                    <Text variant="headlineSmall" style={styles.name}>
+                    {/* With large text, the languages must still be on the first screen. */}
+                    {!hasLargeText && <Logo size={88} />}
+                    <Text variant={hasLargeText ? "titleMedium" : "headlineSmall"} style={styles.name}>
                         {t("common.appName")}
                     </Text>
-                    <Hint centred>{t("auth.tagline")}</Hint>
+                    {!hasLargeText && <Hint centred>{t("auth.tagline")}</Hint>}
                     <LanguageChoice />
                 </View>
             )}

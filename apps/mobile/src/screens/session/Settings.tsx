@@ -1,6 +1,7 @@
 import { useAppStore, useSession, useUnsentCount } from "@shg/redux";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
@@ -34,11 +35,11 @@ export function Settings() {
             {isAsking && (
                 <ConfirmDialog
                     title={t("settings.signOutTitle")}
-                    message={t("settings.signOutBody")}
                     confirm={{ ...signOut, onPress: () => void app.signOut() }}
                     onDismiss={() => setAsking(false)}
                 >
                     {unsent > 0 && <Notice tone="warning">{t("settings.unsent", { total: unsent })}</Notice>}
+                    <Text variant="bodyLarge">{t("settings.signOutBody")}</Text>
                 </ConfirmDialog>
             )}
         </Screen>

@@ -20,6 +20,7 @@ import { Tabs } from "../../components/Tabs";
 import { Tile, Tiles } from "../../components/Tiles";
 import type { ScreenProps } from "../../navigation/types";
 import { useExportAction } from "../reports/use-export-action";
+import { ProfitShareLink } from "../savings/ProfitShareLink";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { SectionRows } from "./SectionRows";
 
@@ -80,6 +81,7 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
                     />
                 </Tiles>
             )}
+            {kind === "incomeAndExpenses" && profit >= 0 && <ProfitShareLink />}
             {sections.map(([name, section]) => (
                 <SectionRows key={name} name={name} section={section} period={period.key} />
             ))}

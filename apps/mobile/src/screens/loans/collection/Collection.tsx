@@ -6,11 +6,11 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { DateAndAccount } from "../../../components/DateAndAccount";
 import { List } from "../../../components/List";
-import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { TotalAndSave } from "../../../components/TotalAndSave";
 import type { ScreenProps } from "../../../navigation/types";
 import { space } from "../../../theme";
+import { PinnedRefusal } from "../../savings/PinnedRefusal";
 import { CollectionRow } from "./CollectionRow";
 import { useCollection } from "./use-collection";
 
@@ -37,7 +37,7 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
     );
     const footer = (
         <>
-            {fault && <Notice tone="error">{fault}</Notice>}
+            <PinnedRefusal>{fault}</PinnedRefusal>
             <TotalAndSave
                 testID="collection-total"
                 label={t("loans.collection.total", { paid: paidCount, all: due.length })}

@@ -17,6 +17,7 @@ import { withLoan } from "../with-loan";
 import { HistoryRow } from "./HistoryRow";
 import { LoanFigures } from "./LoanFigures";
 import { LoanTermsRows } from "./LoanTermsRows";
+import { scheduleAsPaid } from "./schedule-as-paid";
 import { useLoanMenu } from "./use-loan-menu";
 
 export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetail({ navigation, loan, party }) {
@@ -24,6 +25,10 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
     const isOfficer = useIsOfficer();
     const [isVoiding, setVoiding] = useState(false);
     const standing = useBooks((books, today) => standingOf(books, loan, today), [loan]);
+    const schedule = useBooks(
+        (books, today) => scheduleAsPaid(books, loan, standing.schedule, today),
+        [loan, standing]
+    );
     const history = useBooks((books) => loanHistoryOf(books, loan), [loan]);
     const isPending = useIsAnyPending(history.map(({ id }) => id));
     const isOpen = standing.status !== "closed";
@@ -39,7 +44,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
             <FailedItemsBanner />
             <LeaverNotice entries={history} />
             <LoanFigures loan={loan} standing={standing} />
-            {standing.schedule.length > 0 && <ScheduleTable schedule={standing.schedule} />}
+            {schedule.length > 0 && <ScheduleTable schedule={schedule} />}
             <LoanTermsRows loan={loan} />
             <Subheading>{t("loans.detail.history")}</Subheading>
         </>

@@ -50,7 +50,7 @@ function Form({ navigation, route: { params }, earlier }: ScreenProps<"LoanForm"
     );
     const schema = useMemo(() => {
         const changesSomething = (values: LoanValues) =>
-            !earlier || Object.values(changesTo(earlier, values, booksStartDate)).some((value) => value !== undefined);
+            !earlier || Object.keys(changesTo(earlier, values, booksStartDate)).length > 0;
         return loanSchemaOf(kind).refine(changesSomething, { path: ["reason"], error: t("loans.form.unchanged") });
     }, [t, kind, earlier, booksStartDate]);
 

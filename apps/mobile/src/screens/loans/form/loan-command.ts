@@ -1,5 +1,6 @@
 import { accountOf, type LoanTerms, modeOfAccount } from "@shg/core";
 import type { CommandBody, IsoDate, Loan } from "@shg/types";
+import { changedFields } from "../../../forms/changed-fields";
 import type { Draft } from "../../../forms/draft";
 import type { LoanKind, LoanValues, TermsValues } from "./loan-fields";
 
@@ -12,25 +13,21 @@ export function termsOf(values: TermsValues, isOpening: boolean, booksStartDate:
     return { ...terms, date, opening: { nextDueDate, unpaidInterest } };
 }
 
-function ifChanged<Value>(value: Value, earlier: Value): Value | undefined {
-    return JSON.stringify(value) === JSON.stringify(earlier) ? undefined : value;
-}
-
 /** Only what differs, so that another officer's correction of something else stands. */
 export function changesTo(earlier: Loan, values: LoanValues, booksStartDate: IsoDate) {
-    const terms = termsOf(values, earlier.opening !== undefined, booksStartDate);
-    const opening = ifChanged(terms.opening, earlier.opening);
+    const { amount, date, ...terms } = termsOf(values, earlier.opening !== undefined, booksStartDate);
+    const { memberId, lenderName, note } = values;
+    const before = { ...earlier, memberId: earlier.memberId ?? "", lenderName: earlier.lenderName ?? "" };
+    const changes = changedFields(
+        { ...before, principal: earlier.amount },
+        { ...terms, principal: amount, memberId, lenderName, note }
+    );
+    // A running loan's start is not asked for, and moves only with its opening figures.
+    const hasNewStart = date !== earlier.date && (!earlier.opening || changes.opening !== undefined);
     const hasMoved = !earlier.opening && values.account !== accountOf(earlier);
     return {
-        memberId: ifChanged(values.memberId, earlier.memberId ?? ""),
-        lenderName: ifChanged(values.lenderName, earlier.lenderName ?? ""),
-        principal: ifChanged(terms.amount, earlier.amount),
-        annualRatePct: ifChanged(terms.annualRatePct, earlier.annualRatePct),
-        instalments: ifChanged(terms.instalments, earlier.instalments),
-        interestBasis: ifChanged(terms.interestBasis, earlier.interestBasis),
-        startDate: earlier.opening && !opening ? undefined : ifChanged(terms.date, earlier.date),
-        opening,
-        note: ifChanged(values.note, earlier.note),
+        ...changes,
+        ...(hasNewStart && { startDate: date }),
         ...(hasMoved && modeOfAccount(values.account)),
     } satisfies Partial<CommandBody<"correctLoan">>;
 }

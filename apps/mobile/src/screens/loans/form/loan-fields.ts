@@ -11,7 +11,7 @@ import {
 import { interestBasisSchema, type IsoDate, limits, type Loan, type LoanDirection } from "@shg/types";
 import type { Control } from "react-hook-form";
 import * as z from "zod";
-import { typed } from "../../../forms/typed";
+import { amountOrBlank, typed } from "../../../forms/typed";
 
 export interface LoanKind {
     direction: LoanDirection;
@@ -47,7 +47,7 @@ export function loanSchemaOf({ direction, isOpening, earlier }: LoanKind) {
     });
 }
 
-export type TypedLoan = z.input<ReturnType<typeof loanSchemaOf>>;
+type TypedLoan = z.input<ReturnType<typeof loanSchemaOf>>;
 export type LoanValues = z.output<ReturnType<typeof loanSchemaOf>>;
 export type TermsValues = z.output<ReturnType<typeof termsSchemaOf>>;
 export type LoanControl = Control<TypedLoan, unknown, LoanValues>;
@@ -71,7 +71,7 @@ export function loanDefaultsOf(books: Books, { direction, isOpening, earlier }: 
             principal: amountAsTyped(earlier.amount),
             startDate: earlier.date,
             nextDueDate: earlier.opening?.nextDueDate ?? "",
-            unpaidInterest: earlier.opening?.unpaidInterest ? amountAsTyped(earlier.opening.unpaidInterest) : "",
+            unpaidInterest: amountOrBlank(earlier.opening?.unpaidInterest),
             account: accountOf(earlier) ?? CASH,
             note: earlier.note,
             reason: "",

@@ -16,7 +16,7 @@ import { withLoan } from "../with-loan";
 const schema = z.object({
     index: typed.chosen().transform(Number),
     // A waiver is a typed 0, never a field left blank.
-    interest: typed.name().pipe(typed.amountOrZero()),
+    interest: typed.amountFromZero(),
     reason: typed.reason(),
 });
 

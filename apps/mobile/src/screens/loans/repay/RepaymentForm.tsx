@@ -22,7 +22,7 @@ import { useCommandForm } from "../../../forms/use-command-form";
 import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
-import { SplitPreview } from "./SplitPreview";
+import { RepaymentPreview } from "./RepaymentPreview";
 
 const amountSchema = typed.amount();
 const paymentSchema = z.object({
@@ -59,7 +59,7 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const closingAmount: number = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
     const amount = closeEarly ? closingAmount : amountSchema.safeParse(amountText).data;
-    const split = <SplitPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />;
+    const split = <RepaymentPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />;
 
     return (
         <FormScreen

@@ -13,7 +13,7 @@ import { useCommandForm } from "../../../forms/use-command-form";
 import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
-import { SplitPreview } from "./SplitPreview";
+import { RepaymentPreview } from "./RepaymentPreview";
 
 const schema = z.object({ amount: typed.amount(), date: typed.date(), note: typed.note() });
 
@@ -37,7 +37,7 @@ export const SetOffForm = withLoan<ScreenProps<"SetOffForm">>(function SetOffFor
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const debt = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
     const amount = schema.shape.amount.safeParse(amountText).data;
-    const split = <SplitPreview method="setOff" {...{ loan, amount, date, isSaving }} />;
+    const split = <RepaymentPreview method="setOff" {...{ loan, amount, date, isSaving }} />;
 
     return (
         <FormScreen title={t("loans.setOff.action")} subtitle={party} form={form} footer={!hasLargeText && split}>

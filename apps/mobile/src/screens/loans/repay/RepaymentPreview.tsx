@@ -20,7 +20,7 @@ interface Props {
 }
 
 /** Where the money would go, pinned above Save unless large text would leave no room for the fields. */
-export function SplitPreview({ loan, method, amount, date, closeEarly = false, isSaving }: Props) {
+export function RepaymentPreview({ loan, method, amount, date, closeEarly = false, isSaving }: Props) {
     const { t } = useTranslation();
     const errorColor = useTone("error").text;
     const preview = useBooks(
