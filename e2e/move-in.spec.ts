@@ -179,10 +179,11 @@ test("exceptions, the group's own loan and a grant go in, and are corrected late
     await expect(page.getByTestId("opening-savings")).toContainText("₹28,500");
     await checkScreen(page, "move-in-savings-missed");
     await group.write("voidEntry", { id }, { reason: "Never paid" });
-    await expect(async () => {
-        await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-        await button(page, t("moveIn.savings.apply")).click();
-        await expect(page.getByTestId("opening-savings")).toContainText("₹28,100", { timeout: 500 });
-    }).toPass();
+    // The new name shows that the phone has heard of the void.
+    await group.write("editMember", { id: drawn.memberId }, { name: "Rekha More" });
+    await page.evaluate(() => dispatchEvent(new Event("online")));
+    await expect(button(page, "Rekha More")).toBeAttached();
+    await button(page, t("moveIn.savings.apply")).click();
+    await expect(page.getByTestId("opening-savings")).toContainText("₹28,100");
     await expect(page.getByRole("main").getByRole("alert")).toBeHidden();
 });
