@@ -141,7 +141,9 @@ export class LoanAccount {
         for (const row of this.rows) {
             if (rest === 0) return;
             if (unpaidOf(row) === 0) continue;
-            rest = payPrincipal(row, rest);
+            const left = payPrincipal(row, rest);
+            if (left < rest) row.writtenOff = (row.writtenOff ?? 0) + rest - left;
+            rest = left;
             // Marked even where there was no interest to drop, or the row would read as paid.
             if (unpaidPrincipalOf(row) === 0) setInterest(row, row.interestPaid, "writtenOff", id);
         }

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { addMonths } from "../dates/months";
 import { planLeaving } from "../members/leaving";
 import { rupees } from "../testing";
+import { reallyPaidOf } from "./schedule";
 import { closingAmountOf } from "./standing";
 import { cashPayment, lendingGroup } from "./testing/lending-group";
 
@@ -108,6 +109,7 @@ describe("a write-off", () => {
         const id = group.run("writeOffLoan", { date: group.today, reason: "She has died" }, onLoan);
         expect(standing()).toMatchObject({ status: "closed", stillPayable: 0 });
         expect(standing().schedule.map((row) => row.change?.cause)).toEqual([undefined, "writtenOff", "writtenOff"]);
+        expect(standing().schedule.map(reallyPaidOf)).toEqual([rupees(412), 0, 0]);
         const surplus = before.summary.surplus - rupees(800);
         expect(group.summary).toEqual({ ...before.summary, surplus, loansIssuedOutstanding: 0 });
         group.void(id);

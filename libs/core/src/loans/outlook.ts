@@ -63,6 +63,7 @@ export function instalmentsOf(terms: LoanTerms, { today, rows, projectedFrom }: 
             paid: row.interestPaid + row.principalPaid,
             principalPaid: row.principalPaid,
             interestPaid: row.interestPaid,
+            writtenOff: row.writtenOff,
             status: statusOf(row, dueDate, today),
             change: row.change,
             projected: position >= projectedFrom ? true : undefined,

@@ -4,7 +4,10 @@ import { interestForMonth } from "../money/interest";
 
 export type LoanTerms = Pick<Loan, "amount" | "date" | "annualRatePct" | "instalments" | "interestBasis" | "opening">;
 
-export type Row = Pick<Instalment, "principalDue" | "interestDue" | "principalPaid" | "interestPaid" | "change">;
+export type Row = Pick<
+    Instalment,
+    "principalDue" | "interestDue" | "principalPaid" | "interestPaid" | "writtenOff" | "change"
+>;
 
 /** Counted from the start each time, so that a loan of 31 January is due on 28 February and then on 31 March. */
 export function dueDateOf(terms: LoanTerms, index: number): IsoDate {
@@ -12,7 +15,7 @@ export function dueDateOf(terms: LoanTerms, index: number): IsoDate {
 }
 
 export function unpaidRow(principalDue: Paise, interestDue: Paise): Row {
-    return { principalDue, interestDue, principalPaid: 0, interestPaid: 0, change: undefined };
+    return { principalDue, interestDue, principalPaid: 0, interestPaid: 0, writtenOff: undefined, change: undefined };
 }
 
 /** On the actual balance, the rows start without interest and gain it month by month. */
@@ -31,3 +34,4 @@ export function scheduledRows(terms: LoanTerms): Row[] {
 export const unpaidInterestOf = (row: Row): Paise => row.interestDue - row.interestPaid;
 export const unpaidPrincipalOf = (row: Row): Paise => row.principalDue - row.principalPaid;
 export const unpaidOf = (row: Row): Paise => unpaidInterestOf(row) + unpaidPrincipalOf(row);
+export const reallyPaidOf = (row: Row): Paise => row.interestPaid + row.principalPaid - (row.writtenOff ?? 0);

@@ -10,6 +10,8 @@ export const instalmentSchema = z.object({
     paid: z.int(),
     principalPaid: z.int(),
     interestPaid: z.int(),
+    /** The part of `paid` and `principalPaid` that was written off, and never received. */
+    writtenOff: z.int().optional(),
     status: z.enum(["due", "partial", "paid", "overdue"]),
     /** Why `interestDue` is not the plain figure, what it was before, and the entry that changed it. */
     change: z

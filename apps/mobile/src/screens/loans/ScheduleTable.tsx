@@ -1,4 +1,4 @@
-import { formatRupees, scheduleTotalsOf, unpaidOf } from "@shg/core";
+import { formatRupees, reallyPaidOf, scheduleTotalsOf, unpaidOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatNumericDate, type Translate } from "@shg/translations";
 import type { Entry, Instalment, Paise } from "@shg/types";
@@ -51,6 +51,9 @@ function changeText(t: Translate, { change, interestDue }: Instalment, entry: En
     return `${t("loans.schedule.interestWas", { amount: formatRupees(change.earlierInterest) })} ${why}`;
 }
 
+/** An instalment that only lost its interest to a write-off was still paid. */
+const isTold = ({ change, writtenOff }: Instalment) => change?.cause !== "writtenOff" || writtenOff !== undefined;
+
 interface Props {
     schedule: Instalment[];
     /** For a loan that is not saved yet: each instalment's sum, in place of what is paid. */
@@ -78,14 +81,14 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
         ...(isPreview
             ? [{ title: t("loans.schedule.instalment"), flex: widthOf(schedule, unpaidOf, 10) }]
             : [
-                  { title: t("loans.schedule.paid"), flex: widthOf(schedule, (row) => row.paid) },
+                  { title: t("loans.schedule.paid"), flex: widthOf(schedule, reallyPaidOf) },
                   { title: t("loans.schedule.status"), flex: 9 },
               ]),
     ];
     const minWidth = columns.reduce((sum, { flex = 1 }) => sum + flex * CHARACTER_WIDTH, 0);
     // A closure or a write-off changes every instalment that is left, and is told once, at the first.
     const isFirstOfItsChange = (row: Instalment) =>
-        shown.find(({ change }) => change?.entryId === row.change?.entryId) === row;
+        shown.find((each) => isTold(each) && each.change?.entryId === row.change?.entryId) === row;
     const rowOf = (row: Instalment): TableRow => ({
         key: String(row.index),
         testID: `instalment-${row.index}`,
@@ -93,8 +96,8 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
             `${row.index}. ${formatNumericDate(row.dueDate)}`,
             figure(row.principalDue),
             figure(row.interestDue) + (row.projected && !row.change ? "*" : ""),
-            figure(isPreview ? unpaidOf(row) : row.paid),
-            <Status key="status" state={row.change?.cause === "writtenOff" ? "writtenOff" : row.status} />,
+            figure(isPreview ? unpaidOf(row) : reallyPaidOf(row)),
+            <Status key="status" state={row.writtenOff ? "writtenOff" : row.status} />,
         ],
         note: isFirstOfItsChange(row) ? changeText(t, row, causes[row.index - 1]) : undefined,
     });

@@ -17,7 +17,6 @@ import { withLoan } from "../with-loan";
 import { HistoryRow } from "./HistoryRow";
 import { LoanFigures } from "./LoanFigures";
 import { LoanTermsRows } from "./LoanTermsRows";
-import { scheduleAsPaid } from "./schedule-as-paid";
 import { useLoanMenu } from "./use-loan-menu";
 
 export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetail({ navigation, loan, party }) {
@@ -25,10 +24,6 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
     const isOfficer = useIsOfficer();
     const [isVoiding, setVoiding] = useState(false);
     const standing = useBooks((books, today) => standingOf(books, loan, today), [loan]);
-    const schedule = useBooks(
-        (books, today) => scheduleAsPaid(books, loan, standing.schedule, today),
-        [loan, standing]
-    );
     const history = useBooks((books) => loanHistoryOf(books, loan), [loan]);
     const isPending = useIsAnyPending(history.map(({ id }) => id));
     const isOpen = standing.status !== "closed";
@@ -44,7 +39,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
             <FailedItemsBanner />
             <LeaverNotice entries={history} />
             <LoanFigures loan={loan} standing={standing} />
-            {schedule.length > 0 && <ScheduleTable schedule={schedule} />}
+            {standing.schedule.length > 0 && <ScheduleTable schedule={standing.schedule} />}
             <LoanTermsRows loan={loan} />
             <Subheading>{t("loans.detail.history")}</Subheading>
         </>
