@@ -28,7 +28,7 @@ async function writeServiceWorker(): Promise<void> {
         swDest: `${WEB_DIR}/service-worker.js`,
         globDirectory: WEB_DIR,
         // Screens and languages that load on demand are among these, so they too open offline.
-        globPatterns: ["**/*.{html,js,ttf,png,ico,webmanifest}"],
+        globPatterns: ["**/*.{html,js,css,ttf,png,ico,webmanifest}"],
         dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
         maximumFileSizeToCacheInBytes: 8_000_000,
         navigateFallback: "/index.html",

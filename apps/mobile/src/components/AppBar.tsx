@@ -1,14 +1,18 @@
 import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTranslation } from "../i18n";
 import { useBackButton } from "../platform/back-button";
-import { COLUMN_WIDTH, space, TOUCH_TARGET, useAppTheme } from "../theme";
+import { COLUMN_WIDTH, hasLargeText, space, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { IconButton } from "./IconButton";
 import { Menu } from "./Menu";
 import { PinnedText } from "./PinnedText";
+import { Box } from "./primitives/Box";
+
+/** A longer title would pass two lines, so it is set smaller. It is never cut short. */
+const LONG_TITLE = hasLargeText ? 32 : 48;
 
 export interface AppBarProps {
     title: string;
@@ -49,8 +53,8 @@ export function AppBar({
     useBackButton(isFocused && ownBack !== undefined, () => ownBack?.());
 
     return (
-        <View role="banner" style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.elevation.level2 }]}>
-            <View style={styles.row}>
+        <Box role="banner" style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.elevation.level2 }]}>
+            <Box style={styles.row}>
                 {back && (
                     <IconButton
                         icon="arrow-left"
@@ -72,20 +76,16 @@ export function AppBar({
                     />
                 ) : (
                     <>
-                        <View style={[styles.titles, !back && styles.firstTitles]}>
-                            <PinnedText role="heading" numberOfLines={2} font="title">
+                        <Box style={[styles.titles, !back && styles.firstTitles]}>
+                            <PinnedText role="heading" font={title.length > LONG_TITLE ? "label" : "title"}>
                                 {title}
                             </PinnedText>
                             {subtitle ? (
-                                <PinnedText
-                                    numberOfLines={1}
-                                    font="note"
-                                    style={[styles.subtitle, { color: colors.onSurfaceVariant }]}
-                                >
+                                <PinnedText font="note" style={[styles.subtitle, { color: colors.onSurfaceVariant }]}>
                                     {subtitle}
                                 </PinnedText>
                             ) : null}
-                        </View>
+                        </Box>
                         {search && (
                             <IconButton icon="magnify" label={t("common.search")} onPress={() => setSearching(true)} />
                         )}
@@ -97,9 +97,9 @@ export function AppBar({
                 {menu && menu.length > 0 && (
                     <IconButton icon="dots-vertical" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
                 )}
-            </View>
+            </Box>
             {isMenuOpen && menu && <Menu items={menu} onDismiss={() => setMenuOpen(false)} />}
-        </View>
+        </Box>
     );
 }
 

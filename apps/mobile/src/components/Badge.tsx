@@ -1,18 +1,19 @@
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { radius, space, type Tone, useTone } from "../theme";
 import { Icon, type IconName } from "./Icon";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 /** A status in a word: overdue, closed, held. */
 export function Badge({ label, tone = "info", icon }: { label: string; tone?: Tone; icon?: IconName }) {
     const { container, onContainer } = useTone(tone);
     return (
-        <View style={[styles.badge, { backgroundColor: container }]}>
+        <Box style={[styles.badge, { backgroundColor: container }]}>
             {icon && <Icon name={icon} size={14} color={onContainer} />}
             <Text variant="labelMedium" style={[styles.label, { color: onContainer }]}>
                 {label}
             </Text>
-        </View>
+        </Box>
     );
 }
 

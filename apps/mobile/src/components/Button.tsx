@@ -1,8 +1,10 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { radius, space, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Icon } from "./Icon";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 interface Props extends Omit<Action, "checked"> {
     mode?: "contained" | "tonal" | "outlined" | "text";
@@ -36,7 +38,7 @@ export function Button({
     }[mode];
     const color = disabled ? colors.onSurfaceDisabled : ink;
     return (
-        <TouchableRipple
+        <Touchable
             borderless
             role="button"
             aria-busy={busy}
@@ -50,13 +52,13 @@ export function Button({
                 style,
             ]}
         >
-            <View style={styles.content}>
+            <Box style={styles.content}>
                 {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={20} color={color} />}
                 <Text variant="labelLarge" style={[styles.label, { color }]}>
                     {label}
                 </Text>
-            </View>
-        </TouchableRipple>
+            </Box>
+        </Touchable>
     );
 }
 

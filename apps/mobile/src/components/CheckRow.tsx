@@ -1,8 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { space, TOUCH_TARGET, useAppTheme } from "../theme";
 import { Hint } from "./Hint";
 import { Icon } from "./Icon";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 interface Props {
     label: string;
@@ -25,15 +27,15 @@ export function CheckRow({ label, description, checked, onChange, role = "checkb
     const { colors } = useAppTheme();
     const color = checked ? colors.primary : colors.onSurfaceVariant;
     return (
-        <TouchableRipple role={role} aria-checked={checked} disabled={disabled} onPress={() => onChange(!checked)}>
-            <View style={[styles.row, !flush && styles.margins]}>
+        <Touchable role={role} aria-checked={checked} disabled={disabled} onPress={() => onChange(!checked)}>
+            <Box style={[styles.row, !flush && styles.margins]}>
                 <Icon name={marks[role][checked ? "on" : "off"]} size={26} color={disabled ? colors.outline : color} />
-                <View style={styles.words}>
+                <Box style={styles.words}>
                     <Text variant="bodyLarge">{label}</Text>
                     {description ? <Hint>{description}</Hint> : null}
-                </View>
-            </View>
-        </TouchableRipple>
+                </Box>
+            </Box>
+        </Touchable>
     );
 }
 

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { radius, space, TOUCH_TARGET, useAppTheme } from "../theme";
 import { Icon } from "./Icon";
 import type { ChoiceProps } from "./option";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 /** One of a few, all in view: a filter, or a short choice. `label` names the group for screen readers. */
 export function Chips<Value extends string>({
@@ -13,7 +15,7 @@ export function Chips<Value extends string>({
 }: ChoiceProps<Value> & { label: string }) {
     const { colors } = useAppTheme();
     return (
-        <View role="radiogroup" aria-label={label} style={styles.chips}>
+        <Box role="radiogroup" aria-label={label} style={styles.chips}>
             {options.map((option) => {
                 const checked = option.value === value;
                 const icon = checked ? "check" : option.icon;
@@ -22,7 +24,7 @@ export function Chips<Value extends string>({
                     ? { backgroundColor: colors.secondaryContainer, borderColor: colors.primary }
                     : { borderColor: colors.outline };
                 return (
-                    <TouchableRipple
+                    <Touchable
                         key={option.value}
                         borderless
                         role="radio"
@@ -30,16 +32,16 @@ export function Chips<Value extends string>({
                         onPress={() => onChange(option.value)}
                         style={styles.target}
                     >
-                        <View style={[styles.chip, frame]}>
+                        <Box style={[styles.chip, frame]}>
                             {icon && <Icon name={icon} size={18} color={color} />}
                             <Text variant="titleSmall" style={[styles.label, { color }]}>
                                 {option.label}
                             </Text>
-                        </View>
-                    </TouchableRipple>
+                        </Box>
+                    </Touchable>
                 );
             })}
-        </View>
+        </Box>
     );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
+import { useTranslation } from "../i18n";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Notice } from "./Notice";
+import { Text } from "./Text";
 
 interface Props {
     title: string;

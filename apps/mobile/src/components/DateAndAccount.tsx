@@ -3,7 +3,7 @@ import { useBooks, useToday } from "@shg/redux";
 import { accountName, formatDate } from "@shg/translations";
 import type { AccountId, IsoDate } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../i18n";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { AccountInput } from "./fields/AccountField";

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { hasLargeText, space, useAppTheme } from "../theme";
 import { Overlay } from "./Overlay";
+import { Box } from "./primitives/Box";
 import { ScrollBody } from "./ScrollBody";
+import { Text } from "./Text";
 
 interface Props {
     title: string;
@@ -18,17 +19,17 @@ export function Dialog({ title, onDismiss, children, actions }: Props) {
     const { colors } = useAppTheme();
     return (
         <Overlay label={title} onDismiss={onDismiss} style={styles.place}>
-            <View style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
+            <Box style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}>
                 <ScrollBody contentStyle={styles.content}>
                     <Text role="heading" variant={hasLargeText ? "titleMedium" : "titleLarge"}>
                         {title}
                     </Text>
                     {children}
                 </ScrollBody>
-                <View style={[styles.actions, hasLargeText && styles.ruled, { borderColor: colors.outlineVariant }]}>
+                <Box style={[styles.actions, hasLargeText && styles.ruled, { borderColor: colors.outlineVariant }]}>
                     {actions}
-                </View>
-            </View>
+                </Box>
+            </Box>
         </Overlay>
     );
 }

@@ -1,10 +1,10 @@
 import { formatRupees } from "@shg/core";
 import { formatDate } from "@shg/translations";
 import type { ErrorBody } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
+import { useTranslation } from "../i18n";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { Text } from "./Text";
 
 interface Props {
     /** A `possible_duplicate` refusal. */

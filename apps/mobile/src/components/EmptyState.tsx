@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { space, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Hint } from "./Hint";
 import { Icon, type IconName } from "./Icon";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 export interface EmptyStateProps {
     icon: IconName;
@@ -19,17 +20,17 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps) {
     const { colors } = useAppTheme();
     return (
-        <View style={styles.state}>
-            <View style={[styles.disc, { backgroundColor: colors.secondaryContainer }]}>
+        <Box style={styles.state}>
+            <Box style={[styles.disc, { backgroundColor: colors.secondaryContainer }]}>
                 <Icon name={icon} size={36} color={colors.primary} />
-            </View>
+            </Box>
             <Text variant="titleMedium" style={styles.title}>
                 {title}
             </Text>
             {hint ? <Hint centred>{hint}</Hint> : null}
             {children}
             {action && <Button {...action} style={styles.action} />}
-        </View>
+        </Box>
     );
 }
 

@@ -1,11 +1,12 @@
 import { useIsOfficer } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { useTranslation } from "../i18n";
 import { radius, space } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
+import { Box } from "./primitives/Box";
 
 /** The screen's "+" button. Only an officer sees it. */
 export function Fab({
@@ -23,9 +24,9 @@ export function SpeedDial({ label, actions }: { label: string; actions: Action[]
     const close = () => setOpen(false);
     return (
         <>
-            <View style={[styles.opener, isOpen && styles.covered]}>
+            <Box style={[styles.opener, isOpen && styles.covered]}>
                 <Fab label={label} onPress={() => setOpen(true)} />
-            </View>
+            </Box>
             {isOpen && (
                 <Overlay label={label} onDismiss={close} style={styles.place}>
                     <ScrollView style={styles.scroller} contentContainerStyle={styles.actions}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, useAppTheme } from "../theme";
+import { useShieldOnClosing } from "./TapShield";
 import { useSettled } from "./use-settled";
 
 interface Props {
@@ -15,6 +16,7 @@ export function Footer({ isFocused, onHeight, children }: Props) {
     const isSettled = useSettled(isFocused);
     return (
         <View
+            {...useShieldOnClosing()}
             style={[styles.footer, { borderColor: colors.outlineVariant }]}
             // A covered screen measures zero, which would put the toast on its button when she comes back.
             onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}

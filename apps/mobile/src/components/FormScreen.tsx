@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../i18n";
 import type { Action } from "./action";
 import { Block } from "./Block";
 import { Button } from "./Button";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { Text } from "react-native-paper";
 import { useAppTheme } from "../theme";
+import { Text } from "./Text";
 
 /** A quiet line of explanation. */
 export function Hint({ children, centred }: { children: ReactNode; centred?: boolean }) {

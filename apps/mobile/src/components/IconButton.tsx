@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 import { TOUCH_TARGET, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Icon } from "./Icon";
+import { Touchable } from "./primitives/Touchable";
 
 /** Only for signs that everyone knows; `label` is read out, not shown. */
 export function IconButton({ icon, label, onPress, destructive, disabled }: Action & { disabled?: boolean }) {
     const { colors } = useAppTheme();
     const color = destructive ? colors.error : colors.onSurface;
     return (
-        <TouchableRipple
+        <Touchable
             borderless
             role="button"
             aria-label={label}
@@ -18,7 +18,7 @@ export function IconButton({ icon, label, onPress, destructive, disabled }: Acti
             style={styles.button}
         >
             <Icon name={icon} color={disabled ? colors.onSurfaceDisabled : color} />
-        </TouchableRipple>
+        </Touchable>
     );
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useContext } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, type FlatListProps } from "react-native";
+import { useTranslation } from "../i18n";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { BottomClearance } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";

@@ -1,13 +1,15 @@
 import type { Id, Paise } from "@shg/types";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { useTranslation } from "../i18n";
 import { hasLargeText, space, type Tone, useTone } from "../theme";
 import { Hint } from "./Hint";
 import { Icon, type IconName } from "./Icon";
 import { type Flow, Money } from "./Money";
 import { PendingBadge } from "./PendingBadge";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 export interface ListRowProps {
     icon?: IconName;
@@ -38,19 +40,19 @@ export function ListRow(props: ListRowProps) {
     const errorColor = useTone("error").text;
 
     const figures = amount !== undefined && (
-        <View style={!hasLargeText && styles.figures}>
+        <Box style={!hasLargeText && styles.figures}>
             <Money amount={amount} flow={flow} voided={voided} />
             {amountNote ? (
                 <Text variant="bodySmall" style={!hasLargeText && styles.note}>
                     {amountNote}
                 </Text>
             ) : null}
-        </View>
+        </Box>
     );
     const content = (
-        <View style={styles.row} testID={props.testID}>
+        <Box style={styles.row} testID={props.testID}>
             {icon && <Icon name={icon} color={voided ? undefined : iconColor} />}
-            <View style={styles.words}>
+            <Box style={styles.words}>
                 <Text variant="bodyLarge" style={voided && styles.voided}>
                     {title}
                 </Text>
@@ -63,15 +65,15 @@ export function ListRow(props: ListRowProps) {
                 )}
                 {props.children}
                 {recordId !== undefined && <PendingBadge recordId={recordId} />}
-            </View>
+            </Box>
             {!hasLargeText && figures}
             {props.trailing}
-        </View>
+        </Box>
     );
     return onPress ? (
-        <TouchableRipple role="button" onPress={onPress}>
+        <Touchable role="button" onPress={onPress}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     ) : (
         content
     );

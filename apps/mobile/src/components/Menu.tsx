@@ -1,10 +1,12 @@
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { ScrollView, StyleSheet } from "react-native";
+import { useTranslation } from "../i18n";
 import { radius, space, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Icon } from "./Icon";
 import { Overlay } from "./Overlay";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 /** The app bar's menu. */
 export function Menu({ items, onDismiss }: { items: Action[]; onDismiss: () => void }) {
@@ -20,21 +22,15 @@ export function Menu({ items, onDismiss }: { items: Action[]; onDismiss: () => v
                         onPress();
                     };
                     return (
-                        <TouchableRipple
-                            key={label}
-                            role="menuitem"
-                            aria-current={checked}
-                            accessibilityState={{ selected: checked }}
-                            onPress={choose}
-                        >
-                            <View style={styles.item}>
+                        <Touchable key={label} role="menuitem" aria-current={checked} onPress={choose}>
+                            <Box style={styles.item}>
                                 <Icon name={icon} color={color} />
                                 <Text variant="bodyLarge" style={[styles.label, { color }]}>
                                     {label}
                                 </Text>
                                 {checked && <Icon name="check" color={colors.primary} />}
-                            </View>
-                        </TouchableRipple>
+                            </Box>
+                        </Touchable>
                     );
                 })}
             </ScrollView>

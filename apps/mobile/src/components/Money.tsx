@@ -1,8 +1,9 @@
 import { formatRupees } from "@shg/core";
 import type { Paise } from "@shg/types";
 import { StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
-import { type AppTheme, hasLargeText, type Tone, useTone } from "../theme";
+import { hasLargeText, type Tone, useTone } from "../theme";
+import type { TextVariant } from "../theme/fonts";
+import { Text } from "./Text";
 
 export type Flow = "in" | "out";
 
@@ -14,7 +15,7 @@ interface Props {
     tone?: Tone;
     voided?: boolean;
     alwaysPaise?: boolean;
-    variant?: `${Exclude<keyof AppTheme["fonts"], "default">}`;
+    variant?: TextVariant;
     testID?: string;
 }
 

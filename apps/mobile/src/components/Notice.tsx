@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { radius, space, type Tone, useTone } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 interface Props {
     children: string;
@@ -24,10 +25,10 @@ const icons: Record<Tone, IconName> = {
 export function Notice({ children, title, tone = "info", icon, action }: Props) {
     const { container, onContainer: color } = useTone(tone);
     return (
-        <View role={tone === "error" ? "alert" : undefined} style={[styles.notice, { backgroundColor: container }]}>
-            <View style={styles.row}>
+        <Box role={tone === "error" ? "alert" : undefined} style={[styles.notice, { backgroundColor: container }]}>
+            <Box style={styles.row}>
                 <Icon name={icon ?? icons[tone]} color={color} />
-                <View style={styles.words}>
+                <Box style={styles.words}>
                     {title ? (
                         <Text variant="titleSmall" style={{ color }}>
                             {title}
@@ -36,10 +37,10 @@ export function Notice({ children, title, tone = "info", icon, action }: Props) 
                     <Text variant="bodyMedium" style={{ color }}>
                         {children}
                     </Text>
-                </View>
-            </View>
+                </Box>
+            </Box>
             {action && <Button {...action} style={styles.action} />}
-        </View>
+        </Box>
     );
 }
 

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, View, type
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ModalLayer } from "../platform/ModalLayer";
 import { COLUMN_WIDTH, space } from "../theme";
+import { useShieldOnClosing } from "./TapShield";
 import { useSettled } from "./use-settled";
 
 interface Props {
@@ -20,7 +21,10 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
     return (
         <ModalLayer label={label} onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-                <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }, style]}>
+                <View
+                    {...useShieldOnClosing()}
+                    style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }, style]}
+                >
                     {children}
                 </View>
                 <Pressable

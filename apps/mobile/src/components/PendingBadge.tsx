@@ -1,6 +1,6 @@
 import { useIsPending } from "@shg/redux";
 import type { Id } from "@shg/types";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../i18n";
 import { Badge } from "./Badge";
 
 /** Shown while the record has changes that the server has not yet taken. */

@@ -1,10 +1,11 @@
 import { parsePeriod, shiftPeriod } from "@shg/core";
 import { formatPeriod } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { useTranslation } from "../i18n";
 import { space } from "../theme";
 import { IconButton } from "./IconButton";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 interface Props {
     /** A month "2026-11", a calendar year "2026" or a financial year "FY2026-27". */
@@ -20,7 +21,7 @@ export function PeriodStepper({ value, onChange, min, max }: Props) {
     const period = parsePeriod(value);
     const isMonth = period.kind === "month";
     return (
-        <View style={styles.row}>
+        <Box style={styles.row}>
             <IconButton
                 icon="chevron-left"
                 label={t(isMonth ? "common.previousMonth" : "common.previousYear")}
@@ -36,7 +37,7 @@ export function PeriodStepper({ value, onChange, min, max }: Props) {
                 disabled={max !== undefined && value >= max}
                 onPress={() => onChange(shiftPeriod(period, 1).key)}
             />
-        </View>
+        </Box>
     );
 }
 

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { typed } from "../forms/typed";
+import { useTranslation } from "../i18n";
 import type { Action } from "./action";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { TextField } from "./fields/TextField";

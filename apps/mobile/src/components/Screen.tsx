@@ -7,7 +7,7 @@ import { AppBar, type AppBarProps } from "./AppBar";
 import { Footer } from "./Footer";
 import { BottomClearance } from "./screen-context";
 import { ScrollBody } from "./ScrollBody";
-import { keepToastsAbove } from "./toast";
+import { toastClearance } from "./toast";
 import { useRefreshControl } from "./use-refresh-control";
 
 export interface ScreenProps extends AppBarProps {
@@ -38,7 +38,7 @@ export function Screen({ children, body = "scroll", refreshable, flush, header, 
     const clearance = fabRoom + space.lg;
     const covered = insets.bottom + fabRoom + (footer ? footerHeight : 0);
     useEffect(() => {
-        if (isFocused) keepToastsAbove(covered);
+        if (isFocused) toastClearance.set(covered);
     }, [isFocused, covered]);
 
     return (

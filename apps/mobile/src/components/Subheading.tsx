@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { space, useAppTheme } from "../theme";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 interface Props {
     children: string;
@@ -13,12 +14,12 @@ interface Props {
 export function Subheading({ children, trailing, flush }: Props) {
     const { colors } = useAppTheme();
     return (
-        <View style={[styles.row, !flush && styles.margins]}>
+        <Box style={[styles.row, !flush && styles.margins]}>
             <Text role="heading" aria-level={2} variant="titleSmall" style={[styles.text, { color: colors.primary }]}>
                 {children}
             </Text>
             {trailing}
-        </View>
+        </Box>
     );
 }
 

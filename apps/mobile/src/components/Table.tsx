@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Text } from "react-native-paper";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMN_WIDTH, space, textScale, useAppTheme } from "../theme";
+import { Box } from "./primitives/Box";
+import { Text } from "./Text";
 
 export interface Column {
     title: string;
@@ -29,12 +30,12 @@ function Cells({
     role,
 }: { columns: Column[]; role: "cell" | "columnheader" } & Omit<TableRow, "key">) {
     return (
-        <View role="row" style={styles.cells}>
+        <Box role="row" style={styles.cells}>
             {columns.map(({ title, flex = 1, align }, index) => {
                 const cell = cells[index];
                 const side = align ?? (index === 0 ? "left" : "right");
                 return (
-                    <View key={title} role={role} style={{ flex, alignItems: alignments[side] }}>
+                    <Box key={title} role={role} style={{ flex, alignItems: alignments[side] }}>
                         {typeof cell === "string" || typeof cell === "number" ? (
                             <Text
                                 variant={strong ? "labelMedium" : "bodySmall"}
@@ -45,10 +46,10 @@ function Cells({
                         ) : (
                             cell
                         )}
-                    </View>
+                    </Box>
                 );
             })}
-        </View>
+        </Box>
     );
 }
 
@@ -66,25 +67,23 @@ export function Table({ label, columns, rows, minWidth = 320 }: Props) {
     const width = minWidth * textScale;
     const scrolls = width > Math.min(useWindowDimensions().width, COLUMN_WIDTH);
     const table = (
-        <View role="table" aria-label={label} style={scrolls && { width }}>
-            <View
-                style={[styles.row, { backgroundColor: colors.elevation.level2, borderColor: colors.outlineVariant }]}
-            >
+        <Box role="table" aria-label={label} style={scrolls && { width }}>
+            <Box style={[styles.row, { backgroundColor: colors.elevation.level2, borderColor: colors.outlineVariant }]}>
                 <Cells role="columnheader" columns={columns} cells={columns.map((column) => column.title)} strong />
-            </View>
+            </Box>
             {rows.map(({ key, cells, note, strong, testID }) => (
-                <View key={key} testID={testID} style={[styles.row, { borderColor: colors.outlineVariant }]}>
+                <Box key={key} testID={testID} style={[styles.row, { borderColor: colors.outlineVariant }]}>
                     <Cells role="cell" columns={columns} cells={cells} strong={strong} />
                     {note ? (
-                        <View role="row">
+                        <Box role="row">
                             <Text role="cell" variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                                 {note}
                             </Text>
-                        </View>
+                        </Box>
                     ) : null}
-                </View>
+                </Box>
             ))}
-        </View>
+        </Box>
     );
     return scrolls ? (
         <ScrollView horizontal persistentScrollbar tabIndex={0} style={styles.scroller}>

@@ -1,24 +1,25 @@
-import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { space, TOUCH_TARGET, useAppTheme } from "../theme";
 import type { ChoiceProps } from "./option";
 import { PinnedText } from "./PinnedText";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
 
 export function Tabs<Value extends string>({ options, value, onChange }: ChoiceProps<Value>) {
     const { colors } = useAppTheme();
     return (
-        <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
+        <Box role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
             {options.map((option) => {
                 const selected = option.value === value;
                 return (
-                    <TouchableRipple
+                    <Touchable
                         key={option.value}
                         role="tab"
                         aria-selected={selected}
                         onPress={() => onChange(option.value)}
                         style={[styles.tab, { borderColor: selected ? colors.primary : "transparent" }]}
                     >
-                        <View>
+                        <Box>
                             <PinnedText
                                 font="label"
                                 style={[styles.label, { color: selected ? colors.primary : colors.onSurfaceVariant }]}
@@ -30,11 +31,11 @@ export function Tabs<Value extends string>({ options, value, onChange }: ChoiceP
                                     {option.description}
                                 </PinnedText>
                             ) : null}
-                        </View>
-                    </TouchableRipple>
+                        </Box>
+                    </Touchable>
                 );
             })}
-        </View>
+        </Box>
     );
 }
 

@@ -1,16 +1,18 @@
 import { formatRupees } from "@shg/core";
 import type { Paise } from "@shg/types";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { hasLargeText, radius, space, textScale, type Tone, useAppTheme, useTone } from "../theme";
 import { Hint } from "./Hint";
 import { Icon, type IconName } from "./Icon";
 import { type Flow, Money } from "./Money";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 /** Two tiles across on a phone, and one at large text sizes. */
 export function Tiles({ children }: { children: ReactNode }) {
-    return <View style={styles.tiles}>{children}</View>;
+    return <Box style={styles.tiles}>{children}</Box>;
 }
 
 const MIN_WIDTH = 130;
@@ -41,13 +43,13 @@ export function Tile({ label, icon, amount, flow, value, note, tone, onPress, te
     const hasFigure = amount !== undefined || value !== undefined;
     const frame = [styles.tile, { minWidth: widthFor(amount), backgroundColor: colors.elevation.level2 }];
     const content = (
-        <View style={styles.content} testID={testID}>
-            <View style={styles.heading}>
+        <Box style={styles.content} testID={testID}>
+            <Box style={styles.heading}>
                 {icon && <Icon name={icon} size={hasFigure ? 20 : 24} color={colors.primary} />}
-                <View style={styles.label}>
+                <Box style={styles.label}>
                     {hasFigure ? <Hint>{label}</Hint> : <Text variant="titleMedium">{label}</Text>}
-                </View>
-            </View>
+                </Box>
+            </Box>
             {amount !== undefined && <Money amount={amount} flow={flow} tone={tone} variant="titleLarge" />}
             {value !== undefined && (
                 <Text variant="titleLarge" style={{ color: text }}>
@@ -55,14 +57,14 @@ export function Tile({ label, icon, amount, flow, value, note, tone, onPress, te
                 </Text>
             )}
             {note ? <Text variant="bodySmall">{note}</Text> : null}
-        </View>
+        </Box>
     );
     return onPress ? (
-        <TouchableRipple borderless role="button" onPress={onPress} style={frame}>
+        <Touchable borderless role="button" onPress={onPress} style={frame}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     ) : (
-        <View style={frame}>{content}</View>
+        <Box style={frame}>{content}</Box>
     );
 }
 

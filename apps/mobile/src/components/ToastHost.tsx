@@ -1,11 +1,12 @@
 import { useSyncExternalStore } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { COLUMN_WIDTH, radius, space, useAppTheme } from "../theme";
 import type { Action } from "./action";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { PinnedText } from "./PinnedText";
+import { Box } from "./primitives/Box";
 import { toastClearance } from "./toast";
 
 type Params = ToastConfigParams<{ isError?: boolean; action?: Action }>;
@@ -19,20 +20,20 @@ function Message({ text1, props: { isError, action }, hide }: Params) {
         action?.onPress();
     };
     return (
-        <View style={[styles.place, { marginBottom, pointerEvents: action ? "box-none" : "none" }]}>
-            <View
+        <Box style={[styles.place, { marginBottom, pointerEvents: action ? "box-none" : "none" }]}>
+            <Box
                 role="alert"
                 style={[styles.toast, { backgroundColor: isError ? colors.errorContainer : colors.inverseSurface }]}
             >
-                <View style={styles.message}>
+                <Box style={styles.message}>
                     <Icon name={isError ? "alert-circle-outline" : "check-circle-outline"} color={color} />
                     <PinnedText font="body" style={[styles.text, { color }]}>
                         {text1}
                     </PinnedText>
-                </View>
+                </Box>
                 {action && <Button {...action} onPress={act} />}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 
@@ -42,9 +43,9 @@ const atOnce = { type: "timing", duration: 0 } as const;
 
 export function ToastHost() {
     return (
-        <View style={[StyleSheet.absoluteFill, styles.clip]}>
+        <Box style={[StyleSheet.absoluteFill, styles.clip]}>
             <Toast type="message" config={config} position="bottom" bottomOffset={space.sm} animationConfig={atOnce} />
-        </View>
+        </Box>
     );
 }
 

@@ -1,10 +1,11 @@
 import type { Paise } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { useTranslation } from "../i18n";
 import { hasLargeText, space } from "../theme";
 import { Button } from "./Button";
 import { Money } from "./Money";
 import { PinnedText } from "./PinnedText";
+import { Box } from "./primitives/Box";
 
 interface Props {
     label: string;
@@ -19,13 +20,13 @@ interface Props {
 export function TotalAndSave({ label, total, isSaving, onSave, testID }: Props) {
     const { t } = useTranslation();
     return (
-        <View style={styles.row}>
-            <View aria-live="polite" style={styles.total}>
+        <Box style={styles.row}>
+            <Box aria-live="polite" style={styles.total}>
                 <PinnedText font={hasLargeText ? "body" : "note"}>{label}</PinnedText>
                 <Money amount={total} variant="titleLarge" testID={testID} />
-            </View>
+            </Box>
             <Button icon="check" label={t("common.save")} busy={isSaving} onPress={onSave} style={styles.save} />
-        </View>
+        </Box>
     );
 }
 

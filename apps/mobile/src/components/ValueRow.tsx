@@ -1,10 +1,12 @@
 import type { Paise } from "@shg/types";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { space, type Tone, TOUCH_TARGET, useAppTheme } from "../theme";
 import { Icon } from "./Icon";
 import { type Flow, Money } from "./Money";
+import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
+import { Text } from "./Text";
 
 interface Props {
     label: string;
@@ -25,11 +27,11 @@ export function ValueRow({ label, value, amount, flow, tone, strong, flush, onPr
     const { colors } = useAppTheme();
     const variant = strong ? "titleMedium" : "bodyLarge";
     const content = (
-        <View style={[styles.row, !flush && styles.margins]} testID={testID}>
+        <Box style={[styles.row, !flush && styles.margins]} testID={testID}>
             <Text variant={variant} style={[styles.label, !strong && { color: colors.onSurfaceVariant }]}>
                 {label}
             </Text>
-            <View style={styles.value}>
+            <Box style={styles.value}>
                 {amount !== undefined && <Money amount={amount} flow={flow} tone={tone} variant={variant} />}
                 {typeof value === "string" || typeof value === "number" ? (
                     <Text variant={variant} style={styles.label}>
@@ -39,13 +41,13 @@ export function ValueRow({ label, value, amount, flow, tone, strong, flush, onPr
                     value
                 )}
                 {onPress && <Icon name="chevron-right" size={20} />}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
     return onPress ? (
-        <TouchableRipple role="button" onPress={onPress} style={styles.target}>
+        <Touchable role="button" onPress={onPress} style={styles.target}>
             {content}
-        </TouchableRipple>
+        </Touchable>
     ) : (
         content
     );

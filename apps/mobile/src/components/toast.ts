@@ -1,6 +1,7 @@
 import { startTransition } from "react";
 import Toast from "react-native-toast-message";
 import type { Action } from "./action";
+import { watchedValue } from "./watched-value";
 
 let isGoodNews = false;
 
@@ -30,19 +31,5 @@ export function hideToast(): void {
     Toast.hide();
 }
 
-let clearance = 0;
-const listeners = new Set<() => void>();
-
-/** The screen in view says how much of its bottom edge holds Save or the "+" button. */
-export function keepToastsAbove(height: number): void {
-    clearance = height;
-    for (const listener of listeners) listener();
-}
-
-export const toastClearance = {
-    read: () => clearance,
-    subscribe: (listener: () => void) => {
-        listeners.add(listener);
-        return () => void listeners.delete(listener);
-    },
-};
+/** How much of the bottom edge of the screen in view holds Save or the "+" button. */
+export const toastClearance = watchedValue(0);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-const DOUBLE_TAP_MS = 300;
+export const DOUBLE_TAP_MS = 300;
 
 /**
  * False for a moment after something comes into view. The second half of a double tap on "+" would otherwise land on

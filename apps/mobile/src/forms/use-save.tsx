@@ -2,10 +2,10 @@ import { useAppStore } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import type { Command, ErrorBody, Id } from "@shg/types";
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { v4 as uuid } from "uuid";
 import { DuplicateDialog } from "../components/DuplicateDialog";
 import { hideGoodNews, showToast } from "../components/toast";
+import { useTranslation } from "../i18n";
 import { commandOf, confirmedAsNew, type Draft } from "./draft";
 
 /** The same write again this soon is the second half of a double tap. */
@@ -13,7 +13,7 @@ const DOUBLE_TAP_MS = 1000;
 
 type Answer = "same" | "recordToo" | "undecided";
 
-export interface SaveOptions {
+interface SaveOptions {
     /** In place of "Saved"; null for no toast. */
     savedText?: string | null;
     /** Return true if the refusal has been shown elsewhere, so that it does not become `error`. */

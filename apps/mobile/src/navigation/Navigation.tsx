@@ -1,10 +1,11 @@
 import { createNavigationContainerRef, DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type Focus, ScreenStore, useOpenGroup, useSession } from "@shg/redux";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { reportOpenScreens } from "../platform/back-button";
 import { useAppTheme } from "../theme";
 import { screensOnEntering } from "./enter-group";
+import { loadScreensAhead } from "./on-demand";
 import { screens } from "./screens";
 import type { RootParams, ScreenName } from "./types";
 
@@ -44,6 +45,10 @@ function withOwnStore({ navigation, children }: { navigation: Focus; children: R
 export function Navigation() {
     const { colors, dark } = useAppTheme();
     const { key, first, only } = useStage();
+    const isInGroup = only === undefined;
+    useEffect(() => {
+        if (isInGroup) loadScreensAhead();
+    }, [isInGroup]);
     const base = dark ? DarkTheme : DefaultTheme;
     const theme = {
         ...base,

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import type { MomentPickerProps } from "./moment-picker-props";
 
@@ -13,21 +14,25 @@ const unseen = {
 
 /** The browser's input lies unseen over the field: by itself it would write the date in the browser's language. */
 export function MomentPicker({ mode, label, value, onChange, min, max, onFocusChange, children }: MomentPickerProps) {
+    // Slow to build, and there is nothing of it to see in the first frame.
+    const hasInput = useDeferredValue(true, false);
     return (
         <View>
             {children}
-            <input
-                type={mode}
-                aria-label={label}
-                value={value}
-                min={min}
-                max={max}
-                onChange={(event) => onChange(event.target.value)}
-                onClick={({ currentTarget }) => "showPicker" in currentTarget && currentTarget.showPicker()}
-                onFocus={() => onFocusChange(true)}
-                onBlur={() => onFocusChange(false)}
-                style={unseen}
-            />
+            {hasInput && (
+                <input
+                    type={mode}
+                    aria-label={label}
+                    value={value}
+                    min={min}
+                    max={max}
+                    onChange={(event) => onChange(event.target.value)}
+                    onClick={({ currentTarget }) => "showPicker" in currentTarget && currentTarget.showPicker()}
+                    onFocus={() => onFocusChange(true)}
+                    onBlur={() => onFocusChange(false)}
+                    style={unseen}
+                />
+            )}
         </View>
     );
 }

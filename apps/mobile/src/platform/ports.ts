@@ -1,16 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { type Ports, systemClock } from "@shg/redux";
 import { type Language, languages } from "@shg/types";
-import { getLocales } from "expo-localization";
 import { bookStorage } from "./book-storage";
+import { languageCodes } from "./language-codes";
 import { server } from "./server";
 import { tokenStore } from "./token-store";
 
 /** The first of the phone's languages that the app speaks. */
 function deviceLanguage(): Language {
-    const spoken = getLocales().flatMap(({ languageCode }) =>
-        languages.filter((language) => language === languageCode)
-    );
+    const spoken = languageCodes().flatMap((code) => languages.filter((language) => language === code));
     return spoken[0] ?? "en";
 }
 

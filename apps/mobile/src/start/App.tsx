@@ -1,10 +1,11 @@
 import { StatusBar } from "expo-status-bar";
-import { I18nextProvider } from "react-i18next";
-import { StyleSheet, useColorScheme, View } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { StyleSheet, useColorScheme } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Box } from "../components/primitives/Box";
+import { TapShield } from "../components/TapShield";
 import { ToastHost } from "../components/ToastHost";
-import { i18n } from "../i18n";
+import { TranslationProvider } from "../i18n";
 import { darkTheme, lightTheme } from "../theme";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { OtherTab } from "./OtherTab";
@@ -16,19 +17,20 @@ export function App() {
     const startUp = useStartUp();
     if (startUp === "starting") return null;
     return (
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                <PaperProvider theme={theme}>
+                <ThemeProvider theme={theme}>
                     <StatusBar />
-                    <View style={[styles.page, { backgroundColor: theme.colors.background }]}>
+                    <Box style={[styles.page, { backgroundColor: theme.colors.background }]}>
                         <ErrorBoundary>
                             {startUp === "otherTab" ? <OtherTab /> : <Running app={startUp} />}
                         </ErrorBoundary>
                         <ToastHost />
-                    </View>
-                </PaperProvider>
+                        <TapShield />
+                    </Box>
+                </ThemeProvider>
             </SafeAreaProvider>
-        </I18nextProvider>
+        </TranslationProvider>
     );
 }
 

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "../components/EmptyState";
+import { useTranslation } from "../i18n";
 
 export function OtherTab() {
     const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useSession } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Button } from "../components/Button";
 import { Dialog } from "../components/Dialog";
+import { Text } from "../components/Text";
+import { useTranslation } from "../i18n";
 import { updateNow } from "../platform/installation";
 
 /** It can be put off: a meeting must be able to go on, and the queue waits for the update. */

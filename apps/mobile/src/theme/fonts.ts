@@ -1,4 +1,4 @@
-import { configureFonts } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { fontSizeFactor } from "../platform/text-scale";
 
 export const fontFamily = { regular: "Mukta-Regular", bold: "Mukta-SemiBold" } as const;
@@ -18,35 +18,28 @@ function face(weight: keyof typeof fontFamily, size: number, factor = fontSizeFa
     } as const;
 }
 
-export const fonts = {
-    ...configureFonts({
-        config: {
-            displayLarge: face("bold", 40),
-            displayMedium: face("bold", 36),
-            displaySmall: face("bold", 32),
-            headlineLarge: face("bold", 30),
-            headlineMedium: face("bold", 26),
-            headlineSmall: face("bold", 22),
-            titleLarge: face("bold", 20),
-            titleMedium: face("bold", 17),
-            titleSmall: face("bold", 15),
-            labelLarge: face("bold", 16),
-            labelMedium: face("bold", 13),
-            labelSmall: face("bold", 12),
-            bodyLarge: face("regular", 17),
-            bodyMedium: face("regular", 15),
-            bodySmall: face("regular", 13),
-        },
-    }),
-    default: face("regular", 15),
-};
+export const fonts = StyleSheet.create({
+    headlineMedium: face("bold", 26),
+    headlineSmall: face("bold", 22),
+    titleLarge: face("bold", 20),
+    titleMedium: face("bold", 17),
+    titleSmall: face("bold", 15),
+    labelLarge: face("bold", 16),
+    labelMedium: face("bold", 13),
+    labelSmall: face("bold", 12),
+    bodyLarge: face("regular", 17),
+    bodyMedium: face("regular", 15),
+    bodySmall: face("regular", 13),
+});
+
+export type TextVariant = keyof typeof fonts;
 
 /** For the app bar, tabs and toasts: see PinnedText. */
 export const PINNED_MAX_SCALE = 1.25;
 const pinnedFactor = Math.min(fontSizeFactor, PINNED_MAX_SCALE);
-export const pinnedFonts = {
+export const pinnedFonts = StyleSheet.create({
     title: face("bold", 20, pinnedFactor),
     label: face("bold", 15, pinnedFactor),
     body: face("regular", 17, pinnedFactor),
     note: face("regular", 13, pinnedFactor),
-};
+});

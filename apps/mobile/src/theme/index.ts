@@ -19,7 +19,7 @@ export const lightTheme = {
     },
 };
 
-export type AppTheme = typeof lightTheme;
+type AppTheme = typeof lightTheme;
 
 export const darkTheme: AppTheme = {
     ...MD3DarkTheme,

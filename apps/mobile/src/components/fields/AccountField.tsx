@@ -3,7 +3,7 @@ import { useBooks } from "@shg/redux";
 import { accountName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../i18n";
 import type { Option } from "../option";
 import { ChoiceInput } from "./ChoiceField";
 import type { FrameProps } from "./FieldFrame";

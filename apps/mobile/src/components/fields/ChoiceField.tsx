@@ -1,10 +1,8 @@
-import type { FieldValues } from "react-hook-form";
-import { View } from "react-native";
 import { CheckRow } from "../CheckRow";
 import { Chips } from "../Chips";
-import type { ChoiceProps, Option } from "../option";
-import { FieldFrame, type FrameProps } from "./FieldFrame";
-import { type FieldProps, useField } from "./use-field";
+import { Box } from "../primitives/Box";
+import { FieldFrame } from "./FieldFrame";
+import { optionsField, type OptionsInputProps } from "./options-field";
 
 /** One of a few, all in view: chips, or radio rows where the options have descriptions. It belongs to no form. */
 export function ChoiceInput<Value extends string>({
@@ -15,11 +13,11 @@ export function ChoiceInput<Value extends string>({
     hint,
     error,
     frameRef,
-}: ChoiceProps<Value> & FrameProps & { label: string }) {
+}: OptionsInputProps<Value>) {
     return (
         <FieldFrame heading={label} hint={hint} error={error} frameRef={frameRef}>
             {options.some((option) => option.description) ? (
-                <View role="radiogroup" aria-label={label}>
+                <Box role="radiogroup" aria-label={label}>
                     {options.map((option) => (
                         <CheckRow
                             key={option.value}
@@ -31,7 +29,7 @@ export function ChoiceInput<Value extends string>({
                             onChange={() => onChange(option.value)}
                         />
                     ))}
-                </View>
+                </Box>
             ) : (
                 <Chips label={label} options={options} value={value} onChange={onChange} />
             )}
@@ -39,9 +37,4 @@ export function ChoiceInput<Value extends string>({
     );
 }
 
-export function ChoiceField<Values extends FieldValues, Output>({
-    options,
-    ...props
-}: FieldProps<Values, Output> & { options: readonly Option[] }) {
-    return <ChoiceInput {...useField(props)} options={options} />;
-}
+export const ChoiceField = optionsField(ChoiceInput);

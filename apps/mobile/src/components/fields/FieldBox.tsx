@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { radius, space, TOUCH_TARGET, useAppTheme } from "../../theme";
 import { Icon, type IconName } from "../Icon";
+import { Box } from "../primitives/Box";
+import { Text } from "../Text";
 
 interface Props {
     /** Left out of a compact field in a row. */
@@ -21,19 +22,19 @@ export function FieldBox({ label, hasError, isFocused, icon, cover, children }: 
     const calm = isFocused ? colors.primary : colors.onSurfaceVariant;
     const color = hasError ? colors.error : calm;
     return (
-        <View style={[styles.box, { backgroundColor: colors.surfaceVariant }]}>
-            <View style={styles.words}>
+        <Box style={[styles.box, { backgroundColor: colors.surfaceVariant }]}>
+            <Box style={styles.words}>
                 {label ? (
                     <Text variant="bodyMedium" style={{ color }}>
                         {label}
                     </Text>
                 ) : null}
                 {children}
-            </View>
+            </Box>
             {icon && <Icon name={icon} />}
-            <View style={[styles.line, { backgroundColor: color, height: isFocused || hasError ? 2 : 1 }]} />
-            {cover ? <View style={StyleSheet.absoluteFill}>{cover}</View> : null}
-        </View>
+            <Box style={[styles.line, { backgroundColor: color, height: isFocused || hasError ? 2 : 1 }]} />
+            {cover ? <Box style={StyleSheet.absoluteFill}>{cover}</Box> : null}
+        </Box>
     );
 }
 

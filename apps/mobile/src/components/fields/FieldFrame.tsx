@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { space, useAppTheme } from "../../theme";
+import { Text } from "../Text";
 
 export interface FrameProps {
     /** Beneath the field while it has no error. */

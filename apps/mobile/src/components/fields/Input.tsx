@@ -1,7 +1,8 @@
 import { type RefObject, useRef, useState } from "react";
-import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
-import { Text } from "react-native-paper";
+import { Pressable, StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { space, useAppTheme } from "../../theme";
+import { Box } from "../primitives/Box";
+import { Text } from "../Text";
 import { hideGoodNews } from "../toast";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame, type FrameProps } from "./FieldFrame";
@@ -65,7 +66,7 @@ export function Input(props: InputProps) {
         <FieldFrame hint={hint} error={error} frameRef={frameRef}>
             <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()}>
                 <FieldBox label={compact ? undefined : label} hasError={Boolean(error)} isFocused={isFocused}>
-                    <View style={styles.row}>
+                    <Box style={styles.row}>
                         {prefix && !value.startsWith(prefix) ? <Text variant="bodyLarge">{prefix}</Text> : null}
                         <TextInput
                             autoComplete="off"
@@ -90,7 +91,7 @@ export function Input(props: InputProps) {
                             ]}
                         />
                         {suffix ? <Text variant="bodyLarge">{suffix}</Text> : null}
-                    </View>
+                    </Box>
                 </FieldBox>
             </Pressable>
         </FieldFrame>

@@ -1,9 +1,9 @@
 import type { Id, Member } from "@shg/types";
 import { useController, useFormContext } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useTranslation } from "../../i18n";
 import { CheckRow } from "../CheckRow";
 import { Hint } from "../Hint";
+import { Box } from "../primitives/Box";
 import { Subheading } from "../Subheading";
 import { useFirstRows } from "../use-first-rows";
 
@@ -21,7 +21,7 @@ export function MemberChecklistField({ name, label, members }: Props) {
     const shown = useFirstRows(members, 8);
     const choose = (isChosen: (id: Id) => boolean) => onChange(members.map(({ id }) => id).filter(isChosen));
     return (
-        <View role="group" aria-label={label}>
+        <Box role="group" aria-label={label}>
             <Subheading flush trailing={<Hint>{`${chosen.length}/${members.length}`}</Hint>}>
                 {label}
             </Subheading>
@@ -44,6 +44,6 @@ export function MemberChecklistField({ name, label, members }: Props) {
                     onChange={(checked) => choose((id) => (id === member.id ? checked : chosen.includes(id)))}
                 />
             ))}
-        </View>
+        </Box>
     );
 }

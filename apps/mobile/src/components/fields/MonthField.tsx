@@ -1,7 +1,7 @@
 import type { IsoMonth } from "@shg/types";
 import type { FieldValues } from "react-hook-form";
-import { View } from "react-native";
 import { PeriodStepper } from "../PeriodStepper";
+import { Box } from "../primitives/Box";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame } from "./FieldFrame";
 import { type FieldProps, useField } from "./use-field";
@@ -15,9 +15,9 @@ export function MonthField<Values extends FieldValues, Output>({
     return (
         <FieldFrame hint={hint} error={error} frameRef={frameRef}>
             <FieldBox label={label} hasError={Boolean(error)}>
-                <View role="group" aria-label={label}>
+                <Box role="group" aria-label={label}>
                     <PeriodStepper value={value} onChange={onChange} min={min} max={max} />
-                </View>
+                </Box>
             </FieldBox>
         </FieldFrame>
     );

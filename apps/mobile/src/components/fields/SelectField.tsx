@@ -1,14 +1,13 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
-import { Text } from "react-native-paper";
+import { useTranslation } from "../../i18n";
 import { useAppTheme } from "../../theme";
-import type { ChoiceProps, Option } from "../option";
+import { Later } from "../Later";
+import { Text } from "../Text";
 import { FieldBox } from "./FieldBox";
-import { FieldFrame, type FrameProps } from "./FieldFrame";
-import { type FieldProps, useField } from "./use-field";
+import { FieldFrame } from "./FieldFrame";
+import { optionsField, type OptionsInputProps } from "./options-field";
 
 /** One of many, from the system's own list. It belongs to no form. */
 export function SelectInput<Value extends string>({
@@ -19,7 +18,7 @@ export function SelectInput<Value extends string>({
     hint,
     error,
     frameRef,
-}: ChoiceProps<Value> & FrameProps & { label: string }) {
+}: OptionsInputProps<Value>) {
     const { t } = useTranslation();
     const { colors, fonts } = useAppTheme();
     const [isFocused, setFocused] = useState(false);
@@ -54,7 +53,7 @@ export function SelectInput<Value extends string>({
                 hasError={Boolean(error)}
                 isFocused={isFocused}
                 icon={isWheel ? undefined : "menu-down"}
-                cover={!isWheel && picker}
+                cover={!isWheel && <Later>{picker}</Later>}
             >
                 {isWheel ? picker : <Text variant="bodyLarge">{chosen?.label ?? t("common.choose")}</Text>}
             </FieldBox>
@@ -62,11 +61,6 @@ export function SelectInput<Value extends string>({
     );
 }
 
-export function SelectField<Values extends FieldValues, Output>({
-    options,
-    ...props
-}: FieldProps<Values, Output> & { options: readonly Option[] }) {
-    return <SelectInput {...useField(props)} options={options} />;
-}
+export const SelectField = optionsField(SelectInput);
 
 const styles = StyleSheet.create({ unseen: { width: "100%", height: "100%", opacity: 0 } });

@@ -1,8 +1,8 @@
 import { useContext, useImperativeHandle, useRef } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import type { TextInput, View } from "react-native";
 import { useShownField } from "../../forms/shown-fields";
+import { useTranslation } from "../../i18n";
 import { Reveal } from "../screen-context";
 
 export interface FieldProps<Values extends FieldValues, Output> {

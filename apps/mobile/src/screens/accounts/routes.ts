@@ -13,7 +13,7 @@ export type AccountsParams = {
 
 export const accountsScreens: ScreenTable<AccountsParams> = {
     BankAndCash,
-    BankAccountForm: onDemand(async () => (await import("./BankAccountForm")).BankAccountForm),
-    TransactionForm: onDemand(async () => (await import("./TransactionForm")).TransactionForm),
-    BalanceCheck: onDemand(async () => (await import("./BalanceCheck")).BalanceCheck),
+    BankAccountForm: onDemand(async () => (await import("../rarer-screens")).BankAccountForm),
+    TransactionForm: onDemand(async () => (await import("../rarer-screens")).TransactionForm),
+    BalanceCheck: onDemand(async () => (await import("../rarer-screens")).BalanceCheck),
 };

@@ -14,6 +14,6 @@ export type EntriesParams = {
 export const entriesScreens: ScreenTable<EntriesParams> = {
     EntryDetail,
     BatchDetail,
-    CorrectEntry: onDemand(async () => (await import("./CorrectEntry")).CorrectEntry),
-    Changes: onDemand(async () => (await import("./Changes")).Changes),
+    CorrectEntry: onDemand(async () => (await import("../rarer-screens")).CorrectEntry),
+    Changes: onDemand(async () => (await import("../rarer-screens")).Changes),
 };

@@ -16,15 +16,13 @@ export type LoansParams = {
     Collection: undefined;
 };
 
-const repayForms = () => import("./repay");
-
 export const loansScreens: ScreenTable<LoansParams> = {
     Loans,
     LoanDetail,
-    LoanForm: onDemand(async () => (await import("./form/LoanForm")).LoanForm),
-    RepaymentForm: onDemand(async () => (await repayForms()).RepaymentForm),
-    SetOffForm: onDemand(async () => (await repayForms()).SetOffForm),
-    WriteOffForm: onDemand(async () => (await repayForms()).WriteOffForm),
-    InterestForm: onDemand(async () => (await repayForms()).InterestForm),
-    Collection: onDemand(async () => (await import("./collection/Collection")).Collection),
+    LoanForm: onDemand(async () => (await import("../rarer-screens")).LoanForm),
+    RepaymentForm: onDemand(async () => (await import("../rarer-screens")).RepaymentForm),
+    SetOffForm: onDemand(async () => (await import("../rarer-screens")).SetOffForm),
+    WriteOffForm: onDemand(async () => (await import("../rarer-screens")).WriteOffForm),
+    InterestForm: onDemand(async () => (await import("../rarer-screens")).InterestForm),
+    Collection: onDemand(async () => (await import("../rarer-screens")).Collection),
 };

@@ -10,8 +10,8 @@ export type MeetingsParams = {
 };
 
 export const meetingsScreens: ScreenTable<MeetingsParams> = {
-    Meetings: onDemand(async () => (await import("./Meetings")).Meetings),
-    MeetingDetail: onDemand(async () => (await import("./MeetingDetail")).MeetingDetail),
-    MeetingForm: onDemand(async () => (await import("./MeetingForm")).MeetingForm),
-    MeetingRecord: onDemand(async () => (await import("./MeetingRecord")).MeetingRecord),
+    Meetings: onDemand(async () => (await import("../rarer-screens")).Meetings),
+    MeetingDetail: onDemand(async () => (await import("../rarer-screens")).MeetingDetail),
+    MeetingForm: onDemand(async () => (await import("../rarer-screens")).MeetingForm),
+    MeetingRecord: onDemand(async () => (await import("../rarer-screens")).MeetingRecord),
 };

@@ -15,6 +15,6 @@ export type MembersParams = {
 export const membersScreens: ScreenTable<MembersParams> = {
     Members,
     MemberProfile,
-    MemberForm: onDemand(async () => (await import("./MemberForm")).MemberForm),
-    LeaveGroup: onDemand(async () => (await import("./LeaveGroup")).LeaveGroup),
+    MemberForm: onDemand(async () => (await import("../rarer-screens")).MemberForm),
+    LeaveGroup: onDemand(async () => (await import("../rarer-screens")).LeaveGroup),
 };

@@ -16,8 +16,8 @@ export type SavingsParams = {
 export const savingsScreens: ScreenTable<SavingsParams> = {
     SavingsSheet,
     ContributionForm,
-    PayoutForm: onDemand(async () => (await import("./PayoutForm")).PayoutForm),
-    ProfitShare: onDemand(async () => (await import("./ProfitShare")).ProfitShare),
-    SavingsRegister: onDemand(async () => (await import("./SavingsRegister")).SavingsRegister),
-    Dues: onDemand(async () => (await import("./Dues")).Dues),
+    PayoutForm: onDemand(async () => (await import("../rarer-screens")).PayoutForm),
+    ProfitShare: onDemand(async () => (await import("../rarer-screens")).ProfitShare),
+    SavingsRegister: onDemand(async () => (await import("../rarer-screens")).SavingsRegister),
+    Dues: onDemand(async () => (await import("../rarer-screens")).Dues),
 };

@@ -8,10 +8,8 @@ export type SyncParams = {
     StrandedRecords: undefined;
 };
 
-const screens = () => import("./outbox-screens");
-
 export const syncScreens: ScreenTable<SyncParams> = {
-    Outbox: onDemand(async () => (await screens()).Outbox),
-    FixItem: onDemand(async () => (await screens()).FixItem),
-    StrandedRecords: onDemand(async () => (await screens()).StrandedRecords),
+    Outbox: onDemand(async () => (await import("../rarer-screens")).Outbox),
+    FixItem: onDemand(async () => (await import("../rarer-screens")).FixItem),
+    StrandedRecords: onDemand(async () => (await import("../rarer-screens")).StrandedRecords),
 };

@@ -1,0 +1,8 @@
+declare module "react-native-web" {
+    import type { CSSProperties, ReactElement } from "react";
+
+    export function unstable_createElement(
+        tag: string,
+        props: { style: unknown }
+    ): ReactElement<{ className?: string; style?: CSSProperties }>;
+}

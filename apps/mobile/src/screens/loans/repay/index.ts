@@ -1,4 +1,0 @@
-export { InterestForm } from "./InterestForm";
-export { RepaymentForm } from "./RepaymentForm";
-export { SetOffForm } from "./SetOffForm";
-export { WriteOffForm } from "./WriteOffForm";
