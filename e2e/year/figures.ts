@@ -18,7 +18,7 @@ export const savingsReceived = 14 * yearOfSaving + rekhaPaidIn + 200 + 500;
 // Asha pays six instalments and closes on the day of the seventh.
 export const ashaClosesFor = 18_000 + 360;
 // Rekha pays eight and leaves on the day of the ninth. Her savings pay its interest, then principal.
-export const rekha = { savings: 7200 + rekhaPaidIn, debt: 14_000 + 280 };
+const rekha = { savings: 7200 + rekhaPaidIn, debt: 14_000 + 280 };
 export const writtenOff = rekha.debt - rekha.savings;
 
 export const principalReceived = 24_000 + 8 * 2000 + 36_000 + 9 * 3000 + 9 * 2000;

@@ -9,7 +9,7 @@ const messages = {
     insecure_address: "The address must begin with https://",
 } as const;
 
-export type PhoneErrorCode = keyof typeof messages;
+type PhoneErrorCode = keyof typeof messages;
 
 export type Rejected = { ok: false; error: ErrorBody };
 export type Result = { ok: true } | Rejected;

@@ -11,7 +11,7 @@ export function monthNumber(month: IsoMonth): number {
 
 const monthNames = new Map<number, IsoMonth>();
 
-export function monthFromNumber(number: number): IsoMonth {
+function monthFromNumber(number: number): IsoMonth {
     let month = monthNames.get(number);
     if (month === undefined) {
         month = `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, "0")}`;

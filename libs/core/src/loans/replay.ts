@@ -24,7 +24,7 @@ function rankOf({ method, closeEarly }: Repayment): number {
     return closeEarly ? 2 : method === "setOff" ? 1 : 0;
 }
 
-export function inRepaymentOrder(first: Repayment, second: Repayment): number {
+function inRepaymentOrder(first: Repayment, second: Repayment): number {
     return compareText(first.date, second.date) || rankOf(first) - rankOf(second) || byCreation(first, second);
 }
 

@@ -1,7 +1,7 @@
 import type { Clock } from "../ports";
 
 /** Lets every promise that can settle do so. */
-export const settle = () => new Promise((resolve) => setImmediate(resolve));
+const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 /** Time that passes only when a test says so. */
 export class VirtualClock implements Clock {
