@@ -1,4 +1,3 @@
-import type { PeriodKind } from "@shg/core";
 import { useAppSelector, useBooks, useHasPending } from "@shg/redux";
 import { contentOf, documentOf, reportSubjects } from "@shg/reports";
 import { accountName } from "@shg/translations";
@@ -6,19 +5,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
-import { Chips } from "../../components/Chips";
 import { SelectInput } from "../../components/fields/SelectField";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { space } from "../../theme";
+import { PeriodChips } from "../statements/PeriodChips";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { ReportTotals } from "./ReportTotals";
 import { useExport } from "./use-export";
 import { useReportChoice } from "./use-report-choice";
 
 const ALL_ACCOUNTS = "all";
-const periodKinds: PeriodKind[] = ["month", "financialYear", "calendarYear"];
 const formats = [
     { format: "pdf", icon: "file-pdf-box" },
     { format: "excel", icon: "file-excel-outline" },
@@ -78,14 +77,10 @@ export function Reports({ route }: ScreenProps<"Reports">) {
                         onChange={choice.setAccount}
                     />
                 )}
-                <Chips
-                    label={t("common.period.label")}
-                    options={periodKinds.map((value) => ({ value, label: t(`statements.period.${value}`) }))}
-                    value={request.period.kind}
-                    onChange={choice.setKind}
-                />
+                <PeriodChips value={request.period.kind} onChange={choice.setKind} />
             </Block>
             <PeriodStepper {...choice.stepper} />
+            <FailedItemsBanner />
             <ReportTotals content={content} />
             <PendingTotalsNote />
         </Screen>

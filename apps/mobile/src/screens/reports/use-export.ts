@@ -5,7 +5,7 @@ import { showErrorToast } from "../../components/toast";
 import { exportPdf, exportWorkbook } from "../../platform/export-file";
 
 const exporters = { pdf: exportPdf, excel: exportWorkbook };
-export type ExportFormat = keyof typeof exporters;
+type ExportFormat = keyof typeof exporters;
 
 /** A file made this quickly would otherwise be made again by the second half of a double tap. */
 const DOUBLE_TAP_MS = 700;

@@ -23,11 +23,7 @@ export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {
     // In a list of payments or expenses each amount adds to the figure, but a green plus would read as money in.
     const isSum = ["receipts", "payments", "income", "expenses"].includes(section);
     return (
-        <Screen
-            title={title}
-            subtitle={`${t(`statements.section.${section}`)} · ${formatPeriod(t, period)}`}
-            body="list"
-        >
+        <Screen title={title} subtitle={t(`statements.section.${section}`)} body="list">
             <List
                 items={parts}
                 keyOf={({ entry }) => entry.id}
@@ -46,7 +42,11 @@ export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {
                 onEndReached={hasMore ? wantMore : undefined}
                 header={
                     <Tiles>
-                        <Tile label={t("common.total")} amount={total} testID="figure-total" />
+                        <Tile
+                            label={`${t("common.total")} · ${formatPeriod(t, period)}`}
+                            amount={total}
+                            testID="figure-total"
+                        />
                     </Tiles>
                 }
                 footer={

@@ -1,18 +1,9 @@
-import {
-    incomeAndExpensesOf,
-    parsePeriod,
-    periodContaining,
-    type PeriodKind,
-    sectionsOf,
-    type StatementKind,
-    statementKinds,
-} from "@shg/core";
-import { useBooks, useRemembered, useToday } from "@shg/redux";
+import { incomeAndExpensesOf, type PeriodKind, sectionsOf, type StatementKind, statementKinds } from "@shg/core";
+import { useBooks, useRemembered } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
-import { Chips } from "../../components/Chips";
 import { Hint } from "../../components/Hint";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
@@ -21,27 +12,19 @@ import { Tile, Tiles } from "../../components/Tiles";
 import type { ScreenProps } from "../../navigation/types";
 import { useExportAction } from "../reports/use-export-action";
 import { ProfitShareLink } from "../savings/ProfitShareLink";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
+import { PeriodChips } from "./PeriodChips";
 import { SectionRows } from "./SectionRows";
-
-const periodKinds: PeriodKind[] = ["month", "financialYear", "calendarYear"];
+import { usePeriod } from "./use-period";
 
 export function Statements({ navigation }: ScreenProps<"Statements">) {
     const { t } = useTranslation();
-    const today = useToday();
-    const booksStartDate = useBooks((books) => books.group.booksStartDate);
     const [kind, setKind] = useState<StatementKind>("receiptsAndPayments");
     const [periodKind, setPeriodKind] = useRemembered<PeriodKind>("statements.period", "month");
-    // Any day of the period, so that switching between a month and a year stays near it.
-    const [day, setDay] = useState(today);
-    const period = periodContaining(periodKind, day < booksStartDate ? booksStartDate : day);
-    const lastDay = period.to < today ? period.to : today;
+    const { period, lastDay, stepper } = usePeriod(periodKind);
     const sections = useBooks((books) => sectionsOf(books, kind, period), [kind, period.key]);
     const profit = useBooks((books) => incomeAndExpensesOf(books, period).profit, [period.key]);
-    const step = (key: string) => {
-        const { to } = parsePeriod(key);
-        setDay(to < today ? to : today);
-    };
     const exportAction = useExportAction({ subject: "statements", period: period.key });
     return (
         <Screen title={t("statements.title")} actions={[exportAction]} refreshable>
@@ -51,19 +34,10 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
                 onChange={setKind}
             />
             <Block>
-                <Chips
-                    label={t("common.period.label")}
-                    options={periodKinds.map((value) => ({ value, label: t(`statements.period.${value}`) }))}
-                    value={periodKind}
-                    onChange={setPeriodKind}
-                />
+                <PeriodChips value={periodKind} onChange={setPeriodKind} />
             </Block>
-            <PeriodStepper
-                value={period.key}
-                onChange={step}
-                min={periodContaining(periodKind, booksStartDate).key}
-                max={periodContaining(periodKind, today).key}
-            />
+            <PeriodStepper {...stepper} />
+            <FailedItemsBanner />
             {kind === "balanceSheet" && <Hint centred>{t("statements.asOn", { date: formatDate(t, lastDay) })}</Hint>}
             {kind === "incomeAndExpenses" && (
                 <Tiles>
