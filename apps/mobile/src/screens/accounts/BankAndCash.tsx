@@ -1,51 +1,29 @@
-import { CASH, historyOf, parsePeriod } from "@shg/core";
-import { useBooks, useIsOfficer, useRemembered } from "@shg/redux";
+import { useIsOfficer } from "@shg/redux";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
-import { useRowsWanted } from "../entries/use-rows-wanted";
 import { useExportAction } from "../reports/use-export-action";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { AccountList } from "./AccountList";
 import { AddEntryDial } from "./AddEntryDial";
 import { FilterDialog } from "./FilterDialog";
-import type { HistoryChoice } from "./history-choice";
+import { isFiltered } from "./history-choice";
 import { HistoryHeader } from "./HistoryHeader";
 import { HistoryLine } from "./HistoryLine";
+import { useHistory } from "./use-history";
 
 export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
     const { t } = useTranslation();
     const isOfficer = useIsOfficer();
-    const [remembered, setChoice] = useRemembered<HistoryChoice>("history", {});
-    const { period, type } = remembered;
-    // An account that was still pending when she chose it may since have been refused.
-    const account = useBooks(
-        (books) => [CASH, ...books.bankAccounts.keys()].find((id) => id === remembered.account),
-        [remembered.account]
-    );
-    const choice = { account, period, type };
     const [isFiltering, setFiltering] = useState(false);
     const [query, setQuery] = useState("");
     const search = useDeferredValue(query).trim();
-    const [rowsWanted, wantMore] = useRowsWanted([account, period, type, search].join());
-    const { lines, hasMore } = useBooks(
-        (books) => {
-            const span = period ? parsePeriod(period) : undefined;
-            const history = historyOf(books, { account, span, type, search }, rowsWanted);
-            return {
-                // Latest first within a day too, so that the top balance is the one that the account shows.
-                lines: history.days.flatMap(({ rows }) =>
-                    [...rows].reverse().map((row, position) => ({ row, startsDay: position === 0 }))
-                ),
-                hasMore: history.hasMore,
-            };
-        },
-        [account, period, type, search, rowsWanted]
-    );
+    const { choice, setChoice, lines, showMore } = useHistory(search);
+    const { account, period } = choice;
 
     const statements: Action = {
         icon: "scale-balance",
@@ -90,15 +68,13 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
                 rowsInView={5}
                 keyOf={({ row }) => row.entry.id}
                 renderItem={(line) => <HistoryLine {...line} account={account} />}
-                onEndReached={hasMore ? wantMore : undefined}
+                onEndReached={showMore}
                 header={header}
                 query={search}
                 empty={{
                     icon: "book-open-outline",
                     title: t("accounts.history.empty"),
-                    hint: t(
-                        (account ?? period ?? type) ? "accounts.history.emptyFiltered" : "accounts.history.emptyHint"
-                    ),
+                    hint: t(isFiltered(choice) ? "accounts.history.emptyFiltered" : "accounts.history.emptyHint"),
                 }}
             />
             {isFiltering && <FilterDialog choice={choice} onChange={setChoice} onDismiss={() => setFiltering(false)} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { historyFiguresOf, parsePeriod } from "@shg/core";
+import { historyFiguresOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatPeriod } from "@shg/translations";
 import { useTranslation } from "react-i18next";
@@ -9,7 +9,7 @@ import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { type Flow, Money } from "../../components/Money";
 import { radius, space, textScale, useAppTheme } from "../../theme";
-import type { HistoryChoice } from "./history-choice";
+import { type HistoryChoice, isFiltered, spanOf } from "./history-choice";
 
 interface Props {
     choice: HistoryChoice;
@@ -20,22 +20,23 @@ interface Props {
 }
 
 /** Which history is shown, and its opening, in, out and closing. */
-export function HistoryHeader({ choice: { account, period, type }, onFilter, onClear, isSearching }: Props) {
+export function HistoryHeader({ choice, onFilter, onClear, isSearching }: Props) {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const navigation = useNavigation();
+    const { account, period, type } = choice;
     const { scope, figures } = useBooks(
         (books) => ({
             scope: [
                 account ? accountName(t, account, books) : t("accounts.history.allAccounts"),
                 period ? formatPeriod(t, period) : t("accounts.history.allMonths"),
             ].join(" · "),
-            figures: historyFiguresOf(books, account, period ? parsePeriod(period) : undefined),
+            figures: historyFiguresOf(books, account, spanOf(choice)),
         }),
         [t, account, period]
     );
-    const isFiltered = (account ?? period ?? type) !== undefined;
-    if (isSearching && !isFiltered) return null;
+    const hasFilter = isFiltered(choice);
+    if (isSearching && !hasFilter) return null;
 
     const figure = (name: keyof typeof figures, flow?: Flow) => (
         <View style={styles.figure} testID={`history-${name}`}>
@@ -51,15 +52,17 @@ export function HistoryHeader({ choice: { account, period, type }, onFilter, onC
                 <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
                     {t("accounts.history.title")}
                 </Text>
-                <Button
-                    mode="text"
-                    icon="history"
-                    label={t("entries.changes.title")}
-                    onPress={() => navigation.navigate("Changes")}
-                />
-                <Button mode="text" icon="filter-variant" label={t("accounts.history.filter")} onPress={onFilter} />
+                <View style={styles.links}>
+                    <Button
+                        mode="text"
+                        icon="history"
+                        label={t("entries.changes.title")}
+                        onPress={() => navigation.navigate("Changes")}
+                    />
+                    <Button mode="text" icon="filter-variant" label={t("accounts.history.filter")} onPress={onFilter} />
+                </View>
             </View>
-            <View style={[styles.card, { borderColor: isFiltered ? colors.primary : colors.outlineVariant }]}>
+            <View style={[styles.card, { borderColor: hasFilter ? colors.primary : colors.outlineVariant }]}>
                 <View style={styles.scope}>
                     <View style={styles.words}>
                         <Text variant="titleSmall">{scope}</Text>
@@ -69,7 +72,7 @@ export function HistoryHeader({ choice: { account, period, type }, onFilter, onC
                             </Text>
                         )}
                     </View>
-                    {isFiltered && <IconButton icon="close" label={t("accounts.history.clear")} onPress={onClear} />}
+                    {hasFilter && <IconButton icon="close" label={t("accounts.history.clear")} onPress={onClear} />}
                 </View>
                 {!isSearching && (
                     <View style={styles.figures}>
@@ -93,6 +96,7 @@ const styles = StyleSheet.create({
         paddingTop: space.xs,
     },
     title: { flexGrow: 1 },
+    links: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
     card: {
         marginHorizontal: space.lg,
         paddingLeft: space.md,

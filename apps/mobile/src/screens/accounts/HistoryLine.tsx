@@ -1,10 +1,11 @@
-import { accountOf, CASH, formatRupees, type HistoryRow } from "@shg/core";
+import { CASH, formatRupees, type HistoryRow } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate, placeName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Subheading } from "../../components/Subheading";
+import { accountBehind } from "../entries/account-behind";
 import { BatchRow } from "../entries/BatchRow";
 import { EntryRow } from "../entries/EntryRow";
 
@@ -12,10 +13,11 @@ interface Props {
     row: HistoryRow;
     /** The one whose history this is, which rows need not name. */
     account: AccountId | undefined;
+    startsDay: boolean;
 }
 
 /** A row of history, under its day's heading if it is the day's first. */
-export const HistoryLine = memo(function HistoryLine({ row, account, startsDay }: Props & { startsDay: boolean }) {
+export const HistoryLine = memo(function HistoryLine({ row, account, startsDay }: Props) {
     const { t } = useTranslation();
     const { entry, entries, flow, balance } = row;
     const detail = useBooks(
@@ -26,7 +28,7 @@ export const HistoryLine = memo(function HistoryLine({ row, account, startsDay }
                     .map((id) => placeName(t, books, id))
                     .join(" › ");
             }
-            const id = entry.kind === "balanceCheck" ? entry.accountId : accountOf(entry);
+            const id = accountBehind(entry);
             if (!id || account || books.bankAccounts.size === 0) return undefined;
             return placeName(t, books, id);
         },

@@ -1,6 +1,6 @@
 import { CASH, EXTERNAL } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
-import { categorySchema, depositCategorySchema, withdrawalCategorySchema } from "@shg/types";
+import { categorySchema } from "@shg/types";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import * as z from "zod";
@@ -15,6 +15,7 @@ import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import { i18n } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
+import { offeredCategories } from "../entries/offered-categories";
 import { useRecheck } from "../entries/use-recheck";
 import { bankSideOf, defaultEnds, type End, moves } from "./moves";
 import { useOpenBanks } from "./use-open-banks";
@@ -35,18 +36,10 @@ const schema = z
         error: () => i18n.t("errors.field.choose"),
     });
 
-/** A difference is booked only from a count, so those two categories are not offered. */
-const categories = {
-    deposit: { offered: depositCategorySchema.exclude(["countExcess"]).options, usual: undefined },
-    withdrawal: { offered: withdrawalCategorySchema.exclude(["countShortage"]).options, usual: "otherExpense" },
-    transfer: undefined,
-} as const;
-
 export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
     const { t } = useTranslation();
     const { move, account } = route.params;
     const { kind, from, to } = moves[move];
-    const category = categories[kind];
     const openBanks = useOpenBanks();
     const booksStartDate = useBooks((books) => books.group.booksStartDate);
     const cashInHand = useBooks((books) => books.balance(CASH));
@@ -54,7 +47,7 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
         schema,
         defaults: {
             amount: "",
-            category: category?.usual,
+            category: kind === "withdrawal" ? "otherExpense" : undefined,
             ...defaultEnds(move, openBanks, account),
             date: useToday(),
             note: "",
@@ -82,12 +75,12 @@ export function TransactionForm({ route }: ScreenProps<"TransactionForm">) {
         <FormScreen title={t(`accounts.move.${move}`)} form={form}>
             <Hint>{t(`accounts.hint.${kind}`)}</Hint>
             <AmountField control={control} name="amount" label={t("common.amount")} autoFocus />
-            {category && (
+            {kind !== "transfer" && (
                 <ChoiceField
                     control={control}
                     name="category"
                     label={t("entries.field.category")}
-                    options={category.offered.map((value) => ({ value, label: t(`entries.category.${value}`) }))}
+                    options={offeredCategories[kind].map((value) => ({ value, label: t(`entries.category.${value}`) }))}
                 />
             )}
             {from === CASH && <ValueRow flush label={t("common.cashInHand")} amount={cashInHand} />}

@@ -1,4 +1,4 @@
-import type { HistoryType } from "@shg/core";
+import { type HistoryType, parsePeriod } from "@shg/core";
 import type { AccountId } from "@shg/types";
 
 /** The filters as they are remembered. Whatever is left out is not filtered on. */
@@ -8,3 +8,7 @@ export interface HistoryChoice {
     period?: string;
     type?: HistoryType;
 }
+
+export const isFiltered = ({ account, period, type }: HistoryChoice) => (account ?? period ?? type) !== undefined;
+
+export const spanOf = ({ period }: HistoryChoice) => (period ? parsePeriod(period) : undefined);

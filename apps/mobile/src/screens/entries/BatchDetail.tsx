@@ -12,6 +12,7 @@ import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import type { ScreenProps } from "../../navigation/types";
 import { LeaverNotice } from "../loans/LeaverNotice";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { EntryRow } from "./EntryRow";
 import { VoidDialog } from "./VoidDialog";
 
@@ -35,6 +36,7 @@ export function BatchDetail({ route }: ScreenProps<"BatchDetail">) {
     const { first, entries } = batch;
     const header = (
         <>
+            <FailedItemsBanner />
             <LeaverNotice linked entries={entries} />
             <ListRow
                 icon="account-edit-outline"

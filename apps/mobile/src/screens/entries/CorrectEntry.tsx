@@ -23,6 +23,7 @@ function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacemen
             params: { id: entry.id },
             body: { ...correctionFrom(entry, edited), reason },
         }),
+        fields: { interest: "amount" },
         savedText: t("entries.correct.done"),
         onSaved,
     });

@@ -1,13 +1,7 @@
 import { CREDITED_TO_SAVINGS, fieldsOfEntry, isStanding, loanBehind } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { fieldName, loanName } from "@shg/translations";
-import {
-    activityEntryTypeSchema,
-    contributionTypeSchema,
-    depositCategorySchema,
-    type Entry,
-    withdrawalCategorySchema,
-} from "@shg/types";
+import { activityEntryTypeSchema, contributionTypeSchema, type Entry } from "@shg/types";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccountField } from "../../components/fields/AccountField";
@@ -19,6 +13,8 @@ import { MonthField } from "../../components/fields/MonthField";
 import { SelectField } from "../../components/fields/SelectField";
 import { AmountField, CountField, TextField } from "../../components/fields/TextField";
 import type { CorrectionValues, TypedCorrection } from "./correction-form";
+import { amountLabelOf, hasReasonAsNote, noteLabelOf } from "./field-labels";
+import { offeredCategories } from "./offered-categories";
 
 interface Props {
     entry: Entry;
@@ -45,12 +41,15 @@ export function CorrectionFields({ entry, control }: Props) {
         [t, entry]
     );
     const types = (entry.kind === "contribution" ? contributionTypeSchema : activityEntryTypeSchema).options;
-    const categories = (entry.kind === "deposit" ? depositCategorySchema : withdrawalCategorySchema).options;
+    const categories =
+        entry.kind === "deposit" || entry.kind === "withdrawal"
+            ? [...new Set([...offeredCategories[entry.kind], entry.category])]
+            : [];
     const toSavings = { value: CREDITED_TO_SAVINGS, label: t("entries.correct.toSavings") };
     const bind = (name: keyof TypedCorrection) => ({ control, name, label: fieldName(t, name) });
     return (
         <>
-            {"amount" in fields && <AmountField {...bind("amount")} />}
+            {"amount" in fields && <AmountField {...bind("amount")} label={t(amountLabelOf(entry))} />}
             {/* The amount is what is usually wrong, and the reason is always asked: both fit the first screen. */}
             <TextField control={control} name="reason" label={t("entries.correct.reason")} />
             {"memberId" in fields && <MemberField {...bind("memberId")} />}
@@ -77,7 +76,7 @@ export function CorrectionFields({ entry, control }: Props) {
             {"from" in fields && <AccountField {...bind("from")} />}
             {"to" in fields && <AccountField {...bind("to")} />}
             {"closeEarly" in fields && <CheckboxField {...bind("closeEarly")} />}
-            <TextField {...bind("note")} optional />
+            <TextField {...bind("note")} label={t(noteLabelOf(entry))} optional={!hasReasonAsNote(entry)} />
         </>
     );
 }

@@ -9,8 +9,10 @@ import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
-import { space, textScale } from "../../theme";
+import { space } from "../../theme";
 import { LeaverNotice } from "../loans/LeaverNotice";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
+import { reasonLine } from "./change-words";
 import { EntryFacts } from "./EntryFacts";
 import { EntryHeading } from "./EntryHeading";
 import { EntryStory } from "./EntryStory";
@@ -64,6 +66,7 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
     return (
         <Screen title={t("entries.detail.title")} footer={actions} refreshable>
             <EntryHeading entry={entry} />
+            <FailedItemsBanner />
             <LeaverNotice linked entries={versions} />
             {entry.void && (
                 <Block>
@@ -73,7 +76,7 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
                         title={t(entry.replacedBy ? "entries.detail.isReplaced" : "entries.detail.isVoided")}
                         action={entry.replacedBy ? seeLatest : undefined}
                     >
-                        {t("entries.detail.why", { reason: entry.void.reason })}
+                        {reasonLine(t, entry)}
                     </Notice>
                 </Block>
             )}
@@ -86,5 +89,5 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
 
 const styles = StyleSheet.create({
     actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-    action: { flexGrow: 1, flexBasis: 130 * textScale },
+    action: { flexGrow: 1, minWidth: "40%" },
 });

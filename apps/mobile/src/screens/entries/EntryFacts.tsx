@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { accountOf, batchKindOf, loanBehind, memberBehind, nameBehind } from "@shg/core";
+import { batchKindOf, loanBehind, memberBehind, nameBehind, splitOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { describeCheck, formatDate, placeName } from "@shg/translations";
 import type { Entry } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../components/ValueRow";
+import { accountBehind } from "./account-behind";
+import { isWriteOff, noteLabelOf } from "./field-labels";
 
 /** An entry's label and value rows, each leading on to what it names. */
 export function EntryFacts({ entry }: { entry: Entry }) {
@@ -13,12 +15,12 @@ export function EntryFacts({ entry }: { entry: Entry }) {
     const { batchId } = entry;
     const { name, memberId, loan, split, batchKind, account, destination } = useBooks(
         (books) => {
-            const accountId = entry.kind === "balanceCheck" ? entry.accountId : accountOf(entry);
+            const accountId = accountBehind(entry);
             return {
                 name: nameBehind(books, entry),
                 memberId: memberBehind(books, entry),
                 loan: loanBehind(books, entry),
-                split: entry.kind === "repayment" ? books.replayOf(entry.loanId)?.splits.get(entry) : undefined,
+                split: entry.kind === "repayment" && !entry.void && !isWriteOff(entry) && splitOf(books, entry),
                 batchKind: batchId && batchKindOf(books, batchId),
                 account: accountId ? placeName(t, books, accountId) : t("entries.detail.noMoney"),
                 destination: entry.kind === "transfer" && placeName(t, books, entry.to),
@@ -61,7 +63,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
             {entry.kind === "repayment" && entry.closeEarly && (
                 <ValueRow label={t("entries.field.closeEarly")} value={t("entries.value.yes")} />
             )}
-            {entry.note !== "" && <ValueRow label={t("common.note")} value={entry.note} />}
+            {entry.note !== "" && <ValueRow label={t(noteLabelOf(entry))} value={entry.note} />}
             {loan && (
                 <ValueRow
                     label={t("entries.detail.seeLoan")}

@@ -1,11 +1,12 @@
-import { type Books, differencesBetween } from "@shg/core";
+import type { Books } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { authorName, describeFieldChange, formatMoment, type Translate } from "@shg/translations";
+import { authorName, formatMoment, type Translate } from "@shg/translations";
 import type { Entry, Id } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { Icon, type IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
+import { correctionLines, reasonLine } from "./change-words";
 
 interface Step {
     icon: IconName;
@@ -22,11 +23,7 @@ function stepsOf(t: Translate, books: Books, entry: Entry, earlier: Entry | unde
         ? {
               icon: "pencil-outline",
               title: t("entries.detail.corrected", { name }),
-              lines: [
-                  when,
-                  ...differencesBetween(earlier, entry).map((change) => describeFieldChange(t, books, change)),
-                  t("entries.detail.why", { reason: earlier.void?.reason ?? "" }),
-              ],
+              lines: [when, ...correctionLines(t, books, earlier, entry)],
               entryId: entry.id,
           }
         : {
@@ -37,7 +34,7 @@ function stepsOf(t: Translate, books: Books, entry: Entry, earlier: Entry | unde
           };
     if (!entry.void || entry.replacedBy) return [written];
     const title = t("entries.detail.voided", { name: authorName(t, books, entry.void.authorId) });
-    const lines = [formatMoment(t, entry.void.at), t("entries.detail.why", { reason: entry.void.reason })];
+    const lines = [formatMoment(t, entry.void.at), reasonLine(t, entry)];
     return [written, { icon: "cancel", title, lines }];
 }
 

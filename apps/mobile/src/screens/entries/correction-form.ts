@@ -3,6 +3,7 @@ import { categorySchema, correctionSchema, type Entry } from "@shg/types";
 import * as z from "zod";
 import { typed } from "../../forms/typed";
 import { i18n } from "../../i18n";
+import { hasReasonAsNote } from "./field-labels";
 
 /** Interest can run on long after the last instalment, so the loan itself checks the number. */
 const HIGHEST_INSTALMENT = 999;
@@ -14,7 +15,7 @@ export function correctionFormSchema(entry: Entry) {
         .object({
             amount: mayBeZero ? typed.amountFromZero() : typed.amount(),
             date: typed.date(),
-            note: typed.note(),
+            note: hasReasonAsNote(entry) ? typed.reason() : typed.note(),
             account: typed.chosen(),
             from: typed.chosen(),
             to: typed.chosen(),
