@@ -1,13 +1,13 @@
 import { activityResultOf, byCreation } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { formatDate } from "@shg/translations";
 import { useTranslation } from "react-i18next";
 import { Fab } from "../../components/Fab";
-import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
+import { UnsentNotes } from "../sync/UnsentNotes";
+import { ActivityFacts } from "./ActivityFacts";
 import { categoryIcons } from "./category-icons";
 
 export function Activities({ navigation }: ScreenProps<"Activities">) {
@@ -15,7 +15,7 @@ export function Activities({ navigation }: ScreenProps<"Activities">) {
     const activities = useBooks((books) =>
         [...books.activities.values()]
             .sort(byCreation)
-            .map((activity) => ({ ...activity, ...activityResultOf(books, activity.id) }))
+            .map((activity) => ({ activity, profit: activityResultOf(books, activity.id).profit }))
     );
     return (
         <Screen
@@ -25,21 +25,22 @@ export function Activities({ navigation }: ScreenProps<"Activities">) {
         >
             <List
                 items={activities}
-                keyOf={({ id }) => id}
-                renderItem={({ id, name, category, startDate, memberIds, profit }) => (
+                keyOf={({ activity }) => activity.id}
+                renderItem={({ activity, profit }) => (
                     <ListRow
-                        icon={categoryIcons[category]}
-                        title={name}
-                        description={`${t(`activities.categories.${category}`)} · ${t("group.memberCount", { number: memberIds.length })}`}
+                        icon={categoryIcons[activity.category]}
+                        title={activity.name}
+                        description={t(`activities.categories.${activity.category}`)}
                         amount={profit}
                         flow="signed"
                         amountNote={t(profit < 0 ? "activities.loss" : "activities.profit")}
-                        recordId={id}
-                        onPress={() => navigation.navigate("ActivityDetail", { activityId: id })}
+                        recordId={activity.id}
+                        onPress={() => navigation.navigate("ActivityDetail", { activityId: activity.id })}
                     >
-                        <Hint>{t("activities.since", { date: formatDate(t, startDate) })}</Hint>
+                        <ActivityFacts activity={activity} />
                     </ListRow>
                 )}
+                header={<UnsentNotes />}
                 empty={{ icon: "cow", title: t("activities.empty"), hint: t("activities.emptyHint") }}
             />
         </Screen>

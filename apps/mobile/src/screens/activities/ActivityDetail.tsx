@@ -1,28 +1,27 @@
 import { activityResultOf, byDate } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { formatDate } from "@shg/translations";
 import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { SpeedDial } from "../../components/Fab";
-import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { MissingRecord } from "../../components/MissingRecord";
+import { PendingBadge } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
 import { UnsentNotes } from "../sync/UnsentNotes";
+import { ActivityFacts } from "./ActivityFacts";
 
 export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetail">) {
     const { activityId } = route.params;
     const { t } = useTranslation();
     const isOfficer = useIsOfficer();
-    const { activity, names, result, entries } = useBooks(
+    const { activity, result, entries } = useBooks(
         (books) => ({
             activity: books.activities.get(activityId),
-            names: books.activities.get(activityId)?.memberIds.map((id) => books.members.get(id)?.name),
             result: activityResultOf(books, activityId),
             entries: [...books.entriesOfActivity(activityId)].sort(byDate).reverse(),
         }),
@@ -42,9 +41,10 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
     };
     const header = (
         <>
+            <UnsentNotes />
             <Block>
-                <Hint>{t("activities.since", { date: formatDate(t, activity.startDate) })}</Hint>
-                {names?.length ? <Hint>{t("activities.runBy", { names: names.join(", ") })}</Hint> : null}
+                <ActivityFacts activity={activity} />
+                <PendingBadge recordId={activityId} />
             </Block>
             <ValueRow label={t("activities.income")} amount={result.income} flow="in" />
             <ValueRow label={t("activities.expense")} amount={result.expense} flow="out" />
@@ -72,12 +72,7 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
                 rowsInView={5}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <EntryRow entry={entry} hideWho />}
-                header={
-                    <>
-                        <UnsentNotes />
-                        {header}
-                    </>
-                }
+                header={header}
                 empty={{ icon: "notebook-outline", title: t("activities.noEntries") }}
             />
         </Screen>

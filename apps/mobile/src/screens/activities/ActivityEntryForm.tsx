@@ -16,6 +16,7 @@ export function ActivityEntryForm({ route }: ScreenProps<"ActivityEntryForm">) {
     const { activityId, type } = route.params;
     const { t } = useTranslation();
     const name = useBooks((books) => books.activities.get(activityId)?.name, [activityId]);
+    const booksStartDate = useBooks((books) => books.group.booksStartDate);
     const form = useCommandForm({
         schema,
         defaults: { amount: "", account: CASH, date: useToday(), note: "" },
@@ -29,7 +30,7 @@ export function ActivityEntryForm({ route }: ScreenProps<"ActivityEntryForm">) {
         <FormScreen title={t(`activities.${type}`)} subtitle={name} form={form}>
             <AmountField control={form.control} name="amount" label={t("common.amount")} autoFocus />
             <AccountField control={form.control} name="account" label={t("common.account")} />
-            <DateField control={form.control} name="date" label={t("common.date")} />
+            <DateField control={form.control} name="date" label={t("common.date")} min={booksStartDate} />
             <TextField control={form.control} name="note" label={t("common.note")} optional />
         </FormScreen>
     );

@@ -2,21 +2,10 @@ import { limits, type Meeting } from "@shg/types";
 import { Fragment } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
 import { Button } from "../../components/Button";
 import { TextField } from "../../components/fields/TextField";
 import { Subheading } from "../../components/Subheading";
-import { typed } from "../../forms/typed";
-
-const BLANK = { item: "", decision: "" };
-
-/** An item is removed by emptying it. */
-export const agendaSchema = z
-    .array(z.object({ item: typed.note(), decision: typed.note() }))
-    .transform((agenda) => agenda.filter(({ item, decision }) => item || decision));
-
-export const agendaAsTyped = (meeting: Meeting | undefined): Meeting["agenda"] =>
-    meeting?.agenda.length ? meeting.agenda : [BLANK];
+import { BLANK_ITEM } from "./agenda";
 
 export function AgendaFields({ withDecisions }: { withDecisions?: boolean }) {
     const { t } = useTranslation();
@@ -43,7 +32,7 @@ export function AgendaFields({ withDecisions }: { withDecisions?: boolean }) {
                 </Fragment>
             ))}
             {fields.length < limits.agendaItems && (
-                <Button mode="text" icon="plus" label={t("meetings.addItem")} onPress={() => append(BLANK)} />
+                <Button mode="text" icon="plus" label={t("meetings.addItem")} onPress={() => append(BLANK_ITEM)} />
             )}
         </>
     );

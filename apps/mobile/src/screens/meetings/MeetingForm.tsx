@@ -12,7 +12,8 @@ import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
-import { agendaAsTyped, AgendaFields, agendaSchema } from "./AgendaFields";
+import { agendaAsTyped, agendaSchema } from "./agenda";
+import { AgendaFields } from "./AgendaFields";
 
 const schema = z.object({ date: typed.date(), time: typed.chosen(), place: typed.shortText(), agenda: agendaSchema });
 

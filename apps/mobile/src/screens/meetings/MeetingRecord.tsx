@@ -14,7 +14,8 @@ import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import type { ScreenProps } from "../../navigation/types";
-import { agendaAsTyped, AgendaFields, agendaSchema } from "./AgendaFields";
+import { agendaAsTyped, agendaSchema } from "./agenda";
+import { AgendaFields } from "./AgendaFields";
 
 const schema = z.object({
     attendeeIds: z.array(z.string()),

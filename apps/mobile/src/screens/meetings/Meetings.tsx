@@ -10,6 +10,7 @@ import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import type { ScreenProps } from "../../navigation/types";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { attendanceOf, timeAndPlace } from "./meeting-words";
 import { MeetingStatus } from "./MeetingStatus";
 
@@ -53,6 +54,7 @@ export function Meetings({ navigation }: ScreenProps<"Meetings">) {
                 items={items}
                 keyOf={(item) => (typeof item === "string" ? item : item.id)}
                 renderItem={renderItem}
+                header={<FailedItemsBanner />}
                 empty={{
                     icon: "calendar-month-outline",
                     title: t("meetings.empty"),

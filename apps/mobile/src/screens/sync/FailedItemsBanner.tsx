@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
 
-/** For the top of a list: says that some saved entries are in none of its totals, and leads to them. */
+/** For the top of a list: says that some saved entries did not reach the books, and leads to them. */
 export function FailedItemsBanner() {
     const { t } = useTranslation();
     const navigation = useNavigation();

@@ -1,20 +1,12 @@
 import { formatRupees } from "@shg/core";
-import { type OutboxItem, subjectOf, useAppStore } from "@shg/redux";
+import { subjectOf, useAppStore } from "@shg/redux";
 import { errorText, formatDate } from "@shg/translations";
-import type { ErrorBody } from "@shg/types";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Notice";
+import type { Failure } from "./failure";
 
 /** Why the server refused an item: the rule with its figures, or who has already recorded what. */
-export function FailureReason({
-    item,
-    error,
-    isOpenGroup,
-}: {
-    item: OutboxItem;
-    error: ErrorBody;
-    isOpenGroup: boolean;
-}) {
+export function FailureReason({ item, error, isOpenGroup }: Failure) {
     const { t } = useTranslation();
     const app = useAppStore();
     const books = isOpenGroup ? app.books() : undefined;

@@ -13,7 +13,8 @@ import { useLeaveGuard } from "../../forms/use-leave-guard";
 import type { ScreenProps } from "../../navigation/types";
 import { commandTitle } from "./command-words";
 import { FailureReason } from "./FailureReason";
-import { type FixedValues, FixField, schemaOf, typedValueOf } from "./FixField";
+import { type FixedValues, schemaOf, typedValueOf } from "./fix-form";
+import { FixField } from "./FixField";
 
 function FixForm({ item }: { item: OutboxItem }) {
     const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { formatMoment, type Translate } from "@shg/translations";
 import type { IconName } from "../../components/Icon";
 import type { Tone } from "../../theme";
 
-export interface StatusWords {
+interface StatusWords {
     icon: IconName;
     tone: Tone;
     headline: string;

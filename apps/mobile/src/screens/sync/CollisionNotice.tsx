@@ -1,10 +1,10 @@
 import { alreadyRecordedOf, formatRupees, nameBehind, payersOf } from "@shg/core";
-import { type OutboxItem, useAppStore, useBooks } from "@shg/redux";
-import { formatDate, type Translate } from "@shg/translations";
-import type { ErrorBody } from "@shg/types";
+import { useBooks } from "@shg/redux";
+import { authorName, formatDate, type Translate } from "@shg/translations";
+import type { Command } from "@shg/types";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
+import type { Failure } from "./failure";
 import { FailureReason } from "./FailureReason";
 
 const MOST_NAMED = 4;
@@ -16,20 +16,14 @@ function listOf(t: Translate, items: string[]): string {
         : named;
 }
 
-function useRestOf({ command }: OutboxItem) {
-    const app = useAppStore();
-    return useBooks(() => app.withoutCollisions(command), [app, command]);
-}
-
 /** Two officers entered one meeting: who was first, with whose payments, and whose are still missing. */
-export function CollisionNotice({ item, error }: { item: OutboxItem; error: ErrorBody }) {
+export function CollisionNotice({ rest, ...failure }: Failure & { rest: Command | null }) {
     const { t } = useTranslation();
-    const rest = useRestOf(item);
     const { recorded, authors, missing } = useBooks(
         (books) => {
-            const entries = alreadyRecordedOf(books, error);
+            const entries = alreadyRecordedOf(books, failure.error);
             const stamps = entries.map(
-                ({ authorId, date }) => `${books.members.get(authorId)?.name ?? ""} (${formatDate(t, date)})`
+                ({ authorId, date }) => `${authorName(t, books, authorId)} (${formatDate(t, date)})`
             );
             return {
                 recorded: entries.map((entry) => `${nameBehind(books, entry)} ${formatRupees(entry.amount)}`),
@@ -37,26 +31,13 @@ export function CollisionNotice({ item, error }: { item: OutboxItem; error: Erro
                 missing: rest ? payersOf(books, rest) : [],
             };
         },
-        [t, error, rest]
+        [t, failure.error, rest]
     );
-    if (recorded.length === 0) return <FailureReason item={item} error={error} isOpenGroup />;
+    if (recorded.length === 0) return <FailureReason {...failure} />;
     const outcome = rest ? t("sync.collision.missing", { names: listOf(t, missing) }) : t("sync.collision.noneMissing");
     return (
         <Notice tone="warning" title={t("sync.collision.title", { names: authors.join(", ") })}>
             {`${listOf(t, recorded)}\n${outcome}`}
         </Notice>
-    );
-}
-
-/** Saves what is missing, or with nothing missing lets her copy go. `onPress` is told what to say afterwards. */
-export function SaveTheRest({ item, onPress }: { item: OutboxItem; onPress: (doneText: string) => void }) {
-    const { t } = useTranslation();
-    const rest = useRestOf(item);
-    return (
-        <Button
-            icon="playlist-check"
-            label={t(rest ? "sync.saveTheRest" : "common.duplicate.sameRecord")}
-            onPress={() => onPress(t(rest ? "common.saved" : "common.duplicate.notRecorded"))}
-        />
     );
 }

@@ -1,0 +1,17 @@
+import { useBooks } from "@shg/redux";
+import { formatDate } from "@shg/translations";
+import type { Activity } from "@shg/types";
+import { useTranslation } from "react-i18next";
+import { Hint } from "../../components/Hint";
+
+/** Since when it has run, and who is in it. */
+export function ActivityFacts({ activity: { startDate, memberIds } }: { activity: Activity }) {
+    const { t } = useTranslation();
+    const names = useBooks((books) => memberIds.map((id) => books.members.get(id)?.name).join(", "), [memberIds]);
+    return (
+        <>
+            <Hint>{t("activities.since", { date: formatDate(t, startDate) })}</Hint>
+            {names ? <Hint>{t("activities.runBy", { names })}</Hint> : null}
+        </>
+    );
+}
