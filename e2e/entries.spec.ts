@@ -1,20 +1,8 @@
 import { addDays } from "@shg/core";
 import { formatDate } from "@shg/translations";
-import {
-    button,
-    checkScreen,
-    chooseMember,
-    expect,
-    field,
-    goBack,
-    rupees,
-    save,
-    shown,
-    t,
-    test,
-    text,
-} from "./support";
+import { button, checkScreen, expect, field, goBack, rupees, save, shown, t, test, text } from "./support";
 import { openBankAndCash, saveSheet } from "./support/bank-and-cash";
+import { lend } from "./support/loans";
 
 test("check 12: a voided contribution leaves the totals and stays visible, struck through", async ({
     seed,
@@ -138,17 +126,22 @@ test("Correct has the fields of each kind of entry", async ({ seed, phones }) =>
     await button(page, t("entries.changes.title")).click();
     await page.getByRole("radio", { name: t("entries.changes.backDated") }).click();
     const choose = (name: string) => page.getByRole("radio", { name }).click();
+    const pickRekha = async () => {
+        await button(page, t("entries.field.memberId")).click();
+        await checkScreen(page, "correct-member");
+        await choose("Rekha");
+    };
     const cases: [string, () => Promise<void>, object][] = [
         [t("entries.what.cashToBank"), () => field(page, t("entries.field.amount")).fill("5"), { amount: rupees(5) }],
         [t("entries.what.profitPaid"), () => choose(t("entries.correct.toSavings")), { mode: "savings" }],
         [t("entries.what.activityIncome"), () => choose(t("entries.choice.expense")), { type: "expense" }],
         [
             t("entries.what.interestAdjustment", { index: 2 }),
-            () => field(page, t("entries.field.amount")).fill("0"),
+            () => field(page, t("entries.detail.interest")).fill("0"),
             { amount: 0 },
         ],
         [t("entries.what.repaymentIn"), () => choose("Post office"), { mode: "bank", bankAccountId: bank.id }],
-        [t("entries.what.extra"), () => chooseMember(page, "Rekha"), { memberId: group.members[2].id }],
+        [t("entries.what.extra"), pickRekha, { memberId: group.members[2].id }],
     ];
     for (const [what, change, body] of cases) {
         await button(page, what).click();
@@ -164,4 +157,39 @@ test("Correct has the fields of each kind of entry", async ({ seed, phones }) =>
     }
     await page.getByRole("radio", { name: t("entries.changes.correction") }).click();
     await checkScreen(page, "changes-corrections");
+});
+
+test("voiding a write-off, a set-off, a closure or an adjustment puts the loan back", async ({ seed, phones }) => {
+    await phones.travelTo("2027-01-20");
+    const members = [{ name: "Asha", openingSavings: rupees(500) }, "Meena"];
+    const group = await seed({ formationDate: "2027-01-01", openingCash: rupees(5000), members });
+    const date = "2027-01-15";
+    const ashas = await lend(group);
+    const meenas = await lend(group, { memberId: group.members[1].id });
+    await group.write("adjustInterest", meenas, { date, index: 1, interest: 0, reason: "Illness" });
+    await group.write("addRepayment", meenas, { date, amount: rupees(1200), mode: "cash", closeEarly: true });
+    await group.write("setOffLoan", ashas, { date, amount: rupees(500) });
+    await group.write("writeOffLoan", ashas, { date, reason: "Moved away" });
+
+    const page = await openBankAndCash(await phones.openGroup(group));
+    await button(page, t("entries.changes.title")).click();
+    await page.getByRole("radio", { name: t("entries.changes.backDated") }).click();
+    const cases: [string, object][] = [
+        [t("entries.what.writeOff"), { loansIssuedOutstanding: rupees(712), totalSavings: 0 }],
+        [t("entries.what.setOff"), { loansIssuedOutstanding: rupees(1200), totalSavings: rupees(500) }],
+        [t("entries.what.repaymentIn"), { loansIssuedOutstanding: rupees(2400), cashInHand: rupees(2600) }],
+        [t("entries.what.interestAdjustment", { index: 1 }), { surplus: rupees(4500) }],
+    ];
+    for (const [what, summary] of cases) {
+        await button(page, what).click();
+        await button(page, t("entries.void.action")).click();
+        await field(page, t("common.reason")).fill("Not agreed");
+        await button(page.getByRole("dialog"), t("entries.void.confirm")).click();
+        await expect(text(page, t("entries.detail.isVoided"))).toBeVisible();
+        await expect.poll(() => group.get("/summary")).toMatchObject(summary);
+        await goBack(page);
+    }
+    await expect
+        .poll(() => group.get("/loans"))
+        .toMatchObject({ items: [{ stillPayable: rupees(1224) }, { stillPayable: rupees(1224) }] });
 });

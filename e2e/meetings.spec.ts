@@ -1,12 +1,12 @@
 import { expect } from "@playwright/test";
 import { addDays } from "@shg/core";
 import { formatDate } from "@shg/translations";
-import { button, checkScreen, chooseFromMenu, field, goBack, t, test, text } from "./support";
+import { button, checkScreen, chooseFromMenu, field, goBack, openSection, save, t, test, text } from "./support";
 
 test("check 8: a meeting with 2 of 3 present is held, and stays 2/3", async ({ phones, seed }) => {
     const group = await seed();
     const page = await phones.openGroup(group);
-    await button(page.getByRole("navigation"), t("group.sections.meetings")).click();
+    await openSection(page, "meetings");
     await expect(text(page, t("meetings.empty"))).toBeVisible();
     await checkScreen(page, "meetings-empty");
 
@@ -15,14 +15,14 @@ test("check 8: a meeting with 2 of 3 present is held, and stays 2/3", async ({ p
     await field(page, t("meetings.place")).fill("School");
     await field(page, t("meetings.item", { number: 1 })).fill("New loans");
     await checkScreen(page, "meeting-form");
-    await button(page, t("common.save")).click();
+    await save(page);
 
     await button(page, formatDate(t, phones.today())).click();
     await button(page, t("meetings.record")).click();
     for (const name of ["Asha", "Meena"]) await page.getByRole("checkbox", { name }).click();
     await field(page, t("meetings.decision", { number: 1 })).fill("One for Asha");
     await checkScreen(page, "meeting-record");
-    await button(page, t("common.save")).click();
+    await save(page);
     await expect(page.getByTestId("attendance")).toContainText("2/3");
     await expect(text(page, t("meetings.status.held"))).toBeVisible();
     await checkScreen(page, "meeting-detail");
@@ -31,7 +31,7 @@ test("check 8: a meeting with 2 of 3 present is held, and stays 2/3", async ({ p
     await group.write("addMember", {}, { name: "Gita", joinDate: phones.today() });
     await page.reload();
     await expect(text(page, t("group.memberCount", { number: 4 }))).toBeVisible();
-    await button(page.getByRole("navigation"), t("group.sections.meetings")).click();
+    await openSection(page, "meetings");
     await expect(button(page, formatDate(t, phones.today()))).toContainText("2/3");
     await checkScreen(page, "meetings");
 });
@@ -57,7 +57,7 @@ test("a meeting that is recorded before its day is held today", async ({ phones,
     await button(page, t("group.nextMeeting")).click();
     await button(page, t("meetings.recordEarly")).click();
     await page.getByRole("checkbox", { name: "Asha" }).click();
-    await button(page, t("common.save")).click();
+    await save(page);
     await expect(page.getByTestId("attendance")).toContainText("1/3");
     await expect
         .poll(() => group.get("/meetings"))

@@ -8,28 +8,39 @@ import {
     goOffline,
     goOnline,
     newPhone,
+    openSection,
     rupees,
+    save,
     type SeededGroup,
+    shown,
     t,
     test,
     text,
 } from "./support";
 
-const status = (page: Page) => page.getByTestId("sync-status").filter({ visible: true });
+const status = (page: Page) => shown(page, "sync-status");
 
 async function addDairy(group: SeededGroup, startDate: string): Promise<string> {
     return (await group.write("addActivity", {}, { name: "Milk", category: "dairy", startDate })).id;
 }
 
+async function openDairy(page: Page) {
+    await openSection(page, "activities");
+    await button(page, "Milk").click();
+}
+
+async function saveExpense(page: Page, amount: string) {
+    await button(page, t("activities.addEntry")).click();
+    await page.getByRole("dialog").getByText(t("activities.expense"), { exact: true }).click();
+    await field(page, t("common.amount")).fill(amount);
+    await save(page);
+}
+
 /** From Group home and back. */
 async function enterExpenses(page: Page, amounts: string[]) {
-    await button(page, t("group.sections.activities")).click();
-    await button(page, "Milk").click();
+    await openDairy(page);
     for (const amount of amounts) {
-        await button(page, t("activities.addEntry")).click();
-        await page.getByRole("dialog").getByText(t("activities.expense"), { exact: true }).click();
-        await field(page, t("common.amount")).fill(amount);
-        await button(page, t("common.save")).click();
+        await saveExpense(page, amount);
         await expect(page.getByTestId("profit")).toBeVisible();
     }
     await goBack(page);
@@ -48,6 +59,9 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
     await checkScreen(page, "home-offline");
     await status(page).click();
     await checkScreen(page, "outbox-pending");
+    await goBack(page);
+    await openDairy(page);
+    await button(page, "₹350").click();
 
     await group.write(
         "addTransaction",
@@ -55,6 +69,12 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
         { kind: "withdrawal", from: "cash", to: "external", amount: rupees(700), date }
     );
     await goOnline(page);
+    await expect(text(page, t("common.notFound"))).toBeVisible();
+    await checkScreen(page, "missing-record");
+    await goBack(page);
+    await goBack(page);
+    await expect(text(page, t("sync.banner.text", { total: 2 }))).toBeVisible();
+    await button(page, t("sync.banner.open")).click();
     const failed = page.getByTestId("failed-item");
     await expect(failed).toHaveCount(2);
     await checkScreen(page, "outbox-failed");
@@ -68,6 +88,7 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
     await button(page, t("sync.sendAgain")).click();
 
     await expect(failed).toHaveText([/₹350/]);
+    await goBack(page);
     await goBack(page);
     await expect(page.getByTestId("cash-in-hand")).toContainText("₹50");
     await checkScreen(page, "home-failed");
@@ -89,7 +110,7 @@ test("she sees who else recorded a payment, and says whether it is the same", as
     await goOffline(page);
     await enterExpenses(page, ["100", "30"]);
     const meena = await ApiUser.signIn(server, phone);
-    for (const amount of [100, 30]) {
+    for (const amount of [100, 30, 7]) {
         await meena.write("addActivityEntry", { id }, { type: "expense", amount: rupees(amount), date, mode: "cash" });
     }
     await goOnline(page);
@@ -102,7 +123,16 @@ test("she sees who else recorded a payment, and says whether it is the same", as
     await expect(failed).toHaveCount(1);
     await button(failed, t("common.duplicate.recordToo")).click();
     await expect(text(page, t("sync.emptyHint"))).toBeVisible();
-    expect((await group.get("/summary")).cashInHand).toBe(rupees(840));
+
+    // With Meena's entry already on the phone, the form itself asks.
+    await goBack(page);
+    await openDairy(page);
+    await saveExpense(page, "7");
+    await expect(page.getByRole("dialog")).toContainText("Meena");
+    await checkScreen(page, "duplicate-dialog");
+    await button(page, t("common.duplicate.samePayment")).click();
+    await expect(text(page, t("common.duplicate.notRecorded"))).toBeVisible();
+    expect((await group.get("/summary")).cashInHand).toBe(rupees(833));
 });
 
 test("a server that went back to a backup is noticed, and gets the missing entry again", async ({ phones, seed }) => {

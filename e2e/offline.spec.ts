@@ -9,22 +9,22 @@ import {
     goBack,
     goOffline,
     goOnline,
+    openSection,
     rupees,
+    shown,
     t,
     test,
     text,
 } from "./support";
 
-const status = (page: Page) => page.getByTestId("sync-status").filter({ visible: true });
-const open = (page: Page, section: "savings" | "bankAndCash") =>
-    button(page.getByRole("navigation"), t(`group.sections.${section}`)).click();
+const status = (page: Page) => shown(page, "sync-status");
 const saveButton = (page: Page) => page.getByRole("button", { name: t("common.save"), exact: true });
 const pendingBadge = (page: Page) => page.getByText(t("common.pending"), { exact: true }).filter({ visible: true });
 const withinTenSeconds = { timeout: 10_000 };
 
 /** From Group home, to the savings sheet. */
 async function addContribution(page: Page, name: string) {
-    await open(page, "savings");
+    await openSection(page, "savings");
     await chooseFromMenu(page, t("savings.contribution.title"));
     await chooseMember(page, name);
     await saveButton(page).dblclick();
@@ -38,7 +38,7 @@ test("check 11: an entry made in airplane mode is pending, outlives a reload, an
     const group = await seed();
     const officer = await phones.openGroup(group);
     const member = await phones.openGroup(group, { as: group.members[0] });
-    await open(member, "bankAndCash");
+    await openSection(member, "bankAndCash");
 
     await goOffline(officer);
     await addContribution(officer, "Meena");
@@ -46,7 +46,7 @@ test("check 11: an entry made in airplane mode is pending, outlives a reload, an
     await officer.reload();
     await expect(officer.getByTestId("total-savings")).toContainText("₹100");
     await expect(status(officer)).toContainText(t("sync.status.pending", { total: 1 }));
-    await open(officer, "bankAndCash");
+    await openSection(officer, "bankAndCash");
     await expect(pendingBadge(officer)).toHaveCount(1);
     await expect(button(member, "Meena")).toHaveCount(0);
 
@@ -73,7 +73,7 @@ test("a sheet that collides with another officer's names the rows, and the rest 
     const [asha, meena] = group.members;
     const page = await phones.openGroup(group);
     await goOffline(page);
-    await open(page, "savings");
+    await openSection(page, "savings");
     await button(page, t("savings.allPaid")).click();
     await saveButton(page).click();
     await expect(pendingBadge(page)).toHaveCount(3);

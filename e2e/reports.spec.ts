@@ -11,6 +11,7 @@ import {
     field,
     goBack,
     goOffline,
+    openSection,
     rupees,
     t,
     test,
@@ -19,7 +20,6 @@ import {
 import { display } from "./support/display";
 
 const today = "2027-11-20";
-const openSection = (page: Page, name: string) => button(page.getByRole("navigation"), name).click();
 const exportButton = (page: Page, format: "pdf" | "excel") =>
     page.getByRole("button", { name: t(`reports.formats.${format}`), exact: true });
 
@@ -76,7 +76,7 @@ test("check 10: last month's savings report has the same totals on screen, in th
 
     const page = await phones.openGroup(group, { as: group.members[3] });
     await goOffline(page);
-    await openSection(page, t("group.sections.reports"));
+    await openSection(page, "reports");
     await button(page, t("common.previousMonth")).click();
     await expect(page.getByTestId("report-totals")).toContainText("₹1,39,519.99");
     await checkScreen(page, "reports");
@@ -105,7 +105,7 @@ test("check 10: last month's savings report has the same totals on screen, in th
 
 test("an empty month says so, and a failed export can be tried again", async ({ seed, phones }) => {
     const page = await phones.openGroup(await seed());
-    await openSection(page, t("group.sections.reports"));
+    await openSection(page, "reports");
     await expect(text(page, t("reports.noEntries"))).toBeVisible();
     await page.evaluate(() => {
         const works = URL.createObjectURL.bind(URL);
@@ -133,19 +133,19 @@ test("the passbook, the cash book and the statements export from their own scree
     await group.write("addContribution", {}, { memberId, type: "saving", amount: rupees(100), ...inCash });
     const page = await phones.openGroup(group);
 
-    await openSection(page, t("group.sections.members"));
+    await openSection(page, "members");
     await button(page, "Meena").click();
     await chooseFromMenu(page, t("reports.export"));
     await checkScreen(page, "reports-passbook");
     expect((await downloadWorkbook(page)).values).toContainEqual([t("reports.closing"), 100, 800]);
     for (let screens = 0; screens < 3; screens++) await goBack(page);
 
-    await openSection(page, t("group.sections.bankAndCash"));
+    await openSection(page, "bankAndCash");
     await button(page, t("reports.export")).click();
     expect((await printPdf(page)).pages[0]).toContain("512.00 0.00 4,312.00");
     for (let screens = 0; screens < 2; screens++) await goBack(page);
 
-    await openSection(page, t("group.sections.statements"));
+    await openSection(page, "statements");
     await button(page, t("reports.export")).click();
     await expect(page.getByTestId("report-totals")).toContainText(`${t("statements.total.assets")}₹5,112.00`);
     await field(page, t("reports.which")).selectOption("loans");

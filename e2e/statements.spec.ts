@@ -1,5 +1,5 @@
 import { addMonths } from "@shg/core";
-import { button, checkScreen, expect, goBack, rupees, t, test, text } from "./support";
+import { button, checkScreen, expect, goBack, openSection, rupees, shown, t, test, text } from "./support";
 
 test("a member reads the three statements and opens the entries behind a figure", async ({ seed, phones }) => {
     const date = phones.today();
@@ -22,17 +22,13 @@ test("a member reads the three statements and opens the entries behind a figure"
     );
 
     const page = await phones.openGroup(group, { as: group.members[1] });
-    const shown = (testId: string | RegExp) => page.getByTestId(testId).filter({ visible: true });
-    await page
-        .getByRole("navigation")
-        .getByRole("button", { name: t("group.sections.statements") })
-        .click();
-    await expect(shown(/-total$/)).toContainText(["₹1,40,800", "₹512", "₹5", "₹1,41,307"]);
+    await openSection(page, "statements");
+    await expect(shown(page, /-total$/)).toContainText(["₹1,40,800", "₹512", "₹5", "₹1,41,307"]);
     await checkScreen(page, "receipts-and-payments");
 
-    await shown("receipts-interestReceived").click();
-    await expect(shown("entry-row")).toContainText([t("statements.outOf", { amount: "₹412" })]);
-    await expect(shown("figure-total")).toContainText("₹12");
+    await shown(page, "receipts-interestReceived").click();
+    await expect(shown(page, "entry-row")).toContainText([t("statements.outOf", { amount: "₹412" })]);
+    await expect(shown(page, "figure-total")).toContainText("₹12");
     await checkScreen(page, "figure");
     await button(page, "Asha").click();
     await expect(text(page, "₹400")).toBeVisible();
@@ -41,17 +37,17 @@ test("a member reads the three statements and opens the entries behind a figure"
     await goBack(page);
 
     await page.getByRole("tab", { name: t("statements.incomeAndExpenses") }).click();
-    await expect(shown("surplus-profit")).toContainText("₹7");
+    await expect(shown(page, "surplus-profit")).toContainText("₹7");
     await checkScreen(page, "income-and-expenses");
 
     await page.getByRole("tab", { name: t("statements.balanceSheet") }).click();
-    await expect(shown(/-total$/)).toContainText(["₹1,42,107", "₹1,42,107"]);
+    await expect(shown(page, /-total$/)).toContainText(["₹1,42,107", "₹1,42,107"]);
     await checkScreen(page, "balance-sheet");
     await button(page, t("common.previousMonth")).click();
-    await expect(shown("assets-loansIssued")).toContainText("₹1,200");
+    await expect(shown(page, "assets-loansIssued")).toContainText("₹1,200");
     await expect(button(page, t("common.previousMonth"))).toBeDisabled();
     await page.getByRole("radio", { name: t("statements.period.financialYear") }).click();
-    await shown("assets-cash").click();
+    await shown(page, "assets-cash").click();
     await expect(text(page, t("statements.atStart"))).toBeVisible();
     await checkScreen(page, "figure-cash");
 });
