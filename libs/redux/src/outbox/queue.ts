@@ -19,6 +19,7 @@ export class Queue {
     wasDamaged = false;
     /** Whether `items` holds changes that are not stored yet. */
     isAhead = false;
+    private isClosed = false;
 
     constructor(
         private readonly storage: QueueStorage,
@@ -70,7 +71,15 @@ export class Queue {
         this.onChange();
     }
 
+    /** Stores what is left and then nothing more: a late answer would overwrite what her next session has saved. */
+    close(): void {
+        if (this.isAhead) void this.catchUp();
+        void this.turns.take(async () => (this.isClosed = true));
+    }
+
+    /** Whether the stored queue is known, and so may be written. */
     private async read(): Promise<boolean> {
+        if (this.isClosed) return false;
         if (this.isRead) return true;
         const stored = await this.storage.read().catch(() => undefined);
         if (stored) {

@@ -24,6 +24,28 @@ describe("signing out", () => {
         expect(serverSummary().totalSavings).toBe(5000);
     });
 
+    it("does not let a late answer overwrite what she saves after signing in again", async () => {
+        const { asha, api, commands, members, clock, groupId } = await village();
+        asha.hasSignal = false;
+        for (const rupees of [1, 2]) await save(asha, commands.extra(members.rani, rupees));
+        let posts = 0;
+        api.faultFor = ({ method }) =>
+            method === "POST" && ++posts === 2 ? { is: "slowReply", delayMs: 15_000 } : undefined;
+        asha.hasSignal = true;
+        asha.app.cameOnline();
+        await clock.advance(1000);
+
+        await asha.app.signOut();
+        await signIn(api, asha, phones.asha);
+        await asha.app.openGroup(groupId);
+        await asha.app.refresh();
+        asha.hasSignal = false;
+        await save(asha, commands.extra(members.rani, 40));
+        await clock.advance(20_000);
+        await asha.restart();
+        expect(asha.summary.totalSavings).toBe(4300);
+    });
+
     it("never leaves part of the books, to open later as those of an earlier day", async () => {
         const { asha, api, commands, members, groupId } = await village();
         await save(asha, commands.extra(members.rani, 50));

@@ -82,6 +82,7 @@ export class Workspace {
     close(): void {
         this.isClosed = true;
         this.link.token = undefined;
+        this.queue.close();
         this.sender.stop();
         this.puller.stop();
         this.warmer.stop();
