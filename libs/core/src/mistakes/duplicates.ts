@@ -1,4 +1,4 @@
-import type { BookRecord, Entry, ErrorDetails, Member } from "@shg/types";
+import type { BookRecord, Entry, ErrorDetails, Member, Paise } from "@shg/types";
 import { isStanding } from "../books/entries";
 import type { Draft } from "../commands/draft";
 import { addDays, todayInIndia } from "../dates/days";
@@ -6,31 +6,40 @@ import { foldText } from "../input/text";
 import { Refusal } from "../refusal";
 
 const WINDOW_DAYS = 3;
+const RUPEE = 100;
 
-/** Two entries with the same likeness may be one payment. Null for the kinds that are no payment. */
+const rupeesIn = (amount: Paise) => Math.floor(amount / RUPEE);
+
+/** Two entries with the same likeness and amount may be one payment. Null for the kinds that are no payment. */
 function likenessOf(entry: Entry): string | null {
-    const { kind, amount } = entry;
+    const { kind } = entry;
     switch (entry.kind) {
         case "contribution":
-            return `${kind} ${amount} ${entry.memberId} ${entry.type} ${entry.month}`;
+            return `${kind} ${entry.memberId} ${entry.type} ${entry.month}`;
         case "payout":
         case "profitShare":
-            return `${kind} ${amount} ${entry.memberId}`;
+            return `${kind} ${entry.memberId}`;
         case "deposit":
         case "withdrawal":
         case "transfer":
-            return `${kind} ${amount} ${entry.from} ${entry.to}`;
+            return `${kind} ${entry.from} ${entry.to}`;
         case "loan":
-            return `${kind} ${amount} ${entry.memberId ?? foldText(entry.lenderName ?? "")}`;
+            return `${kind} ${entry.memberId ?? foldText(entry.lenderName ?? "")}`;
         case "repayment":
-            return `${kind} ${amount} ${entry.loanId}`;
+            return `${kind} ${entry.loanId}`;
         case "activityEntry":
-            return `${kind} ${amount} ${entry.activityId} ${entry.type}`;
+            return `${kind} ${entry.activityId} ${entry.type}`;
         case "penaltyWaiver":
         case "balanceCheck":
         case "interestAdjustment":
             return null;
     }
+}
+
+/** An instalment has paise, which one officer may write down and the other round up or down. */
+function isSameAmount({ kind, amount }: Entry, other: Entry): boolean {
+    const isOneRounded = amount % RUPEE === 0 || other.amount % RUPEE === 0;
+    return Math.abs(amount - other.amount) < (kind === "repayment" && isOneRounded ? RUPEE : 1);
 }
 
 type Pair = [added: BookRecord, existing: Entry | Member];
@@ -40,17 +49,20 @@ function entryPairs({ books, authorId, entries }: Draft): Pair[] {
     // A command's new entries all share one date.
     const date = added[0]?.date;
     if (!date) return [];
-    const amounts = new Set(added.map(({ amount }) => amount));
-    const byOthers = new Map<string | null, Entry>();
+    // Most entries are told apart by their rupees alone, which is quick.
+    const nearRupees = new Set(added.flatMap(({ amount }) => [-1, 0, 1].map((step) => rupeesIn(amount) + step)));
+    const byOthers = new Map<string | null, Entry[]>();
     for (let offset = -WINDOW_DAYS; offset <= WINDOW_DAYS; offset++) {
         for (const entry of books.entriesOn(addDays(date, offset))) {
-            if (!amounts.has(entry.amount)) continue;
-            if (entry.authorId !== authorId && isStanding(entry)) byOthers.set(likenessOf(entry), entry);
+            if (!nearRupees.has(rupeesIn(entry.amount)) || entry.authorId === authorId || !isStanding(entry)) continue;
+            const likeness = likenessOf(entry);
+            const alike = byOthers.get(likeness);
+            if (alike) alike.push(entry);
+            else if (likeness) byOthers.set(likeness, [entry]);
         }
     }
-    byOthers.delete(null);
     return added.flatMap((entry): Pair[] => {
-        const existing = byOthers.get(likenessOf(entry));
+        const existing = byOthers.get(likenessOf(entry))?.find((other) => isSameAmount(entry, other));
         return existing ? [[entry, existing]] : [];
     });
 }

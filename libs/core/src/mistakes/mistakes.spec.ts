@@ -153,6 +153,22 @@ describe("two officers, one payment", () => {
         expect(group.submit(group.command("addMember", again)).ok).toBe(true);
     });
 
+    it.each([
+        [416.66, 417, "possible_duplicate"],
+        [416.66, 416, "possible_duplicate"],
+        [417, 416.66, "possible_duplicate"],
+        [416.66, 418, "saved"],
+        [416, 417, "saved"],
+    ])("takes a repayment of %d, then another officer's %d, as %s", (first, second, outcome) => {
+        const group = new TestGroup({ openingCash: rupees(5000) });
+        const id = group.lend(group.addMember());
+        group.repay(id, rupees(first));
+        group.actor = group.addOfficer();
+        const again = { amount: rupees(second), date: group.today, mode: "cash" } as const;
+        const verdict = group.submit(group.command("addRepayment", again, { id }));
+        expect(verdict.ok ? "saved" : verdict.error.code).toBe(outcome);
+    });
+
     it("holds a member added with the same name and phone as a duplicate, not as a taken phone", () => {
         const group = new TestGroup();
         const sita = { name: "Sita", phone: "9876543210", joinDate: "2026-11-01" };
