@@ -35,6 +35,8 @@ test("an app that is too old says so and keeps the entry, which signing out warn
 
     await chooseFromMenu(page, t("group.edit"));
     await field(page, t("group.fields.village")).fill("Shirur");
+    // At this height one of Group home's sections lies beneath Save, and the second tap must not open it.
+    await page.setViewportSize({ width: 320, height: 400 });
     await button(page, t("common.save")).dblclick();
     await chooseFromMenu(page, t("settings.title"));
     await button(page, t("settings.signOut")).click();

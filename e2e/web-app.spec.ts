@@ -1,5 +1,5 @@
 import { translatorFor } from "@shg/translations";
-import { button, checkScreen, expect, goOffline, newPhone, t, test, text } from "./support";
+import { button, checkScreen, expect, field, goBack, goOffline, newPhone, t, test, text } from "./support";
 
 test("a second tab waits until the first is closed", async ({ phones }) => {
     const first = await phones.signIn(newPhone());
@@ -23,4 +23,39 @@ test("it starts offline in the open group, with a language that was never loaded
     await page.getByRole("menuitem", { name: english("settings.title") }).click();
     await page.getByRole("radio", { name: "हिन्दी" }).click();
     await expect(page.getByRole("heading", { name: hindi("settings.title") })).toBeVisible();
+});
+
+test("a screen that is slow to load, one that fails to, and a crash each say so and recover", async ({ phones }) => {
+    const page = await phones.signIn(newPhone());
+    // Holds back the next script, whether the network or the service worker would give it.
+    const held = await page.evaluateHandle(() => {
+        const scripts: Node[] = [];
+        document.head.appendChild = (script) => {
+            Reflect.deleteProperty(document.head, "appendChild");
+            scripts.push(script);
+            return script;
+        };
+        return scripts;
+    });
+    await button(page, t("auth.groups.create")).click();
+    await expect(page.getByRole("progressbar")).toBeVisible();
+    await checkScreen(page, "screen-loading");
+    await held.evaluate(([script]) => script?.dispatchEvent(new Event("error")));
+    await expect(text(page, t("errors.code.unreachable"))).toBeVisible();
+    await checkScreen(page, "screen-not-loaded");
+    await button(page, t("common.retry")).click();
+    await field(page, t("group.fields.name")).waitFor();
+    await goBack(page);
+
+    // The next screen's first text field cannot be made.
+    await page.evaluate(() => {
+        const create = document.createElement.bind(document);
+        document.createElement = (tag: string) => create(tag === "input" ? "" : tag);
+    });
+    await button(page, t("auth.groups.create")).click();
+    await expect(text(page, t("errors.crash.title"))).toBeVisible();
+    await checkScreen(page, "crash");
+    expect(phones.consoleProblems.splice(0)).toEqual([expect.stringContaining("createElement")]);
+    await button(page, t("common.retry")).click();
+    await expect(text(page, t("auth.groups.empty"))).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { createI18n, loadLanguage, type Translate } from "@shg/translations";
 import type { Language } from "@shg/types";
-import { createContext, type ReactNode, use } from "react";
-import { I18nextProvider, useTranslation as useI18next } from "react-i18next";
+import { createContext, type ReactNode, use, useMemo } from "react";
+// oxlint-disable-next-line no-restricted-imports -- the one place that calls it
+import { useTranslation as useI18next } from "react-i18next";
 import { announceLanguage } from "./platform/page";
 
 /** The app's one translator. Components use `useTranslation`; form schemas use `i18n.t`. */
@@ -20,14 +21,23 @@ export async function showLanguage(language: Language): Promise<void> {
 
 const Translation = createContext<{ t: Translate }>(i18n);
 
+/** Every row of a list asks for the same few words. */
+function remembering(t: Translate): Translate {
+    const known = new Map<unknown, unknown>();
+    return new Proxy(t, {
+        apply(translate, self, args) {
+            if (args.length > 1) return Reflect.apply(translate, self, args);
+            if (!known.has(args[0])) known.set(args[0], Reflect.apply(translate, self, args));
+            return known.get(args[0]);
+        },
+    });
+}
+
 /** Calls react-i18next's hook once for the whole app: it copies the translator for each component that calls it. */
 export function TranslationProvider({ children }: { children: ReactNode }) {
-    const translation = useI18next(undefined, { i18n });
-    return (
-        <Translation value={translation}>
-            <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-        </Translation>
-    );
+    const { t } = useI18next(undefined, { i18n });
+    const translation = useMemo(() => ({ t: remembering(t) }), [t]);
+    return <Translation value={translation}>{children}</Translation>;
 }
 
 export function useTranslation(): { t: Translate } {

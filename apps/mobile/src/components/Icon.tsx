@@ -1,12 +1,12 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 import { StyleSheet } from "react-native";
-import { useAppTheme } from "../theme";
+import { fontFamily, useAppTheme } from "../theme";
 import { BareText } from "./primitives/BareText";
 
 /** Write a name out whole, in double quotes: a release keeps only the glyphs that the source names. */
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
-/** Its font is loaded at start-up, which the library's own component would check again for every icon. */
+/** The library's font and names without its component, which checks for the font again in every icon. */
 export function Icon({ name, size = 24, color }: { name: IconName; size?: number; color?: string }) {
     const { colors } = useAppTheme();
     return (
@@ -15,9 +15,9 @@ export function Icon({ name, size = 24, color }: { name: IconName; size?: number
             allowFontScaling={false}
             style={[styles.icon, { fontSize: size, color: color ?? colors.onSurfaceVariant }]}
         >
-            {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+            {String.fromCodePoint(glyphs[name])}
         </BareText>
     );
 }
 
-const styles = StyleSheet.create({ icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: "none" } });
+const styles = StyleSheet.create({ icon: { fontFamily: fontFamily.icons, userSelect: "none" } });

@@ -2,6 +2,7 @@ import { type ReactElement, useContext } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { useTranslation } from "../i18n";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import { rowsFilling } from "./rows-filling";
 import { BottomClearance } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
@@ -15,7 +16,7 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "extraData" | "onEndReac
     empty?: EmptyStateProps;
     /** The search text: while there is one, an empty list says that nothing matches. */
     query?: string;
-    /** How many rows fill the screen, where tall rows or a header leave room for only a few. */
+    /** How many rows fill a small phone's screen, where tall rows or a header leave room for only a few. */
     rowsInView?: number;
 }
 
@@ -46,9 +47,9 @@ export function List<Item>({
             ListFooterComponent={footer}
             ListEmptyComponent={emptyState && <EmptyState {...emptyState} />}
             refreshControl={refreshControl}
-            initialNumToRender={rowsInView}
+            initialNumToRender={rowsFilling(rowsInView)}
             maxToRenderPerBatch={rowsInView}
-            windowSize={7}
+            windowSize={5}
             // Android would otherwise drop the keyboard when a row's field scrolls out of view.
             removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ModalLayer } from "../platform/ModalLayer";
 import { COLUMN_WIDTH, space } from "../theme";
+import { Box } from "./primitives/Box";
 import { useShieldOnClosing } from "./TapShield";
 import { useSettled } from "./use-settled";
 
@@ -21,12 +22,12 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
     return (
         <ModalLayer label={label} onDismiss={onDismiss}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-                <View
+                <Box
                     {...useShieldOnClosing()}
                     style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }, style]}
                 >
                     {children}
-                </View>
+                </Box>
                 <Pressable
                     aria-hidden
                     accessible={false}

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { coveredScreen } from "../platform/covered-screen";
 import { COLUMN_WIDTH, space, useAppTheme } from "../theme";
 import { AppBar, type AppBarProps } from "./AppBar";
 import { Footer } from "./Footer";
@@ -42,7 +43,13 @@ export function Screen({ children, body = "scroll", refreshable, flush, header, 
     }, [isFocused, covered]);
 
     return (
-        <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+        <View
+            style={[
+                styles.fill,
+                { backgroundColor: colors.background, paddingBottom: insets.bottom },
+                !isFocused && coveredScreen.style,
+            ]}
+        >
             <AppBar {...appBar} isFocused={isFocused} />
             <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
                 {header}
@@ -79,7 +86,7 @@ export function Screen({ children, body = "scroll", refreshable, flush, header, 
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
+    fill: { flex: 1, position: "relative" },
     column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
     fab: {
         position: "absolute",

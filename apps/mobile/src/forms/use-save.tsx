@@ -1,7 +1,7 @@
 import { useAppStore } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import type { Command, ErrorBody, Id } from "@shg/types";
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 import { DuplicateDialog } from "../components/DuplicateDialog";
 import { hideGoodNews, showToast } from "../components/toast";
@@ -61,7 +61,8 @@ export function useSave() {
             return undefined;
         state.id ||= uuid();
         state.isUnderWay = true;
-        setSaving(true);
+        // Most saves end within a frame, and drawing the spinner first would only hold them up.
+        startTransition(() => setSaving(true));
         setRefusal(undefined);
         const resultId = await submit(commandOf(draft, state.id, app.store.getState().groups.openId), options).finally(
             () => {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type Focus, ScreenStore, useOpenGroup, useSession } from "@shg/redux";
 import { type ReactNode, useEffect } from "react";
 import { reportOpenScreens } from "../platform/back-button";
+import { coveredScreen } from "../platform/covered-screen";
 import { useAppTheme } from "../theme";
 import { screensOnEntering } from "./enter-group";
 import { loadScreensAhead } from "./on-demand";
@@ -64,7 +65,10 @@ export function Navigation() {
             onReady={reportDepth}
             onStateChange={reportDepth}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={withOwnStore}>
+            <Stack.Navigator
+                screenOptions={{ headerShown: false, ...coveredScreen.options }}
+                screenLayout={withOwnStore}
+            >
                 {(only ?? everyScreen).map(declare)}
             </Stack.Navigator>
         </NavigationContainer>

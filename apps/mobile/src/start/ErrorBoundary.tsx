@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
-import { EmptyState } from "../components/EmptyState";
 import { i18n } from "../i18n";
+import { WholePage } from "./WholePage";
 
 /** Trying again draws the screens afresh, from the group's home. The store and its queue live above this. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
@@ -13,7 +13,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrash
     override render() {
         if (!this.state.hasCrashed) return this.props.children;
         return (
-            <EmptyState
+            <WholePage
                 icon="alert-circle-outline"
                 title={i18n.t("errors.crash.title")}
                 hint={i18n.t("errors.crash.body")}

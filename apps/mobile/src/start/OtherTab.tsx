@@ -1,7 +1,7 @@
-import { EmptyState } from "../components/EmptyState";
 import { useTranslation } from "../i18n";
+import { WholePage } from "./WholePage";
 
 export function OtherTab() {
     const { t } = useTranslation();
-    return <EmptyState icon="tab" title={t("auth.otherTab.title")} hint={t("auth.otherTab.hint")} />;
+    return <WholePage icon="tab" title={t("auth.otherTab.title")} hint={t("auth.otherTab.hint")} />;
 }

@@ -1,6 +1,6 @@
 import regular from "@expo-google-fonts/mukta/400Regular/Mukta_400Regular.ttf";
 import bold from "@expo-google-fonts/mukta/600SemiBold/Mukta_600SemiBold.ttf";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import icons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 import { type AppStore, createAppStore } from "@shg/redux";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
@@ -20,17 +20,14 @@ async function start(report: (state: StartUp) => void): Promise<AppStore> {
     const fonts = loadAsync({
         [fontFamily.regular]: regular,
         [fontFamily.bold]: bold,
-        ...MaterialCommunityIcons.font,
+        [fontFamily.icons]: icons,
     }).catch(() => undefined);
+    // Most likely hers too, and it loads while the books are read.
+    const deviceWords = showLanguage(ports.deviceLanguage).catch(() => undefined);
 
     let isOnlyTab = false;
     // The store is made only after this, since making it starts reading and sending the queue.
-    await becomeOnlyTab(
-        () =>
-            void Promise.allSettled([fonts, showLanguage(ports.deviceLanguage)]).then(
-                () => isOnlyTab || report("otherTab")
-            )
-    );
+    await becomeOnlyTab(() => void Promise.all([fonts, deviceWords]).then(() => isOnlyTab || report("otherTab")));
     isOnlyTab = true;
 
     const app = createAppStore(ports);

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 import { fontSizeFactor } from "../platform/text-scale";
 
-export const fontFamily = { regular: "Mukta-Regular", bold: "Mukta-SemiBold" } as const;
+export const fontFamily = { regular: "Mukta-Regular", bold: "Mukta-SemiBold", icons: "material-community" } as const;
 
 /** Devanagari's marks stand above and below the letters, and Android clips what leaves the line. */
 const LINE_HEIGHT = 1.6;
 
-function face(weight: keyof typeof fontFamily, size: number, factor = fontSizeFactor) {
+function face(weight: "regular" | "bold", size: number, factor = fontSizeFactor) {
     return {
         fontFamily: fontFamily[weight],
         // Each weight is its own family: asking for a heavier one would fake it, or fall back to the system's font.

@@ -40,6 +40,7 @@ export function FieldBox({ label, hasError, isFocused, icon, cover, children }: 
 
 const styles = StyleSheet.create({
     box: {
+        position: "relative",
         flexDirection: "row",
         alignItems: "center",
         gap: space.sm,

@@ -18,7 +18,7 @@ export function MemberChecklistField({ name, label, members }: Props) {
     const { t } = useTranslation();
     const { control } = useFormContext<Record<string, Id[]>>();
     const { value: chosen, onChange } = useController({ control, name }).field;
-    const shown = useFirstRows(members, 8);
+    const shown = useFirstRows(members, 9);
     const choose = (isChosen: (id: Id) => boolean) => onChange(members.map(({ id }) => id).filter(isChosen));
     return (
         <Box role="group" aria-label={label}>

@@ -1,6 +1,6 @@
-/* React Native's defaults. `:where` has no weight, so a component's own styles always win. */
+/* React Native's defaults, but for `position: relative`, which gives each element a layer to paint.
+   `:where` has no weight, so a component's own styles always win. */
 :where(.box, .text) {
-    position: relative;
     box-sizing: border-box;
     margin: 0;
     padding: 0;
@@ -8,7 +8,6 @@
 }
 
 :where(.box) {
-    z-index: 0;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
@@ -49,6 +48,10 @@
 }
 
 /* Material's ripple. */
+:where(.touchable:active) {
+    position: relative;
+}
+
 .touchable:enabled:active::after {
     content: "";
     position: absolute;

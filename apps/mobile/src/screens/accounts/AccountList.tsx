@@ -3,11 +3,12 @@ import { accountBalancesOf, CASH } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { accountName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { ListRow } from "../../components/ListRow";
+import { Box } from "../../components/primitives/Box";
+import { useTranslation } from "../../i18n";
 import { useAppTheme } from "../../theme";
 
 interface Props {
@@ -32,12 +33,12 @@ export function AccountList({ chosen, onChoose }: Props) {
         [t]
     );
     return (
-        <View style={{ backgroundColor: colors.elevation.level2 }}>
+        <Box style={{ backgroundColor: colors.elevation.level2 }}>
             {accounts.map(({ id, name, balance, closed }) => {
                 const isChosen = id === chosen;
                 const icon = id === CASH ? "wallet-outline" : "bank-outline";
                 return (
-                    <View key={id} style={isChosen && { backgroundColor: colors.primaryContainer }}>
+                    <Box key={id} style={isChosen && { backgroundColor: colors.primaryContainer }}>
                         <ListRow
                             testID={`account-${id}`}
                             icon={isChosen ? "check-circle" : icon}
@@ -57,7 +58,7 @@ export function AccountList({ chosen, onChoose }: Props) {
                                 style={styles.action}
                             />
                         )}
-                    </View>
+                    </Box>
                 );
             })}
             {isOfficer && accounts.length === 1 && (
@@ -69,7 +70,7 @@ export function AccountList({ chosen, onChoose }: Props) {
                     style={styles.action}
                 />
             )}
-        </View>
+        </Box>
     );
 }
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { AccountId } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
-import { SpeedDial } from "../../components/Fab";
+import { SpeedDial } from "../../components/SpeedDial";
+import { useTranslation } from "../../i18n";
 import { banksNeededFor, moveNames, moves } from "./moves";
 import { useOpenBanks } from "./use-open-banks";
 

@@ -4,7 +4,6 @@ import { formatDate } from "@shg/translations";
 import type { BankAccount } from "@shg/types";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceField";
 import { AmountField, CountField, TextField } from "../../components/fields/TextField";
@@ -14,7 +13,7 @@ import { Notice } from "../../components/Notice";
 import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
-import { i18n } from "../../i18n";
+import { i18n, useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { CloseOrReopen } from "./CloseOrReopen";
 

@@ -1,9 +1,9 @@
 import { useIsOfficer } from "@shg/redux";
 import { useDeferredValue, useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { useExportAction } from "../reports/use-export-action";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";

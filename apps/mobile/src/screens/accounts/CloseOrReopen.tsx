@@ -3,12 +3,12 @@ import { formatRupees } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { BankAccount } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 
 export function CloseOrReopen({ account: { id, closed } }: { account: BankAccount }) {
     const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { accountBalancesOf, historyTypes, monthsFromTo, periodContaining } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatPeriod } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { SelectInput } from "../../components/fields/SelectField";
 import type { Option } from "../../components/option";
+import { useTranslation } from "../../i18n";
 import type { HistoryChoice } from "./history-choice";
 
 interface SelectProps<Value extends string> {

@@ -2,12 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { historyFiguresOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatPeriod } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { type Flow, Money } from "../../components/Money";
+import { Box } from "../../components/primitives/Box";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { radius, space, textScale, useAppTheme } from "../../theme";
 import { type HistoryChoice, isFiltered, spanOf } from "./history-choice";
 
@@ -39,20 +40,20 @@ export function HistoryHeader({ choice, onFilter, onClear, isSearching }: Props)
     if (isSearching && !hasFilter) return null;
 
     const figure = (name: keyof typeof figures, flow?: Flow) => (
-        <View style={styles.figure} testID={`history-${name}`}>
+        <Box style={styles.figure} testID={`history-${name}`}>
             <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                 {t(`accounts.history.${name}`)}
             </Text>
             <Money amount={figures[name]} flow={flow} />
-        </View>
+        </Box>
     );
     return (
         <>
-            <View style={styles.heading}>
+            <Box style={styles.heading}>
                 <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
                     {t("accounts.history.title")}
                 </Text>
-                <View style={styles.links}>
+                <Box style={styles.links}>
                     <Button
                         mode="text"
                         icon="history"
@@ -60,29 +61,29 @@ export function HistoryHeader({ choice, onFilter, onClear, isSearching }: Props)
                         onPress={() => navigation.navigate("Changes")}
                     />
                     <Button mode="text" icon="filter-variant" label={t("accounts.history.filter")} onPress={onFilter} />
-                </View>
-            </View>
-            <View style={[styles.card, { borderColor: hasFilter ? colors.primary : colors.outlineVariant }]}>
-                <View style={styles.scope}>
-                    <View style={styles.words}>
+                </Box>
+            </Box>
+            <Box style={[styles.card, { borderColor: hasFilter ? colors.primary : colors.outlineVariant }]}>
+                <Box style={styles.scope}>
+                    <Box style={styles.words}>
                         <Text variant="titleSmall">{scope}</Text>
                         {type && (
                             <Text variant="bodyMedium">
                                 {t("accounts.history.only", { type: t(`accounts.type.${type}`) })}
                             </Text>
                         )}
-                    </View>
+                    </Box>
                     {hasFilter && <IconButton icon="close" label={t("accounts.history.clear")} onPress={onClear} />}
-                </View>
+                </Box>
                 {!isSearching && (
-                    <View style={styles.figures}>
+                    <Box style={styles.figures}>
                         {figure("opening")}
                         {figure("moneyIn", "in")}
                         {figure("moneyOut", "out")}
                         {figure("closing")}
-                    </View>
+                    </Box>
                 )}
-            </View>
+            </Box>
         </>
     );
 }

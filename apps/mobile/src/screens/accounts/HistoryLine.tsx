@@ -1,10 +1,10 @@
 import { CASH, formatRupees, type HistoryRow } from "@shg/core";
-import { useBooks } from "@shg/redux";
+import { isSameItems, useBooks } from "@shg/redux";
 import { formatDate, placeName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import { accountBehind } from "../entries/account-behind";
 import { BatchRow } from "../entries/BatchRow";
 import { EntryRow } from "../entries/EntryRow";
@@ -14,6 +14,15 @@ interface Props {
     /** The one whose history this is, which rows need not name. */
     account: AccountId | undefined;
     startsDay: boolean;
+}
+
+/** Rows are worked out afresh after every save, and most come out as they were. */
+function isSameLine(earlier: Props, later: Props): boolean {
+    return isSameItems(partsOf(earlier), partsOf(later));
+}
+
+function partsOf({ row, account, startsDay }: Props) {
+    return [account, startsDay, row.flow, row.balance, ...row.entries];
 }
 
 /** A row of history, under its day's heading if it is the day's first. */
@@ -52,4 +61,4 @@ export const HistoryLine = memo(function HistoryLine({ row, account, startsDay }
             )}
         </>
     );
-});
+}, isSameLine);

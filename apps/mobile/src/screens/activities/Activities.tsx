@@ -1,10 +1,10 @@
 import { activityResultOf, byCreation } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Fab } from "../../components/Fab";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { UnsentNotes } from "../sync/UnsentNotes";
 import { ActivityFacts } from "./ActivityFacts";

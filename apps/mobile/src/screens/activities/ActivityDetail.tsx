@@ -1,15 +1,15 @@
 import { activityResultOf, byDate } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
-import { SpeedDial } from "../../components/Fab";
 import { List } from "../../components/List";
 import { MissingRecord } from "../../components/MissingRecord";
 import { PendingBadge } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
+import { SpeedDial } from "../../components/SpeedDial";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
 import { UnsentNotes } from "../sync/UnsentNotes";
@@ -69,7 +69,7 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
         >
             <List
                 items={entries}
-                rowsInView={5}
+                rowsInView={7}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <EntryRow entry={entry} hideWho />}
                 header={header}

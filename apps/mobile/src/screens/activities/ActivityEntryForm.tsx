@@ -1,6 +1,5 @@
 import { CASH, modeOfAccount } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { AccountField } from "../../components/fields/AccountField";
 import { DateField } from "../../components/fields/DateField";
@@ -8,6 +7,7 @@ import { AmountField, TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 
 const schema = z.object({ amount: typed.amount(), account: typed.chosen(), date: typed.date(), note: typed.note() });

@@ -1,8 +1,8 @@
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Activity } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Hint } from "../../components/Hint";
+import { useTranslation } from "../../i18n";
 
 /** Since when it has run, and who is in it. */
 export function ActivityFacts({ activity: { startDate, memberIds } }: { activity: Activity }) {

@@ -3,7 +3,6 @@ import { useBooks, useToday } from "@shg/redux";
 import { activityCategorySchema, limits } from "@shg/types";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceField";
 import { DateField } from "../../components/fields/DateField";
@@ -13,6 +12,7 @@ import { FormScreen } from "../../components/FormScreen";
 import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 
 const schema = z.object({

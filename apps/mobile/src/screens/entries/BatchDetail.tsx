@@ -2,7 +2,6 @@ import { accountOf, batchOf, movesMoney } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { authorName, formatDate, formatMoment, placeName } from "@shg/translations";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
@@ -10,6 +9,7 @@ import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { LeaverNotice } from "../loans/LeaverNotice";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
@@ -64,6 +64,7 @@ export function BatchDetail({ route }: ScreenProps<"BatchDetail">) {
         <Screen title={t(`entries.batch.${batch.kind}`)} body="list" footer={voidAll}>
             <List
                 items={entries}
+                rowsInView={7}
                 keyOf={(entry) => entry.id}
                 renderItem={(entry) => <EntryRow entry={entry} hideDate={entry.date === first.date} />}
                 header={header}

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { batchKindOf, isStanding, totalOfEntries } from "@shg/core";
 import { useBooks, useIsAnyPending } from "@shg/redux";
 import type { Entry, Id } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
 import { ListRow, type ListRowProps } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 
 interface Props extends Pick<ListRowProps, "flow" | "amountNote" | "children"> {
     batchId: Id;

@@ -4,13 +4,13 @@ import { useBooks } from "@shg/redux";
 import { authorName, formatMoment } from "@shg/translations";
 import type { ChangeType, EditableRecord } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Badge } from "../../components/Badge";
 import { Hint } from "../../components/Hint";
 import type { IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { PendingBadge } from "../../components/PendingBadge";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import type { Tone } from "../../theme";
 import { batchIdOf, changeWords } from "./change-words";
 

@@ -2,12 +2,12 @@ import { changesOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { type ChangeType, changeTypeSchema } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Divider } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Chips } from "../../components/Chips";
 import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import { ChangeRow } from "./ChangeRow";
 
 /** How members keep officers honest: nothing that was changed is left out. */

@@ -1,13 +1,14 @@
 import { versionsOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { space } from "../../theme";
 import { LeaverNotice } from "../loans/LeaverNotice";
@@ -45,7 +46,7 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
         onPress: () => show(latest.id),
     } as const;
     const actions = isOfficer && !entry.void && (
-        <View style={styles.actions}>
+        <Box style={styles.actions}>
             <Button
                 mode="outlined"
                 destructive
@@ -61,7 +62,7 @@ export function EntryDetail({ route, navigation }: ScreenProps<"EntryDetail">) {
                 onPress={correct}
                 style={styles.action}
             />
-        </View>
+        </Box>
     );
     return (
         <Screen title={t("entries.detail.title")} footer={actions} refreshable>

@@ -3,8 +3,8 @@ import { batchKindOf, loanBehind, memberBehind, nameBehind, splitOf } from "@shg
 import { useBooks } from "@shg/redux";
 import { describeCheck, formatDate, placeName } from "@shg/translations";
 import type { Entry } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { accountBehind } from "./account-behind";
 import { isWriteOff, noteLabelOf } from "./field-labels";
 

@@ -2,12 +2,13 @@ import { flowOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { describeEntry } from "@shg/translations";
 import type { Entry } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Money } from "../../components/Money";
 import { PendingBadge } from "../../components/PendingBadge";
+import { Box } from "../../components/primitives/Box";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { space, useAppTheme } from "../../theme";
 import { entryIcon } from "./entry-icon";
 
@@ -17,11 +18,11 @@ export function EntryHeading({ entry }: { entry: Entry }) {
     const { what } = useBooks((books) => describeEntry(t, books, entry), [t, entry]);
     const voided = entry.void !== undefined;
     return (
-        <View style={styles.heading}>
-            <View style={[styles.disc, { backgroundColor: colors.secondaryContainer }]}>
+        <Box style={styles.heading}>
+            <Box style={[styles.disc, { backgroundColor: colors.secondaryContainer }]}>
                 <Icon name={entryIcon(entry)} size={28} color={colors.primary} />
-            </View>
-            <View style={styles.words}>
+            </Box>
+            <Box style={styles.words}>
                 <Text variant="titleMedium" style={voided && styles.voided}>
                     {what}
                 </Text>
@@ -35,8 +36,8 @@ export function EntryHeading({ entry }: { entry: Entry }) {
                     />
                 )}
                 <PendingBadge recordId={entry.id} />
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 

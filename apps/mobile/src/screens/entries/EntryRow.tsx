@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { flowOf } from "@shg/core";
-import { useBooks } from "@shg/redux";
+import { isSameItems, useBooks } from "@shg/redux";
 import { describeCheck, describeEntry, formatDate } from "@shg/translations";
 import type { Entry } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow, type ListRowProps } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 import { entryIcon } from "./entry-icon";
 
 interface Props extends Pick<ListRowProps, "amount" | "amountNote" | "children" | "onPress"> {
@@ -24,7 +24,7 @@ interface Props extends Pick<ListRowProps, "amount" | "amountNote" | "children" 
 export const EntryRow = memo(function EntryRow({ entry, flow, hideWho, hideDate, detail, ...row }: Props) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { who, what } = useBooks((books) => describeEntry(t, books, entry), [t, entry]);
+    const { who, what } = useBooks((books) => describeEntry(t, books, entry), [t, entry], isSameItems);
     const isNamed = who !== "" && !hideWho;
     const secondLine = [
         isNamed && what,

@@ -2,10 +2,10 @@ import type { Books } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { authorName, formatMoment, type Translate } from "@shg/translations";
 import type { Entry, Id } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Icon, type IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import { correctionLines, reasonLine } from "./change-words";
 
 interface Step {

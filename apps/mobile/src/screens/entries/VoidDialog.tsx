@@ -1,8 +1,8 @@
 import { useBooks } from "@shg/redux";
 import type { Id } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { ReasonDialog } from "../../components/ReasonDialog";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 import { ReopeningWarning } from "../loans/LeaverNotice";
 
 interface Props {

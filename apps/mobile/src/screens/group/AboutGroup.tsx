@@ -2,9 +2,9 @@ import { monthOf, termsIn } from "@shg/core";
 import { useToday } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Group } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 
 export function AboutGroup({ group, memberCount }: { group: Group; memberCount: number }) {
     const { t } = useTranslation();

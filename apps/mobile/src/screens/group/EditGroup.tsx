@@ -4,7 +4,6 @@ import { formatDate, formatMonth } from "@shg/translations";
 import { limits } from "@shg/types";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import type * as z from "zod";
 import { MonthField } from "../../components/fields/MonthField";
 import { FormScreen } from "../../components/FormScreen";
@@ -12,6 +11,7 @@ import { changedFields } from "../../forms/changed-fields";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 import { GroupFields, groupFieldsSchema } from "./GroupFields";
 import { TermsHistory } from "./TermsHistory";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Summary } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Tile, Tiles } from "../../components/Tiles";
+import { useTranslation } from "../../i18n";
 
 /** Where the group's money is. What it is owed and what it owes are never netted. */
 export function Figures({ summary }: { summary: Summary }) {

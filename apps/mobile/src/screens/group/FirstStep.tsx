@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Group } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 
 /** What an officer of a group that is not set up yet should do next. */
 export function FirstStep({ group, memberCount }: { group: Group; memberCount: number }) {

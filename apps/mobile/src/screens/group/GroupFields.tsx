@@ -1,9 +1,9 @@
 import { useFormContext } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { DateField } from "../../components/fields/DateField";
 import { AmountField, CountField, TextField } from "../../components/fields/TextField";
 import { typed } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 
 export const groupFieldsSchema = z.object({
     name: typed.name(),

@@ -1,9 +1,9 @@
 import { summaryOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Later } from "../../components/Later";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { MyPosition } from "../members/MyPosition";
 import { PendingTotalsNote } from "../sync/PendingTotalsNote";
@@ -58,11 +58,11 @@ export function GroupHome({ navigation }: ScreenProps<"GroupHome">) {
             <PendingTotalsNote />
             <Sections />
             <LoanAlerts />
+            <NextMeeting meeting={summary.nextMeeting} />
+            {/* An officer comes to work, so her own figures must not push the sections off the first screen. */}
+            {isOfficer && <MyPosition />}
+            <SavingsChart months={summary.savingsByMonth} />
             <Later>
-                <NextMeeting meeting={summary.nextMeeting} />
-                {/* An officer comes to work, so her own figures must not push the sections off the first screen. */}
-                {isOfficer && <MyPosition />}
-                <SavingsChart months={summary.savingsByMonth} />
                 <AboutGroup group={group} memberCount={summary.memberCount} />
             </Later>
         </Screen>

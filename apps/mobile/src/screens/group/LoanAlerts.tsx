@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { loanAlertsOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 
 const MOST_SHOWN = 3;
 

@@ -3,12 +3,12 @@ import { useAppStore, useSession, useToday } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { IsoDate } from "@shg/types";
 import { FormProvider, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import { Notice } from "../../components/Notice";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import { enterGroup } from "../../navigation/enter-group";
 import { GroupFields, groupFieldsSchema } from "./GroupFields";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Meeting } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 import { whenAndWhere } from "../meetings/meeting-words";
 
 export function NextMeeting({ meeting }: { meeting: Meeting | null }) {

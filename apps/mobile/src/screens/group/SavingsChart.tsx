@@ -1,11 +1,11 @@
 import { formatRupees } from "@shg/core";
 import { formatMonth, formatMonthName } from "@shg/translations";
 import type { Summary } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { Line, Rect, Svg } from "react-native-svg";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { hasLargeText, space, useAppTheme } from "../../theme";
 
 const HEIGHT = 96;

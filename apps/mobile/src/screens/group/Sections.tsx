@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { hasLargeText, radius, space, useAppTheme } from "../../theme";
 
 const sections = [
@@ -22,19 +24,19 @@ export function Sections() {
     const { colors } = useAppTheme();
     const navigation = useNavigation();
     return (
-        <View role="navigation" style={styles.grid}>
+        <Box role="navigation" style={styles.grid}>
             {sections.map(({ key, screen, icon }) => {
                 const isMain = key === "savings";
                 return (
-                    <TouchableRipple
+                    <Touchable
                         key={key}
                         borderless
                         role="button"
                         style={styles.tile}
                         onPress={() => navigation.navigate(screen)}
                     >
-                        <View style={styles.content}>
-                            <View
+                        <Box style={styles.content}>
+                            <Box
                                 style={[
                                     styles.disc,
                                     { backgroundColor: isMain ? colors.primary : colors.primaryContainer },
@@ -45,15 +47,15 @@ export function Sections() {
                                     size={28}
                                     color={isMain ? colors.onPrimary : colors.onPrimaryContainer}
                                 />
-                            </View>
+                            </Box>
                             <Text variant="labelMedium" style={styles.label}>
                                 {t(`group.sections.${key}`)}
                             </Text>
-                        </View>
-                    </TouchableRipple>
+                        </Box>
+                    </Touchable>
                 );
             })}
-        </View>
+        </Box>
     );
 }
 

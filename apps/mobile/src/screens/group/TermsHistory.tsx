@@ -1,8 +1,8 @@
 import { formatRupees } from "@shg/core";
 import { formatMonth } from "@shg/translations";
 import type { Group } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Hint } from "../../components/Hint";
+import { useTranslation } from "../../i18n";
 
 /** Each saving, penalty and meeting day that the group has had or has set for later, with its first month. */
 export function TermsHistory({ group }: { group: Group }) {

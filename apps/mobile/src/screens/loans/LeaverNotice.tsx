@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { debtsReopenedByVoiding, formatRupees, leaverDebtsOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Entry } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 
 /** Says so while a member who has left owes on the loan that one of these entries belongs to. */
 export function LeaverNotice({ entries, linked }: { entries: readonly Entry[]; linked?: boolean }) {

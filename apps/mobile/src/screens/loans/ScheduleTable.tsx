@@ -3,16 +3,16 @@ import { useBooks } from "@shg/redux";
 import { formatNumericDate, type Translate } from "@shg/translations";
 import type { Entry, Instalment, Paise } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
+import { Box } from "../../components/primitives/Box";
 import { Subheading } from "../../components/Subheading";
 import { type Column, Table, type TableRow } from "../../components/Table";
+import { Text } from "../../components/Text";
 import { useFirstRows } from "../../components/use-first-rows";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { useTone } from "../../theme";
 
 /** A longer schedule opens at this many rows, from the last one paid. */
@@ -71,7 +71,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
     const firstUnpaid = schedule.findIndex(({ status }) => status !== "paid");
     const from = Math.max(0, Math.min(firstUnpaid - 1, schedule.length - ROWS_AT_FIRST));
     const shown = showsAll ? schedule : schedule.slice(from, from + ROWS_AT_FIRST);
-    const drawn = useFirstRows(shown, 5);
+    const drawn = useFirstRows(shown, 7);
     const isWhole = shown.length === schedule.length;
 
     const columns: Column[] = [
@@ -103,7 +103,7 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
     });
 
     return (
-        <View>
+        <Box>
             <Subheading trailing={<Hint>{t("loans.schedule.inRupees")}</Hint>}>{t("loans.schedule.title")}</Subheading>
             <Table label={t("loans.schedule.title")} columns={columns} rows={drawn.map(rowOf)} minWidth={minWidth} />
             {shown.some(({ projected }) => projected) && (
@@ -127,6 +127,6 @@ export function ScheduleTable({ schedule, isPreview }: Props) {
                     <ValueRow label={t("loans.schedule.interestPaid")} amount={totals.interestPaid} />
                 </>
             )}
-        </View>
+        </Box>
     );
 }

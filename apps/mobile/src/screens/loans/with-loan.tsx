@@ -2,8 +2,8 @@ import { type Books, loanBehind, nameBehind } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Id, Loan } from "@shg/types";
 import type { ComponentType } from "react";
-import { useTranslation } from "react-i18next";
 import { MissingRecord } from "../../components/MissingRecord";
+import { useTranslation } from "../../i18n";
 
 /** The loan as last corrected. */
 export function findLoan(books: Books, id: Id): Loan | undefined {

@@ -1,10 +1,10 @@
 import { limits, type Meeting } from "@shg/types";
 import { Fragment } from "react";
 import { useFieldArray, useFormContext } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { TextField } from "../../components/fields/TextField";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import { BLANK_ITEM } from "./agenda";
 
 export function AgendaFields({ withDecisions }: { withDecisions?: boolean }) {

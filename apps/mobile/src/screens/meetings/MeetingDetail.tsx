@@ -1,7 +1,6 @@
 import { useBooks, useIsOfficer, useToday } from "@shg/redux";
 import { formatDate, formatTime } from "@shg/translations";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
@@ -11,6 +10,7 @@ import { PendingBadge } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
 import { ValueRow } from "../../components/ValueRow";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { attendanceOf } from "./meeting-words";

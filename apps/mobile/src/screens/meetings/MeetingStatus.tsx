@@ -1,7 +1,7 @@
 import { useToday } from "@shg/redux";
 import type { Meeting } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
+import { useTranslation } from "../../i18n";
 
 const tones = { scheduled: "info", held: "positive", cancelled: "neutral", unrecorded: "warning" } as const;
 

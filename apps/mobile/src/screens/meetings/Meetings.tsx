@@ -2,13 +2,13 @@ import { bySchedule, isUpcoming } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Meeting } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Fab } from "../../components/Fab";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { attendanceOf, timeAndPlace } from "./meeting-words";
@@ -52,6 +52,7 @@ export function Meetings({ navigation }: ScreenProps<"Meetings">) {
         >
             <List
                 items={items}
+                rowsInView={8}
                 keyOf={(item) => (typeof item === "string" ? item : item.id)}
                 renderItem={renderItem}
                 header={<FailedItemsBanner />}

@@ -1,9 +1,9 @@
 import type { Meeting } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 
 /** The agenda with its decisions, then the notes. */
 export function Minutes({ meeting: { agenda, notes } }: { meeting: Meeting }) {

@@ -1,11 +1,11 @@
 import { rosterOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Meeting } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Hint } from "../../components/Hint";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
 import { useFirstRows } from "../../components/use-first-rows";
+import { useTranslation } from "../../i18n";
 
 export function WhoCame({ meeting }: { meeting: Meeting }) {
     const { t } = useTranslation();

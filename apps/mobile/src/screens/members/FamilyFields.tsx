@@ -1,7 +1,7 @@
 import type { Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { CountField, TextField } from "../../components/fields/TextField";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import type { MemberValues, TypedMember } from "./member-form";
 
 export function FamilyFields({ control }: { control: Control<TypedMember, unknown, MemberValues> }) {

@@ -1,8 +1,6 @@
 import { CASH, formatRupees, leavingTotalsOf, modeOfAccount, planLeaving, settlementsOf } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import * as z from "zod";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { AccountField } from "../../components/fields/AccountField";
@@ -11,9 +9,11 @@ import { ChoiceField } from "../../components/fields/ChoiceField";
 import { DateField } from "../../components/fields/DateField";
 import { TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
+import { Text } from "../../components/Text";
 import type { Draft } from "../../forms/draft";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { LeavingSum } from "./LeavingSum";
 

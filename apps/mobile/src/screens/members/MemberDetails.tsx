@@ -1,10 +1,10 @@
 import { useMe } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Member } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import { phoneText } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 
 export function MemberDetails({ member }: { member: Member }) {
     const { t } = useTranslation();

@@ -3,13 +3,14 @@ import { formatRupees, isSaver, memberSummaryOf, openLoansOf, outstandingOf, toB
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Member } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
 import { Tile, Tiles } from "../../components/Tiles";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { radius, space, useAppTheme } from "../../theme";
 import { ToBringRows } from "./ToBringRows";
 
@@ -56,9 +57,9 @@ export function MemberFigures({ member, rejoin }: { member: Member; rejoin?: Act
             ))}
             {(isSaver(member) || toBring.total > 0) && (
                 <Block>
-                    <View style={[styles.toBring, { backgroundColor: colors.primaryContainer }]}>
+                    <Box style={[styles.toBring, { backgroundColor: colors.primaryContainer }]}>
                         <ToBringRows toBring={toBring} />
-                    </View>
+                    </Box>
                 </Block>
             )}
         </>

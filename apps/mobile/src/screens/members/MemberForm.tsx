@@ -1,12 +1,12 @@
 import { hasEverSaved, hasPaperBooks, parsePhone } from "@shg/core";
 import { useBooks, useMe, useToday } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { DateField } from "../../components/fields/DateField";
 import { PhoneField, TextField } from "../../components/fields/TextField";
 import { FormScreen } from "../../components/FormScreen";
 import { Notice } from "../../components/Notice";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { FamilyFields } from "./FamilyFields";
 import { addMyselfCommand, editCommand, likelyJoinDate, memberFormSchema, typedMember } from "./member-form";

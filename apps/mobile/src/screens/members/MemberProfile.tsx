@@ -1,12 +1,12 @@
 import { useBooks, useIsOfficer } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
-import { SpeedDial } from "../../components/Fab";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Screen } from "../../components/Screen";
+import { SpeedDial } from "../../components/SpeedDial";
 import { Tabs } from "../../components/Tabs";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { useExportAction } from "../reports/use-export-action";
 import { describeMember } from "./describe-member";

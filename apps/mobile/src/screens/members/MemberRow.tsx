@@ -1,11 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatRupees, type MemberLine } from "@shg/core";
-import { useTranslation } from "react-i18next";
+import { isSameJson } from "@shg/redux";
+import { memo } from "react";
 import { Badge } from "../../components/Badge";
 import { ListRow } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 import { describeMember } from "./describe-member";
 
-export function MemberRow({ line: { member, saved, loanOutstanding }, isMe }: { line: MemberLine; isMe: boolean }) {
+export const MemberRow = memo(function MemberRow({
+    line: { member, saved, loanOutstanding },
+    isMe,
+}: {
+    line: MemberLine;
+    isMe: boolean;
+}) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { id, active, saves, role } = member;
@@ -26,4 +34,4 @@ export function MemberRow({ line: { member, saved, loanOutstanding }, isMe }: { 
             {!active && saved > 0 && <Badge tone="warning" label={t("members.notPaidOut")} />}
         </ListRow>
     );
-}
+}, isSameJson);

@@ -1,7 +1,6 @@
 import { hasPaperBooks, isSaver, matchesSearch, memberListOf } from "@shg/core";
 import { useBooks, useMe } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
@@ -9,6 +8,7 @@ import { EmptyState } from "../../components/EmptyState";
 import { Fab } from "../../components/Fab";
 import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { MemberRow } from "./MemberRow";
 

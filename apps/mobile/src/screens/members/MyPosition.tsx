@@ -2,22 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 import { isSaver, toBringOf } from "@shg/core";
 import { useBooks, useMe } from "@shg/redux";
 import type { Paise } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Divider, Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
 import { Icon } from "../../components/Icon";
 import { Money } from "../../components/Money";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { radius, space, useAppTheme } from "../../theme";
 import { ToBringRows } from "./ToBringRows";
 
 function Figure({ label, amount }: { label: string; amount: Paise }) {
     return (
-        <View style={styles.figure}>
+        <Box style={styles.figure}>
             <Hint>{label}</Hint>
             <Money amount={amount} variant="titleLarge" />
-        </View>
+        </Box>
     );
 }
 
@@ -31,28 +34,28 @@ export function MyPosition() {
     if (!me || !toBring) return null;
     return (
         <Block>
-            <TouchableRipple
+            <Touchable
                 borderless
                 role="button"
                 testID="my-position"
                 onPress={() => navigation.navigate("MemberProfile", { memberId: me.id })}
                 style={[styles.card, { backgroundColor: colors.primaryContainer }]}
             >
-                <View style={styles.content}>
-                    <View style={styles.figures}>
+                <Box style={styles.content}>
+                    <Box style={styles.figures}>
                         <Figure label={t("members.mine.saved")} amount={toBring.saved} />
                         <Figure label={t("members.mine.owed")} amount={toBring.loanOutstanding} />
-                    </View>
+                    </Box>
                     <Divider style={styles.divider} />
                     <ToBringRows toBring={toBring} />
-                    <View style={styles.link}>
+                    <Box style={styles.link}>
                         <Text variant="labelLarge" style={{ color: colors.primary }}>
                             {t("members.mine.open")}
                         </Text>
                         <Icon name="chevron-right" size={20} color={colors.primary} />
-                    </View>
-                </View>
-            </TouchableRipple>
+                    </Box>
+                </Box>
+            </Touchable>
         </Block>
     );
 }

@@ -1,7 +1,7 @@
 import { type Control, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { CheckboxField } from "../../components/fields/CheckboxField";
 import { ChoiceField } from "../../components/fields/ChoiceField";
+import { useTranslation } from "../../i18n";
 import type { MemberValues, TypedMember } from "./member-form";
 
 const titles = ["none", "president", "secretary", "treasurer"] as const;

@@ -2,10 +2,10 @@ import { hasPaperBooks, wasThereAtStart } from "@shg/core";
 import { formatDate } from "@shg/translations";
 import type { Group } from "@shg/types";
 import { type Control, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { AmountField } from "../../components/fields/TextField";
 import { Hint } from "../../components/Hint";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import type { MemberValues, TypedMember } from "./member-form";
 
 interface Props {

@@ -3,12 +3,12 @@ import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Id } from "@shg/types";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import { EntryRow } from "../entries/EntryRow";
 import { UnsentNotes } from "../sync/UnsentNotes";
 
@@ -60,6 +60,7 @@ export function Passbook({ memberId, header }: { memberId: Id; header: ReactNode
     return (
         <List
             items={lines}
+            rowsInView={5}
             keyOf={({ entry }) => entry.id}
             renderItem={(line) => <Line line={line} />}
             header={

@@ -1,10 +1,10 @@
 import { useToday } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { DateInput } from "../../components/fields/DateField";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 
 export function RejoinDialog({ member, onClose }: { member: Member; onClose: () => void }) {
     const { t } = useTranslation();

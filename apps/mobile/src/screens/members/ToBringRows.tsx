@@ -1,7 +1,7 @@
 import type { ToBring } from "@shg/core";
 import { formatDay, formatMonth } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 
 /** The total for the next meeting, and its parts unless it is only the month's saving. */
 export function ToBringRows({ toBring }: { toBring: ToBring }) {

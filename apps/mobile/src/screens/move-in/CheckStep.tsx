@@ -1,7 +1,6 @@
 import { OPENING_DAY, openingArrearsOf, openingMembersOf, positionOf, totalAssetsOf, totalFundsOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
@@ -9,6 +8,7 @@ import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { PinnedRefusal } from "../savings/PinnedRefusal";
 import type { Step, StepProps } from "./steps";
 import { useFinish } from "./use-finish";

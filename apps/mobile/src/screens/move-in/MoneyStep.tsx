@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useBooks } from "@shg/redux";
 import { accountName, formatDate } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import * as z from "zod";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { AmountField } from "../../components/fields/TextField";
 import { ListRow } from "../../components/ListRow";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
 import { amountOrBlank, typed } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";
 import { useStepForm } from "./use-step-form";

@@ -9,7 +9,6 @@ import {
 import { useBooks } from "@shg/redux";
 import type { Group, Paise } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { Button } from "../../components/Button";
 import { ChoiceField } from "../../components/fields/ChoiceField";
@@ -18,6 +17,7 @@ import { FormScreen } from "../../components/FormScreen";
 import { changedFields } from "../../forms/changed-fields";
 import { amountOrBlank, typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 
 const MOST_MONTHS = 600;

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatRupees, fullSavingsOf, OPENING_DAY, openingMembersOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { AmountField } from "../../components/fields/TextField";
@@ -10,6 +9,7 @@ import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { hasLargeText } from "../../theme";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";

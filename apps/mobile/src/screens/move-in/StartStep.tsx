@@ -1,12 +1,12 @@
 import { shiftMonth } from "@shg/core";
 import { formatMonth } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import * as z from "zod";
 import { Block } from "../../components/Block";
 import { ChoiceField } from "../../components/fields/ChoiceField";
 import { DateField } from "../../components/fields/DateField";
+import { Text } from "../../components/Text";
 import { typed } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import type { StepProps } from "./steps";
 import { StepScreen } from "./StepScreen";
 import { useStepForm } from "./use-step-form";

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Action } from "../../components/action";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { Box } from "../../components/primitives/Box";
 import { Screen, type ScreenProps } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import { useAppTheme } from "../../theme";
 import { PinnedRefusal } from "../savings/PinnedRefusal";
 import { type Guide, type Step, steps } from "./steps";
@@ -22,11 +23,11 @@ function Progress({ step }: { step: Step }) {
     const { colors } = useAppTheme();
     const colorOf = (position: number) => (position <= steps.indexOf(step) ? colors.primary : colors.surfaceVariant);
     return (
-        <View aria-hidden style={styles.progress}>
+        <Box aria-hidden style={styles.progress}>
             {steps.map((each, position) => (
-                <View key={each} style={[styles.part, { backgroundColor: colorOf(position) }]} />
+                <Box key={each} style={[styles.part, { backgroundColor: colorOf(position) }]} />
             ))}
-        </View>
+        </Box>
     );
 }
 

@@ -3,11 +3,11 @@ import { usualOpeningSavingsOf, withUsualSavings } from "@shg/core";
 import type { Member, Paise } from "@shg/types";
 import { useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { amountOrBlank, typed } from "../../forms/typed";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 
 const schema = z.object({ amount: typed.amountOrZero() });
 

@@ -1,24 +1,24 @@
 import type { Content } from "@shg/reports";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Block } from "../../components/Block";
 import { Money } from "../../components/Money";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 
 /** The same figures that head the file. */
 export function ReportTotals({ content }: { content: Content }) {
     const { t } = useTranslation();
     return (
-        <View testID="report-totals">
+        <Box testID="report-totals">
             {content.isEmpty && (
                 <Block>
                     <Notice title={t("reports.noEntries")}>{t("reports.noEntriesHint")}</Notice>
                 </Block>
             )}
             {content.summary.map(({ title, totals }) => (
-                <View key={title ?? ""}>
+                <Box key={title ?? ""}>
                     {title ? <Subheading>{title}</Subheading> : null}
                     {totals.map(({ label, amount, isMain }) => (
                         <ValueRow
@@ -29,8 +29,8 @@ export function ReportTotals({ content }: { content: Content }) {
                             value={<Money amount={amount} alwaysPaise variant={isMain ? "titleMedium" : "bodyLarge"} />}
                         />
                     ))}
-                </View>
+                </Box>
             ))}
-        </View>
+        </Box>
     );
 }

@@ -1,13 +1,14 @@
 import { useAppSelector, useBooks, useHasPending } from "@shg/redux";
 import { contentOf, documentOf, reportSubjects } from "@shg/reports";
 import { accountName } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { SelectInput } from "../../components/fields/SelectField";
 import { PeriodStepper } from "../../components/PeriodStepper";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { space } from "../../theme";
 import { PeriodChips } from "../statements/PeriodChips";
@@ -39,7 +40,7 @@ export function Reports({ route }: ScreenProps<"Reports">) {
     );
 
     const buttons = (
-        <View style={styles.buttons}>
+        <Box style={styles.buttons}>
             {formats.map(({ format, icon }) => (
                 <Button
                     key={format}
@@ -50,7 +51,7 @@ export function Reports({ route }: ScreenProps<"Reports">) {
                     style={styles.button}
                 />
             ))}
-        </View>
+        </Box>
     );
     return (
         <Screen title={t("reports.title")} refreshable footer={buttons}>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
+import { useTranslation } from "../../i18n";
 import type { ReportChoice } from "./routes";
 
 /** For the app bar of a screen that can be had on paper. It opens Reports at that subject, and loads no builder. */

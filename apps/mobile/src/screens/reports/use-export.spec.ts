@@ -14,7 +14,6 @@ import { useExport } from "./use-export";
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("../../components/toast");
-jest.mock("react-i18next", () => ({ useTranslation: () => ({ t: (key) => key }) }));
 
 function written(name: string, text: string) {
     const file = new File(Paths.cache, name);
@@ -88,5 +87,5 @@ it.each([
     const [message, retry] = showErrorToast.mock.lastCall;
     shareAsync.mockClear();
     await act(() => Promise.all([retry.onPress(), jest.advanceTimersByTimeAsync(1000)]));
-    expect([message, shareAsync.mock.calls.length]).toEqual(["reports.failed", 1]);
+    expect([message, shareAsync.mock.calls.length]).toEqual([i18n.t("reports.failed"), 1]);
 });

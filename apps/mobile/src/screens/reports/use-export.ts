@@ -1,7 +1,7 @@
 import type { ReportDocument } from "@shg/reports";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { showErrorToast } from "../../components/toast";
+import { useTranslation } from "../../i18n";
 import { exportPdf, exportWorkbook } from "../../platform/export-file";
 
 const exporters = { pdf: exportPdf, excel: exportWorkbook };

@@ -3,14 +3,15 @@ import { useBooks } from "@shg/redux";
 import { formatShortMonth, type Translate } from "@shg/translations";
 import type { DuesRow } from "@shg/types";
 import { Fragment } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Divider, Text } from "react-native-paper";
+import { Divider } from "react-native-paper";
 import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { space } from "../../theme";
 
@@ -60,13 +61,13 @@ export function Dues({ navigation }: ScreenProps<"Dues">) {
     const { t } = useTranslation();
     const { rows, totals } = useBooks(duesListOf);
     const header = (
-        <View style={{ paddingTop: space.sm }}>
+        <Box style={{ paddingTop: space.sm }}>
             {parts.map(([field, label]) => (
                 <ValueRow key={field} label={t(label)} amount={totals[field]} />
             ))}
             <ValueRow strong label={t("common.total")} amount={totals.total} testID="dues-total" />
             <Divider />
-        </View>
+        </Box>
     );
     return (
         <Screen title={t("savings.dues.title")} body="list">

@@ -3,8 +3,8 @@ import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { IsoMonth } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { DateAndAccount } from "../../components/DateAndAccount";
+import { useTranslation } from "../../i18n";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 
 export const PaymentDetails = memo(function PaymentDetails({ month }: { month: IsoMonth }) {

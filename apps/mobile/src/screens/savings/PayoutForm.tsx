@@ -2,7 +2,6 @@ import { amountAsTyped, CASH, formatRupees, memberSummaryOf, modeOfAccount } fro
 import { useAppStore, useBooks, useToday } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { Button } from "../../components/Button";
 import { AccountField } from "../../components/fields/AccountField";
@@ -14,6 +13,7 @@ import { Notice } from "../../components/Notice";
 import { ValueRow } from "../../components/ValueRow";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 
 const schema = z.object({

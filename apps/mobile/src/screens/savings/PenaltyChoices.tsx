@@ -1,8 +1,8 @@
 import { formatRupees, type OpenPenalty, type RowDraft } from "@shg/core";
 import { formatMonth } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Button";
 import { ChoiceInput } from "../../components/fields/ChoiceField";
+import { useTranslation } from "../../i18n";
 
 type Choices = NonNullable<RowDraft["penalties"]>;
 

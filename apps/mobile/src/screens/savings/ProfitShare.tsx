@@ -4,7 +4,6 @@ import { accountName } from "@shg/translations";
 import { shareBasisSchema } from "@shg/types";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { EmptyState } from "../../components/EmptyState";
@@ -18,6 +17,7 @@ import { ValueRow } from "../../components/ValueRow";
 import type { Draft } from "../../forms/draft";
 import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
+import { useTranslation } from "../../i18n";
 import { SharesPreview } from "./SharesPreview";
 
 const TO_SAVINGS = "savings";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { shareableSurplus } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
+import { useTranslation } from "../../i18n";
 
 /** For where a treasurer reads the year's profit. Only officers see it, and only while there is some to share. */
 export function ProfitShareLink() {

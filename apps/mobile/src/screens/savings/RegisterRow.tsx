@@ -3,10 +3,12 @@ import { formatRupees } from "@shg/core";
 import { formatMonthName } from "@shg/translations";
 import type { IsoMonth, RegisterRow as Row } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Money } from "../../components/Money";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { fontFamily, hasLargeText, space, useAppTheme } from "../../theme";
 import { StatusMark } from "./StatusMark";
 
@@ -16,15 +18,15 @@ export function MonthHeads({ months }: { months: IsoMonth[] }) {
     const { colors } = useAppTheme();
     if (hasLargeText) return null;
     return (
-        <View aria-hidden style={[styles.cells, styles.heads, { backgroundColor: colors.elevation.level2 }]}>
+        <Box aria-hidden style={[styles.cells, styles.heads, { backgroundColor: colors.elevation.level2 }]}>
             {months.map((month) => (
-                <View key={month} style={styles.cell}>
+                <Box key={month} style={styles.cell}>
                     <Text variant="labelSmall" allowFontScaling={false} style={styles.head}>
                         {formatMonthName(t, month)}
                     </Text>
-                </View>
+                </Box>
             ))}
-        </View>
+        </Box>
     );
 }
 
@@ -37,28 +39,28 @@ export const RegisterRow = memo(function RegisterRow({ row }: { row: Row }) {
         .filter(({ status }) => status !== "notDue")
         .map(({ month, status }) => `${formatMonthName(t, month)}: ${t(`savings.register.status.${status}`)}`);
     return (
-        <TouchableRipple
+        <Touchable
             role="button"
             aria-label={[`${row.name} ${formatRupees(row.paid)}`, ...spoken].join(", ")}
             onPress={() => navigation.navigate("MemberProfile", { memberId: row.memberId })}
         >
-            <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
-                <View style={styles.title}>
+            <Box style={[styles.row, { borderColor: colors.outlineVariant }]}>
+                <Box style={styles.title}>
                     <Text variant="bodyLarge" style={styles.name}>
                         {row.name}
                     </Text>
                     <Money amount={row.paid} />
-                </View>
-                <View style={styles.cells}>
+                </Box>
+                <Box style={styles.cells}>
                     {row.cells.map(({ month, status }) => (
-                        <View key={month} style={styles.cell}>
+                        <Box key={month} style={styles.cell}>
                             {hasLargeText && <Text variant="bodySmall">{formatMonthName(t, month)}</Text>}
                             <StatusMark status={status} />
-                        </View>
+                        </Box>
                     ))}
-                </View>
-            </View>
-        </TouchableRipple>
+                </Box>
+            </Box>
+        </Touchable>
     );
 });
 

@@ -3,14 +3,15 @@ import { amountAsTyped, formatRupees, parseAmount } from "@shg/core";
 import { formatMonth, problemText } from "@shg/translations";
 import type { Id, IsoMonth, Member } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { AmountInput } from "../../components/fields/Input";
+import { Box } from "../../components/primitives/Box";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import { amountOrBlank } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import { space } from "../../theme";
 import { EntryRow } from "../entries/EntryRow";
 import { PenaltyChoices } from "./PenaltyChoices";
@@ -45,10 +46,10 @@ export function RowDialog({ member, month, onClose }: { member: Member; month: I
     }
 
     const actions = (
-        <View style={styles.actions}>
+        <Box style={styles.actions}>
             <ValueRow flush strong label={t("savings.row.total")} amount={plan.total} />
             <Button icon="check" label={t("common.done")} onPress={finish} />
-        </View>
+        </Box>
     );
     return (
         <Dialog title={member.name} onDismiss={finish} actions={actions}>
@@ -82,12 +83,12 @@ export function RowDialog({ member, month, onClose }: { member: Member; month: I
                 onChange={(penalties) => mark({ penalties })}
             />
             {entries.length > 0 && (
-                <View style={styles.entries}>
+                <Box style={styles.entries}>
                     <Subheading>{t("savings.row.recorded", { month: formatMonth(t, month) })}</Subheading>
                     {entries.map((entry) => (
                         <EntryRow key={entry.id} entry={entry} hideWho onPress={() => openEntry(entry.id)} />
                     ))}
-                </View>
+                </Box>
             )}
         </Dialog>
     );

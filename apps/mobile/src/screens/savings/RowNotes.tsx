@@ -1,10 +1,11 @@
 import { formatRupees, type SheetLine } from "@shg/core";
 import type { Paise } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Badge } from "../../components/Badge";
 import { Hint } from "../../components/Hint";
+import { Box } from "../../components/primitives/Box";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { space, useAppTheme } from "../../theme";
 import { describeMonth, describeSplit } from "./saving-words";
 
@@ -23,7 +24,7 @@ export function RowNotes({ line, isPending }: { line: SheetLine; isPending: bool
                     {describeSplit(t, plan.split)}
                 </Text>
             )}
-            <View style={styles.badges}>
+            <Box style={styles.badges}>
                 {arrears > 0 && <Badge tone="error" label={t("savings.arrears", inRupees(arrears))} />}
                 {undecided.thisMonth > 0 && (
                     <Badge tone="warning" label={t("savings.penalty.suggested", inRupees(undecided.thisMonth))} />
@@ -31,7 +32,7 @@ export function RowNotes({ line, isPending }: { line: SheetLine; isPending: bool
                 {penaltyTaken > 0 && <Badge icon="check" label={t("savings.penalty.paid", inRupees(penaltyTaken))} />}
                 {hasWaiver && <Badge label={t("savings.penalty.isWaived")} />}
                 {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
-            </View>
+            </Box>
             {undecided.earlier > 0 && (
                 <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
                     {t("savings.penalty.earlier", inRupees(undecided.earlier))}

@@ -2,14 +2,15 @@ import { parsePeriod, periodContaining, registerOf, shiftMonth } from "@shg/core
 import { useBooks, useRemembered, useToday } from "@shg/redux";
 import { limits, registerCellSchema } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Block } from "../../components/Block";
 import { List } from "../../components/List";
 import { PeriodStepper } from "../../components/PeriodStepper";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { hasLargeText, space } from "../../theme";
 import { MonthHeads, RegisterRow } from "./RegisterRow";
 import { StatusMark } from "./StatusMark";
@@ -41,14 +42,14 @@ export function SavingsRegister() {
         </>
     );
     const legend = (
-        <View style={styles.legend}>
+        <Box style={styles.legend}>
             {registerCellSchema.shape.status.options.map((status) => (
-                <View key={status} style={styles.key}>
+                <Box key={status} style={styles.key}>
                     <StatusMark status={status} size={16} />
                     <Text variant="bodySmall">{t(`savings.register.status.${status}`)}</Text>
-                </View>
+                </Box>
             ))}
-        </View>
+        </Box>
     );
     return (
         <Screen
@@ -65,7 +66,7 @@ export function SavingsRegister() {
         >
             <List
                 items={register.rows}
-                rowsInView={6}
+                rowsInView={8}
                 keyOf={({ memberId }) => memberId}
                 header={hasRows && hasLargeText ? <Block>{legend}</Block> : null}
                 renderItem={(row) => <RegisterRow row={row} />}

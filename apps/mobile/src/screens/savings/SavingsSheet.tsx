@@ -2,12 +2,12 @@ import { matchesSearch, monthOf, saversOf } from "@shg/core";
 import { isSameItems, useBooks, useIsOfficer, useToday } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { List } from "../../components/List";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { UnsentNotes } from "../sync/UnsentNotes";
 import { RowDialog } from "./RowDialog";
@@ -67,7 +67,7 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
         >
             <List
                 items={savers.filter(({ name }) => matchesSearch(name, query))}
-                rowsInView={7}
+                rowsInView={6}
                 keyOf={({ id }) => id}
                 query={query}
                 header={

@@ -1,13 +1,13 @@
 import type { previewShares } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 
 /** More than a usual group has; beyond it the rest wait for a tap, so that typing stays quick. */
 const SHOWN_AT_FIRST = 25;
@@ -22,7 +22,7 @@ export function SharesPreview({ preview }: { preview: ReturnType<typeof previewS
     if (shares.length === 0) return <Notice tone="warning">{t("savings.share.nobody")}</Notice>;
     const shown = showsAll ? shares : shares.slice(0, SHOWN_AT_FIRST);
     return (
-        <View testID="shares">
+        <Box testID="shares">
             <Subheading flush>{t("savings.share.each")}</Subheading>
             {shown.map(({ memberId, amount }) => (
                 <ValueRow key={memberId} flush label={members.get(memberId)?.name ?? ""} amount={amount} />
@@ -37,6 +37,6 @@ export function SharesPreview({ preview }: { preview: ReturnType<typeof previewS
             )}
             <ValueRow flush strong label={t("common.total")} amount={shared} />
             {leftover > 0 && <ValueRow flush label={t("savings.share.leftover")} amount={leftover} />}
-        </View>
+        </Box>
     );
 }

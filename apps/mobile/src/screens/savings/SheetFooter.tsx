@@ -2,11 +2,12 @@ import { CASH, formatRupees, modeOfAccount, planSheet } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { IsoMonth } from "@shg/types";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "../../components/primitives/Box";
 import { showToast } from "../../components/toast";
 import { TotalAndSave } from "../../components/TotalAndSave";
 import { useSave } from "../../forms/use-save";
+import { useTranslation } from "../../i18n";
 import { space } from "../../theme";
 import { PinnedRefusal } from "./PinnedRefusal";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
@@ -34,7 +35,7 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
     }
 
     return (
-        <View testID="sheet-footer" style={styles.footer}>
+        <Box testID="sheet-footer" style={styles.footer}>
             <PinnedRefusal>{error}</PinnedRefusal>
             <TotalAndSave
                 testID="sheet-total"
@@ -44,7 +45,7 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
                 onSave={() => void saveSheet()}
             />
             {dialog}
-        </View>
+        </Box>
     );
 }
 

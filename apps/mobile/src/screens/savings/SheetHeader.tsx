@@ -3,11 +3,12 @@ import { formatRupees, monthProgressOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import { formatMonth } from "@shg/translations";
 import type { IsoMonth } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
+import { useTranslation } from "../../i18n";
 import { space } from "../../theme";
 import { PaymentDetails } from "./PaymentDetails";
 import { useOtherUnsavedMonth, useSheetEditor } from "./sheet-drafts";
@@ -23,7 +24,7 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
     const tickAll = () => markRows(unpaidIds, (row) => ({ ...row, saving: row.saving || "ticked" }));
 
     return (
-        <View style={styles.header}>
+        <Box style={styles.header}>
             <Hint centred>
                 {dueCount === 0
                     ? t("savings.nothingDue")
@@ -42,7 +43,7 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
                 </Notice>
             )}
             {isOfficer && (
-                <View style={styles.buttons}>
+                <Box style={styles.buttons}>
                     {unpaidIds.length > 0 && (
                         <Button
                             mode="tonal"
@@ -59,10 +60,10 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
                         onPress={() => navigation.navigate("Collection")}
                         style={styles.button}
                     />
-                </View>
+                </Box>
             )}
             {isOfficer && <PaymentDetails month={month} />}
-        </View>
+        </Box>
     );
 }
 

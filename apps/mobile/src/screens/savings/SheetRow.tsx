@@ -3,10 +3,12 @@ import { formatRupees } from "@shg/core";
 import { useIsAnyPending } from "@shg/redux";
 import type { IsoMonth, Member } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { hasLargeText, radius, space, TOUCH_TARGET, useAppTheme } from "../../theme";
 import { RowNotes } from "./RowNotes";
 import { StatusMark } from "./StatusMark";
@@ -38,14 +40,14 @@ export const SheetRow = memo(function SheetRow({ member, month, canEdit, onOpen 
 
     const tint = line.plan.payments.length > 0 ? colors.elevation.level2 : undefined;
     return (
-        <View testID="sheet-row" style={[styles.row, { borderColor: colors.outlineVariant, backgroundColor: tint }]}>
-            <TouchableRipple
+        <Box testID="sheet-row" style={[styles.row, { borderColor: colors.outlineVariant, backgroundColor: tint }]}>
+            <Touchable
                 role={canTick ? "checkbox" : "button"}
                 aria-checked={canTick ? isPaying : undefined}
                 onPress={press}
                 style={styles.main}
             >
-                <View style={styles.content}>
+                <Box style={styles.content}>
                     {canTick ? (
                         <Icon
                             name={isPaying ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -55,21 +57,21 @@ export const SheetRow = memo(function SheetRow({ member, month, canEdit, onOpen 
                     ) : (
                         <StatusMark status={line.status} size={28} />
                     )}
-                    <View style={styles.words}>
+                    <Box style={styles.words}>
                         <Text variant="bodyLarge">{member.name}</Text>
                         <RowNotes line={line} isPending={isPending} />
-                    </View>
-                </View>
-            </TouchableRipple>
+                    </Box>
+                </Box>
+            </Touchable>
             {canEdit && (
-                <TouchableRipple
+                <Touchable
                     borderless
                     role="button"
                     aria-label={`${t("savings.row.change", { name: member.name })} ${formatRupees(line.plan.total)}`}
                     onPress={() => onOpen(member)}
                     style={[styles.amount, { borderColor: colors.outlineVariant }]}
                 >
-                    <View style={styles.amountContent}>
+                    <Box style={styles.amountContent}>
                         <Text
                             variant={line.plan.total > 0 ? "titleMedium" : "bodyLarge"}
                             style={{ color: colors.primary }}
@@ -77,10 +79,10 @@ export const SheetRow = memo(function SheetRow({ member, month, canEdit, onOpen 
                             {line.plan.total > 0 ? formatRupees(line.plan.total) : "₹"}
                         </Text>
                         <Icon name="pencil-outline" size={18} color={colors.primary} />
-                    </View>
-                </TouchableRipple>
+                    </Box>
+                </Touchable>
             )}
-        </View>
+        </Box>
     );
 });
 

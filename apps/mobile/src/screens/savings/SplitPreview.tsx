@@ -1,10 +1,11 @@
 import { formatRupees, type SavingSplit } from "@shg/core";
 import { formatMonth } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { CheckRow } from "../../components/CheckRow";
+import { Box } from "../../components/primitives/Box";
+import { Text } from "../../components/Text";
 import { ValueRow } from "../../components/ValueRow";
+import { useTranslation } from "../../i18n";
 import { radius, space, useAppTheme } from "../../theme";
 
 interface Props {
@@ -18,7 +19,7 @@ export function SplitPreview({ split, payAhead, onPayAhead }: Props) {
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     return (
-        <View testID="split" style={[styles.box, { borderColor: colors.outlineVariant }]}>
+        <Box testID="split" style={[styles.box, { borderColor: colors.outlineVariant }]}>
             <Text variant="titleSmall">{t("savings.split.title")}</Text>
             {split.months.map(({ month, amount, short }) => {
                 const name = formatMonth(t, month);
@@ -29,7 +30,7 @@ export function SplitPreview({ split, payAhead, onPayAhead }: Props) {
             {split.beyondDues > 0 && (
                 <CheckRow flush label={t("savings.split.payAhead")} checked={payAhead} onChange={onPayAhead} />
             )}
-        </View>
+        </Box>
     );
 }
 

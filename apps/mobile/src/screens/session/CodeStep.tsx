@@ -1,15 +1,15 @@
 import { toAsciiDigits } from "@shg/core";
 import { useAppStore } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { Input } from "../../components/fields/Input";
 import { FormError } from "../../components/FormError";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import { showToast } from "../../components/toast";
 import { phoneText } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import { useSignInRequest } from "./use-sign-in-request";
 
 const CODE_LENGTH = 6;

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSession } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 
 /** For the screens before a group is open, which have no sync status line to say this. */
 export function ExpiredNotice() {

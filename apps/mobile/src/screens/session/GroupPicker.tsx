@@ -1,6 +1,5 @@
 import { type GroupListing, useAppStore, useGroups, useOpenGroup, useSession } from "@shg/redux";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
@@ -11,6 +10,7 @@ import { Loading } from "../../components/Loading";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { phoneText } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import { enterGroup } from "../../navigation/enter-group";
 import type { ScreenProps } from "../../navigation/types";
 import { SyncStatusLine } from "../sync/SyncStatusLine";

@@ -1,7 +1,7 @@
 import { useAppStore, useSession } from "@shg/redux";
 import { languageNames } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { Chips } from "../../components/Chips";
+import { useTranslation } from "../../i18n";
 
 const options = (["mr", "hi", "en"] as const).map((value) => ({ value, label: languageNames[value] }));
 

@@ -1,10 +1,11 @@
 import { useAppStore, useOpenGroup } from "@shg/redux";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { Loading } from "../../components/Loading";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { radius, space, useAppTheme } from "../../theme";
 import { ExpiredNotice } from "./ExpiredNotice";
 
@@ -29,14 +30,14 @@ export function Opening() {
                             : undefined
                     }
                 >
-                    <View
+                    <Box
                         role="progressbar"
                         aria-label={t("auth.download.title")}
                         aria-valuenow={percent}
                         style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
                     >
-                        <View style={{ width: `${percent}%`, height: space.sm, backgroundColor: colors.primary }} />
-                    </View>
+                        <Box style={{ width: `${percent}%`, height: space.sm, backgroundColor: colors.primary }} />
+                    </Box>
                     <Text variant="titleMedium">{percent}%</Text>
                 </EmptyState>
             ) : (

@@ -2,9 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useAppStore, useSession } from "@shg/redux";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import * as z from "zod";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
@@ -12,8 +10,11 @@ import { PhoneField, TextField } from "../../components/fields/TextField";
 import { FormError } from "../../components/FormError";
 import { Hint } from "../../components/Hint";
 import { Notice } from "../../components/Notice";
+import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
 import { phoneText, typed } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import { server } from "../../platform/server";
 import { hasLargeText, space } from "../../theme";
 import { LanguageChoice } from "./LanguageChoice";
@@ -55,7 +56,7 @@ export function PhoneStep({ initialPhone, onSent }: { initialPhone: string; onSe
     return (
         <Screen title={t("auth.title")} footer={footer}>
             {!user && (
-                <View style={styles.welcome}>
+                <Box style={styles.welcome}>
                     {/* With large text, the languages must still be on the first screen. */}
                     {!hasLargeText && <Logo size={88} />}
                     <Text variant={hasLargeText ? "titleMedium" : "headlineSmall"} style={styles.name}>
@@ -63,7 +64,7 @@ export function PhoneStep({ initialPhone, onSent }: { initialPhone: string; onSe
                     </Text>
                     {!hasLargeText && <Hint centred>{t("auth.tagline")}</Hint>}
                     <LanguageChoice />
-                </View>
+                </Box>
             )}
             <Block>
                 {user && <Notice>{t("auth.expired")}</Notice>}

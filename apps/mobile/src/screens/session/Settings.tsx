@@ -1,7 +1,5 @@
 import { useAppStore, useSession, useUnsentCount } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
@@ -9,7 +7,9 @@ import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
 import { phoneText } from "../../forms/typed";
+import { useTranslation } from "../../i18n";
 import { SyncStatusLine } from "../sync/SyncStatusLine";
 import { LanguageChoice } from "./LanguageChoice";
 

@@ -2,7 +2,7 @@ import type { Result } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import type { ErrorBody } from "@shg/types";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "../../i18n";
 
 /** One sign-in request at a time, with its failure in words. A wait that the server asks for counts down. */
 export function useSignInRequest() {

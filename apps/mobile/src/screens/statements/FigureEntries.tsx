@@ -1,11 +1,11 @@
 import { entriesBehind, formatRupees, parsePeriod } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { figureName, formatPeriod } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { List } from "../../components/List";
 import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
 import { Tile, Tiles } from "../../components/Tiles";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
 import { useRowsWanted } from "../entries/use-rows-wanted";
@@ -26,6 +26,7 @@ export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {
         <Screen title={title} subtitle={t(`statements.section.${section}`)} body="list">
             <List
                 items={parts}
+                rowsInView={8}
                 keyOf={({ entry }) => entry.id}
                 renderItem={({ entry, amount }) => (
                     <EntryRow

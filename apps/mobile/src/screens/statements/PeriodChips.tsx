@@ -1,6 +1,6 @@
 import type { PeriodKind } from "@shg/core";
-import { useTranslation } from "react-i18next";
 import { Chips } from "../../components/Chips";
+import { useTranslation } from "../../i18n";
 
 const kinds: PeriodKind[] = ["month", "financialYear", "calendarYear"];
 

@@ -3,12 +3,14 @@ import type { SectionName } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { figureName } from "@shg/translations";
 import type { StatementSection } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Money } from "../../components/Money";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
 import { Subheading } from "../../components/Subheading";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { hasLargeText, space, TOUCH_TARGET, useAppTheme } from "../../theme";
 
 interface Props {
@@ -37,23 +39,23 @@ export function SectionRows({ name, section, period }: Props) {
             {rows.map(({ head, amount, label }) => {
                 const variant = head ? "bodyLarge" : "titleMedium";
                 return (
-                    <TouchableRipple
+                    <Touchable
                         key={head ?? "total"}
                         role="button"
                         testID={`${name}-${head ?? "total"}`}
                         onPress={() => navigation.navigate("FigureEntries", { section: name, head, period })}
                         style={!head && { backgroundColor: colors.elevation.level2 }}
                     >
-                        <View style={styles.row}>
-                            <View style={[styles.line, !hasLargeText && styles.across]}>
+                        <Box style={styles.row}>
+                            <Box style={[styles.line, !hasLargeText && styles.across]}>
                                 <Text variant={variant} style={styles.label}>
                                     {label}
                                 </Text>
                                 <Money amount={amount} variant={variant} />
-                            </View>
+                            </Box>
                             <Icon name="chevron-right" size={20} />
-                        </View>
-                    </TouchableRipple>
+                        </Box>
+                    </Touchable>
                 );
             })}
         </>

@@ -2,13 +2,13 @@ import { incomeAndExpensesOf, type PeriodKind, sectionsOf, type StatementKind, s
 import { useBooks, useRemembered } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import { Tabs } from "../../components/Tabs";
 import { Tile, Tiles } from "../../components/Tiles";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { useExportAction } from "../reports/use-export-action";
 import { ProfitShareLink } from "../savings/ProfitShareLink";

@@ -2,8 +2,8 @@ import { alreadyRecordedOf, formatRupees, nameBehind, payersOf } from "@shg/core
 import { useBooks } from "@shg/redux";
 import { authorName, formatDate, type Translate } from "@shg/translations";
 import type { Command } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 import type { Failure } from "./failure";
 import { FailureReason } from "./FailureReason";
 

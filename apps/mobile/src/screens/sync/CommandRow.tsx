@@ -2,8 +2,8 @@ import { amountOfCommand, dateOfCommand } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Command } from "@shg/types";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "../../components/ListRow";
+import { useTranslation } from "../../i18n";
 import { commandIcon, commandTitle } from "./command-words";
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useAppStore, useBooks } from "@shg/redux";
-import { View } from "react-native";
 import { Divider } from "react-native-paper";
 import { Block } from "../../components/Block";
+import { Box } from "../../components/primitives/Box";
 import { CollisionNotice } from "./CollisionNotice";
 import { CommandRow } from "./CommandRow";
 import { type Failure, hasRows } from "./failure";
@@ -28,7 +28,7 @@ export function FailedItem(failure: Failure) {
     const hasCollided =
         isOpenGroup && hasRows(item.command) && (error.code === "possible_duplicate" || error.code === "exceeds_due");
     return (
-        <View testID="failed-item">
+        <Box testID="failed-item">
             <CommandRow
                 command={item.command}
                 subject={item.subject}
@@ -45,6 +45,6 @@ export function FailedItem(failure: Failure) {
                 </>
             )}
             <Divider />
-        </View>
+        </Box>
     );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFailedItems } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 
 /** For the top of a list: says that some saved entries did not reach the books, and leads to them. */
 export function FailedItemsBanner() {

@@ -1,8 +1,8 @@
 import { formatRupees } from "@shg/core";
 import { subjectOf, useAppStore } from "@shg/redux";
 import { errorText, formatDate } from "@shg/translations";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 import type { Failure } from "./failure";
 
 /** Why the server refused an item: the rule with its figures, or who has already recorded what. */

@@ -1,10 +1,10 @@
 import { type FixableField, subjectOf, useBooks } from "@shg/redux";
 import { formatShortMonth } from "@shg/translations";
 import type { Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { AccountField } from "../../components/fields/AccountField";
 import { DateField } from "../../components/fields/DateField";
 import { AmountField, PhoneField, TextField } from "../../components/fields/TextField";
+import { useTranslation } from "../../i18n";
 import type { FixedValues } from "./fix-form";
 
 interface Props {

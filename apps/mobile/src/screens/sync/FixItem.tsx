@@ -4,12 +4,12 @@ import { fixableFields, fixedBody, type OutboxItem, useAppStore, useOutbox } fro
 import { errorText } from "@shg/translations";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { Text } from "react-native-paper";
 import { FormScreen } from "../../components/FormScreen";
 import { MissingRecord } from "../../components/MissingRecord";
+import { Text } from "../../components/Text";
 import { showToast } from "../../components/toast";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { commandTitle } from "./command-words";
 import { FailureReason } from "./FailureReason";

@@ -1,7 +1,6 @@
 import { type OutboxItem, useOpenGroup, useOutbox, useRefresh, useSyncStatus } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/Badge";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
@@ -9,6 +8,7 @@ import { List } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
+import { useTranslation } from "../../i18n";
 import { CommandRow } from "./CommandRow";
 import { FailedItem } from "./FailedItem";
 import { hasTrouble, lastSyncedText } from "./status-words";

@@ -1,7 +1,7 @@
 import { useHasPending } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
+import { useTranslation } from "../../i18n";
 
 /** Goes beside totals, and says so while they include unsent entries. */
 export function PendingTotalsNote() {

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { fixableFields, useAppStore } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { useTranslation } from "../../i18n";
 import { commandTitle } from "./command-words";
 import { type Failure, hasRows } from "./failure";
 import { useRepair } from "./use-repair";

@@ -2,7 +2,6 @@ import { type StrandedItem, strandedItems, useAppStore, useBooks, useIsOfficer, 
 import { errorText } from "@shg/translations";
 import type { ErrorBody, Id } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
@@ -11,6 +10,7 @@ import { List } from "../../components/List";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { showErrorToast } from "../../components/toast";
+import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { CommandRow } from "./CommandRow";
 

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAppStore, useSyncStatus } from "@shg/redux";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../components/Block";
 import { Notice } from "../../components/Notice";
+import { useTranslation } from "../../i18n";
 import { ExpiredNotice } from "../session/ExpiredNotice";
 import { hasTrouble } from "./status-words";
 

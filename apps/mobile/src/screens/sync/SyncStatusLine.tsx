@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSyncStatus } from "@shg/redux";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text, TouchableRipple } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
+import { Box } from "../../components/primitives/Box";
+import { Touchable } from "../../components/primitives/Touchable";
+import { Text } from "../../components/Text";
+import { useTranslation } from "../../i18n";
 import { space, TOUCH_TARGET, useTone } from "../../theme";
 import { statusWords } from "./status-words";
 
@@ -16,15 +18,15 @@ export function SyncStatusLine({ onlyWithUnsent }: { onlyWithUnsent?: boolean })
     const { container, onContainer: color } = useTone(tone);
     if (onlyWithUnsent && status.pending + status.failed === 0) return null;
     return (
-        <TouchableRipple
+        <Touchable
             role="button"
             testID="sync-status"
             onPress={() => navigation.navigate("Outbox")}
             style={[styles.band, { backgroundColor: container }]}
         >
-            <View style={styles.line}>
+            <Box style={styles.line}>
                 <Icon name={icon} color={color} />
-                <View style={styles.words}>
+                <Box style={styles.words}>
                     <Text variant="labelLarge" style={{ color }}>
                         {headline}
                     </Text>
@@ -33,10 +35,10 @@ export function SyncStatusLine({ onlyWithUnsent }: { onlyWithUnsent?: boolean })
                             {detail}
                         </Text>
                     ) : null}
-                </View>
+                </Box>
                 <Icon name="chevron-right" color={color} />
-            </View>
-        </TouchableRipple>
+            </Box>
+        </Touchable>
     );
 }
 

@@ -1,8 +1,8 @@
 import { type Result, useAppStore } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { showErrorToast, showToast } from "../../components/toast";
+import { useTranslation } from "../../i18n";
 
 /** Runs one repair of a failed item at a time, and says how it went. */
 export function useRepair(): (repair: () => Promise<Result>, doneText: string) => void {

@@ -1,13 +1,14 @@
 import { originOf } from "@shg/core";
 import { useIsOfficer, useToday } from "@shg/redux";
 import { formatMonth } from "@shg/translations";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
 import { DateAndAccount } from "../../../components/DateAndAccount";
 import { List } from "../../../components/List";
+import { Box } from "../../../components/primitives/Box";
 import { Screen } from "../../../components/Screen";
 import { TotalAndSave } from "../../../components/TotalAndSave";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { space } from "../../../theme";
 import { PinnedRefusal } from "../../savings/PinnedRefusal";
@@ -25,7 +26,7 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
     const isEditable = isOfficer && due.length > 0;
 
     const header = (
-        <View style={styles.header}>
+        <Box style={styles.header}>
             <Button mode="tonal" icon="check-all" label={t("loans.collection.tickAll")} onPress={collection.tickAll} />
             <DateAndAccount
                 title={t("loans.collection.dateAndAccount")}
@@ -33,7 +34,7 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
                 account={collection.account}
                 onChange={collection.setDetails}
             />
-        </View>
+        </Box>
     );
     const footer = (
         <>

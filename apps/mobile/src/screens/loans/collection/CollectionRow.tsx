@@ -3,12 +3,13 @@ import { useBooks, useIsOfficer } from "@shg/redux";
 import { formatDate, type Translate } from "@shg/translations";
 import type { Id, LoanFigures } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet } from "react-native";
 import { CheckRow } from "../../../components/CheckRow";
 import { AmountInput } from "../../../components/fields/Input";
 import { ListRow } from "../../../components/ListRow";
+import { Box } from "../../../components/primitives/Box";
+import { Text } from "../../../components/Text";
+import { useTranslation } from "../../../i18n";
 import { hasLargeText, space, useAppTheme } from "../../../theme";
 
 function dueText(t: Translate, { dueThisMonth, overdueAmount }: LoanFigures): string {
@@ -37,12 +38,12 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
     const tint = isTicked ? colors.elevation.level2 : undefined;
     const change = (text: string) => onChange(originOf(loan), text);
     return (
-        <View
+        <Box
             testID="collection-row"
             style={[styles.row, { borderColor: colors.outlineVariant, backgroundColor: tint }]}
         >
-            <View style={!hasLargeText && styles.side}>
-                <View style={!hasLargeText && styles.tick}>
+            <Box style={!hasLargeText && styles.side}>
+                <Box style={!hasLargeText && styles.tick}>
                     <CheckRow
                         flush
                         label={name}
@@ -50,22 +51,22 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
                         checked={isTicked}
                         onChange={(checked) => change(checked ? amountAsTyped(standing.dueThisMonth) : "")}
                     />
-                </View>
-                <View style={!hasLargeText && styles.amount}>
+                </Box>
+                <Box style={!hasLargeText && styles.amount}>
                     <AmountInput
                         compact
                         label={t("loans.collection.amountOf", { name })}
                         value={typed}
                         onChange={change}
                     />
-                </View>
-            </View>
+                </Box>
+            </Box>
             {error ? (
                 <Text variant="bodyMedium" style={{ color: colors.error }}>
                     {error}
                 </Text>
             ) : null}
-        </View>
+        </Box>
     );
 });
 

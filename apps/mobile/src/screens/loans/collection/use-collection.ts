@@ -13,9 +13,9 @@ import { useBooks, useRemembered, useToday } from "@shg/redux";
 import { problemText } from "@shg/translations";
 import type { AccountId, Id, IsoDate, IsoMonth } from "@shg/types";
 import { useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { v4 as uuid } from "uuid";
 import { useSave } from "../../../forms/use-save";
+import { useTranslation } from "../../../i18n";
 
 interface Unsaved {
     /** Of the batch that it becomes, so that it is known as saved even if the app is killed before it is forgotten. */

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { splitOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Entry } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Hint } from "../../../components/Hint";
+import { useTranslation } from "../../../i18n";
 import { EntryRow } from "../../entries/EntryRow";
 import { splitText } from "../words";
 

@@ -1,13 +1,13 @@
 import { loanHistoryOf, standingOf } from "@shg/core";
 import { useBooks, useIsAnyPending, useIsOfficer } from "@shg/redux";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "../../../components/Badge";
 import { Block } from "../../../components/Block";
 import { Button } from "../../../components/Button";
 import { List } from "../../../components/List";
 import { Screen } from "../../../components/Screen";
 import { Subheading } from "../../../components/Subheading";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { VoidDialog } from "../../entries/VoidDialog";
 import { FailedItemsBanner } from "../../sync/FailedItemsBanner";
@@ -55,7 +55,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
         <Screen body="list" title={party} subtitle={t(`loans.kind.${loan.direction}`)} menu={menu} footer={repay}>
             <List
                 items={history}
-                rowsInView={3}
+                rowsInView={2}
                 keyOf={({ id }) => id}
                 renderItem={(entry) => <HistoryRow entry={entry} />}
                 header={header}

@@ -2,11 +2,11 @@ import { closingAmountOf, formatRupees, type LoanStanding } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import type { Loan } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../../components/Block";
 import { Hint } from "../../../components/Hint";
 import { Notice } from "../../../components/Notice";
 import { Tile, Tiles } from "../../../components/Tiles";
+import { useTranslation } from "../../../i18n";
 import { lateText } from "../words";
 
 export function LoanFigures({ loan, standing }: { loan: Loan; standing: LoanStanding }) {

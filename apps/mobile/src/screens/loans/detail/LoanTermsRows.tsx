@@ -1,9 +1,9 @@
 import { monthlyRateOf } from "@shg/core";
 import { formatDate } from "@shg/translations";
 import type { Loan } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import { Subheading } from "../../../components/Subheading";
 import { ValueRow } from "../../../components/ValueRow";
+import { useTranslation } from "../../../i18n";
 
 export function LoanTermsRows({ loan }: { loan: Loan }) {
     const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useIsOfficer } from "@shg/redux";
 import type { Loan } from "@shg/types";
-import { useTranslation } from "react-i18next";
 import type { Action } from "../../../components/action";
+import { useTranslation } from "../../../i18n";
 
 /** The rarer things to do with a loan: only those that this user can do to it as it stands. */
 export function useLoanMenu(loan: Loan, isOpen: boolean, onVoid: () => void): Action[] {

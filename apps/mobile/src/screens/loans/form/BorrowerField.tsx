@@ -2,9 +2,9 @@ import { borrowerFiguresOf, formatRupees, isSaver } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { Member } from "@shg/types";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { MemberField } from "../../../components/fields/MemberField";
 import { Notice } from "../../../components/Notice";
+import { useTranslation } from "../../../i18n";
 import type { LoanControl, LoanKind } from "./loan-fields";
 
 /** The member, with what she has saved and what she already owes. */

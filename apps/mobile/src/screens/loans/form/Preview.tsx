@@ -3,9 +3,10 @@ import { useBooks } from "@shg/redux";
 import type { Instalment } from "@shg/types";
 import { useDeferredValue, useMemo } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Box } from "../../../components/primitives/Box";
 import { ValueRow } from "../../../components/ValueRow";
+import { useTranslation } from "../../../i18n";
 import { space } from "../../../theme";
 import { ScheduleTable } from "../ScheduleTable";
 import { termsOf } from "./loan-command";
@@ -36,19 +37,19 @@ export function PreviewSummary(props: Props) {
     const schedule = useSchedule(props);
     if (!schedule?.[0]) return null;
     return (
-        <View testID="loan-summary">
+        <Box testID="loan-summary">
             <ValueRow flush label={t("loans.form.firstInstalment")} amount={unpaidOf(schedule[0])} />
             <ValueRow flush label={t("loans.form.totalInterest")} amount={scheduleTotalsOf(schedule).interest} />
-        </View>
+        </Box>
     );
 }
 
 export function PreviewTable(props: Props) {
     const schedule = useSchedule(props);
     return schedule ? (
-        <View style={styles.edgeToEdge}>
+        <Box style={styles.edgeToEdge}>
             <ScheduleTable isPreview schedule={schedule} />
-        </View>
+        </Box>
     ) : null;
 }
 

@@ -1,8 +1,9 @@
 import { annualRateOf, monthlyRateOf, parseRate } from "@shg/core";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Input } from "../../../components/fields/Input";
 import { useField } from "../../../components/fields/use-field";
+import { Box } from "../../../components/primitives/Box";
+import { useTranslation } from "../../../i18n";
 import { hasLargeText, space } from "../../../theme";
 import type { LoanControl } from "./loan-fields";
 
@@ -28,7 +29,7 @@ export function RateFields({ control }: { control: LoanControl }) {
         // Blank only because the other could not be read, which says why.
         const isBlameless = own.value === "" && other.value !== "";
         return (
-            <View style={!hasLargeText && styles.half}>
+            <Box style={!hasLargeText && styles.half}>
                 <Input
                     {...field}
                     suffix="%"
@@ -37,14 +38,14 @@ export function RateFields({ control }: { control: LoanControl }) {
                     error={isBlameless ? undefined : error}
                     onChange={change}
                 />
-            </View>
+            </Box>
         );
     };
     return (
-        <View style={styles.pair}>
+        <Box style={styles.pair}>
             {inputOf(monthly, annual, annualRateOf)}
             {inputOf(annual, monthly, monthlyRateOf)}
-        </View>
+        </Box>
     );
 }
 

@@ -3,11 +3,11 @@ import { useBooks } from "@shg/redux";
 import { accountName } from "@shg/translations";
 import { interestBasisSchema, limits } from "@shg/types";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { AccountField } from "../../../components/fields/AccountField";
 import { ChoiceField } from "../../../components/fields/ChoiceField";
 import { DateField } from "../../../components/fields/DateField";
 import { AmountField, CountField } from "../../../components/fields/TextField";
+import { useTranslation } from "../../../i18n";
 import type { LoanControl, LoanKind } from "./loan-fields";
 import { RateFields } from "./RateFields";
 

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatRupees, nameBehind, originOf } from "@shg/core";
-import { useBooks, useIsAnyPending } from "@shg/redux";
+import { isSameJson, useBooks, useIsAnyPending } from "@shg/redux";
 import { formatDate, formatDay } from "@shg/translations";
 import type { Loan, LoanFigures } from "@shg/types";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Badge } from "../../../components/Badge";
 import { ListRow } from "../../../components/ListRow";
+import { Box } from "../../../components/primitives/Box";
+import { useTranslation } from "../../../i18n";
 import { space } from "../../../theme";
 import { lateText } from "../words";
 
@@ -34,7 +35,8 @@ export const LoanRow = memo(function LoanRow({ loan, standing }: { loan: Loan; s
             hasLeft: books.members.get(loan.memberId ?? "")?.active === false,
             recordIds: [loan, ...books.entriesOfLoan(originOf(loan))].map(({ id }) => id),
         }),
-        [loan]
+        [loan],
+        isSameJson
     );
     const isPending = useIsAnyPending(recordIds);
     const terms = { amount: formatRupees(loan.amount), date: formatDate(t, loan.date) };
@@ -50,13 +52,13 @@ export const LoanRow = memo(function LoanRow({ loan, standing }: { loan: Loan; s
             voidReason={loan.void?.reason}
             onPress={() => navigation.navigate("LoanDetail", { loanId: loan.id })}
         >
-            <View style={styles.badges}>
+            <Box style={styles.badges}>
                 {!loan.void && <StatusBadges standing={standing} />}
                 {standing && hasLeft && <Badge tone="warning" label={t("loans.hasLeft")} />}
                 {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
-            </View>
+            </Box>
         </ListRow>
     );
-});
+}, isSameJson);
 
 const styles = StyleSheet.create({ badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs } });

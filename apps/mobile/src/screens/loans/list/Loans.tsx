@@ -2,7 +2,6 @@ import { formatRupees, loanListOf, positionOf } from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
 import type { Loan, LoanDirection, LoanFigures } from "@shg/types";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Block } from "../../../components/Block";
 import { Button } from "../../../components/Button";
 import { Fab } from "../../../components/Fab";
@@ -11,6 +10,7 @@ import { List } from "../../../components/List";
 import { Screen } from "../../../components/Screen";
 import { Tabs } from "../../../components/Tabs";
 import { ValueRow } from "../../../components/ValueRow";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { UnsentNotes } from "../../sync/UnsentNotes";
 import { LoanRow } from "./LoanRow";
@@ -89,6 +89,7 @@ export function Loans({ navigation, route }: ScreenProps<"Loans">) {
             <List
                 key={direction}
                 items={items}
+                rowsInView={7}
                 keyOf={(item) => (item === CLOSED_SWITCH ? item : item.loan.id)}
                 renderItem={(item) => (item === CLOSED_SWITCH ? closedSwitch : <LoanRow {...item} />)}
                 header={

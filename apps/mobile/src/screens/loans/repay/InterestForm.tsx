@@ -2,7 +2,6 @@ import { formatRupees, standingOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { formatDate } from "@shg/translations";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { SelectField } from "../../../components/fields/SelectField";
 import { AmountField, TextField } from "../../../components/fields/TextField";
@@ -10,6 +9,7 @@ import { FormScreen } from "../../../components/FormScreen";
 import { ValueRow } from "../../../components/ValueRow";
 import { typed } from "../../../forms/typed";
 import { useCommandForm } from "../../../forms/use-command-form";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { withLoan } from "../with-loan";
 

@@ -10,7 +10,6 @@ import {
 import { useBooks, useToday } from "@shg/redux";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { CheckRow } from "../../../components/CheckRow";
 import { AccountField } from "../../../components/fields/AccountField";
@@ -19,6 +18,7 @@ import { AmountField, TextField } from "../../../components/fields/TextField";
 import { FormScreen } from "../../../components/FormScreen";
 import { typed } from "../../../forms/typed";
 import { useCommandForm } from "../../../forms/use-command-form";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";

@@ -2,10 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { formatRupees, previewRepayment } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { IsoDate, Loan, Paise } from "@shg/types";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { Hint } from "../../../components/Hint";
+import { Box } from "../../../components/primitives/Box";
+import { Text } from "../../../components/Text";
+import { useTranslation } from "../../../i18n";
 import { useTone } from "../../../theme";
 import { splitText } from "../words";
 
@@ -40,13 +40,13 @@ export function RepaymentPreview({ loan, method, amount, date, closeEarly = fals
     const { outstandingAfter, droppedInterest } = preview;
     const closing = droppedInterest > 0 ? "loans.repay.closesDropping" : "loans.repay.closes";
     return (
-        <View testID="split">
+        <Box testID="split">
             <Text variant="titleSmall">{splitText(t, preview)}</Text>
             <Hint>
                 {outstandingAfter > 0
                     ? t("loans.repay.outstandingAfter", { amount: formatRupees(outstandingAfter) })
                     : t(closing, { amount: formatRupees(droppedInterest) })}
             </Hint>
-        </View>
+        </Box>
     );
 }

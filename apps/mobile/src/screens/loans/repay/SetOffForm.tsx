@@ -1,7 +1,6 @@
 import { amountAsTyped, closingAmountOf, earliestDatesOf, mostSetOffOf } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import * as z from "zod";
 import { DateField } from "../../../components/fields/DateField";
 import { AmountField, TextField } from "../../../components/fields/TextField";
@@ -10,6 +9,7 @@ import { Notice } from "../../../components/Notice";
 import { ValueRow } from "../../../components/ValueRow";
 import { typed } from "../../../forms/typed";
 import { useCommandForm } from "../../../forms/use-command-form";
+import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
