@@ -81,4 +81,5 @@ export * from "./savings/sheet";
 export * from "./savings/sheet-draft";
 export * from "./savings/sheet-line";
 export * from "./statements/entries-behind";
+export * from "./statements/set-offs";
 export * from "./statements/statements";

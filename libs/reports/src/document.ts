@@ -37,6 +37,8 @@ export interface Content {
     about?: string;
     isEmpty: boolean;
     summary: TotalsGroup[];
+    /** What a reader needs to square the totals with another report's. */
+    remark?: string;
     tables: () => Table[];
 }
 
@@ -49,6 +51,7 @@ export interface ReportDocument {
     title: string;
     period: string;
     summary: TotalsGroup[];
+    remark?: string;
     tables: Table[];
     /** "No entries", for a period that has none. */
     emptyText: string | undefined;

@@ -80,6 +80,64 @@ describe("names and notes", () => {
     });
 });
 
+describe("a file's name", () => {
+    it.each([
+        ["सावित्रीबाई फुले महिला बचत गट", "सावित्रीबाई-फुले-महिला-बचत-गट"],
+        ["सावित्रीबाई ".repeat(6), "सावित्रीबाई-सावित्रीबाई-सावित्रीबाई"],
+        ["क".repeat(80), "क".repeat(40)],
+    ])("keeps whole words of %s, within 255 bytes", async (name, kept) => {
+        const group = new TestGroup({ name });
+        const memberId = group.addMember({ name: "पार्वतीबाई ज्ञानेश्वर कुलकर्णी" });
+        const { fileName } = (await exported(group, { subject: "passbook", memberId }, "FY2026-27", "mr")).document;
+        expect(fileName).toMatch(new RegExp(`^${kept}क*-सभासद-पासबुक-पार्वतीबाई-ज्ञानेश्वर-FY2026-27$`));
+        expect(Buffer.byteLength(`${fileName}.xlsx`)).toBeLessThanOrEqual(255);
+    });
+});
+
+describe("a loan paid partly in cash and partly from savings", () => {
+    const group = new TestGroup({ openingCash: rupees(2000) });
+    const memberId = group.addMember({ openingSavings: rupees(1000) });
+    const id = group.lend(memberId, { startDate: "2026-09-10" });
+    group.repay(id, rupees(412), "2026-10-10");
+    group.void(group.run("setOffLoan", { amount: rupees(50), date: "2026-11-09" }, { id }));
+    group.run("setOffLoan", { amount: rupees(408), date: "2026-11-10" }, { id });
+
+    it.each(["statements", "loans", "income"])("is explained in the %s file of that period alone", async (subject) => {
+        const { document, html, values } = await exported(group, { subject }, "2026");
+        expect(document.remark).toContain("₹408 of loans was paid from savings: principal ₹400, interest ₹8.");
+        expect(html).toContain(document.remark);
+        expect(values).toContainEqual([document.remark]);
+        expect((await exported(group, { subject }, "2026-10")).document.remark).toBeUndefined();
+    });
+
+    it("heads the statements with the period's profit, not the profit kept", async () => {
+        const { totals } = (await exported(group, { subject: "statements" })).document.summary[1];
+        expect(totals.map(({ amount }) => amount)).toEqual([rupees(8), 0, rupees(8)]);
+    });
+
+    it("shows each repayment's interest in her passbook", async () => {
+        const { values } = await exported(group, { subject: "passbook", memberId }, "2026");
+        expect(values.map((row) => row.slice(2))).toEqual(
+            expect.arrayContaining([
+                [412, 12, 1000, 800],
+                [408, 8, 592, 400],
+            ])
+        );
+        expect(values).toContainEqual(["Interest paid", 20]);
+    });
+});
+
+describe("the loans report", () => {
+    it("gives no date for a loan from the paper books", async () => {
+        const group = new TestGroup();
+        const memberId = group.addMember();
+        group.lend(memberId, { startDate: "2026-01-01", opening: { nextDueDate: "2026-01-10", unpaidInterest: 0 } });
+        group.lend(memberId, { principal: rupees(500) });
+        const [{ rows }] = (await exported(group, { subject: "loans" })).document.tables;
+        expect(rows.map(({ cells }) => cells[1])).toEqual(["Brought forward", { date: group.today }, undefined]);
+    });
+});
+
 describe("a workbook", () => {
     it("has amounts as numbers in Indian grouping, dates as dates, and room for both", async () => {
         const group = new TestGroup();

@@ -8,6 +8,7 @@ import { passbookContent } from "./contents/passbook";
 import { savingsContent } from "./contents/savings";
 import { statementsContent } from "./contents/statements";
 import type { Content, ReportDocument } from "./document";
+import { fileNameOf } from "./file-name";
 
 export const reportSubjects = [...reportTypes, "passbook", "cashBook", "statements"] as const;
 export type ReportSubject = (typeof reportSubjects)[number];
@@ -33,7 +34,7 @@ export function contentOf(t: Translate, books: Books, request: ReportRequest): C
         case "savings":
             return savingsContent(t, savingsReportOf(books, period));
         case "loans":
-            return loansContent(t, loansReportOf(books, period));
+            return loansContent(t, books, loansReportOf(books, period));
         case "income":
             return incomeContent(t, books, incomeReportOf(books, period));
         case "passbook":
@@ -45,26 +46,19 @@ export function contentOf(t: Translate, books: Books, request: ReportRequest): C
     }
 }
 
-/** A Devanagari letter takes three of the 255 bytes that a file's name may have. */
-const NAME_PART_LENGTH = 24;
-
-function fileNameOf(parts: (string | undefined)[]): string {
-    const cut = parts.map((part = "") => part.slice(0, NAME_PART_LENGTH)).join(" ");
-    return cut.replace(/[^\w\u0900-\u097f]+/g, "-").replace(/^-|-$/g, "");
-}
-
 export function documentOf(books: Books, request: ReportRequest, context: ReportContext): ReportDocument {
     const { t, language, today, hasPending } = context;
     const { name, village } = books.group;
-    const { about, isEmpty, summary, tables } = contentOf(t, books, request);
+    const { about, isEmpty, summary, remark, tables } = contentOf(t, books, request);
     const title = t(`reports.subjects.${request.subject}`);
     return {
         language,
-        fileName: fileNameOf([name, title, about, request.period.key]),
+        fileName: fileNameOf(name, title, about, request.period.key),
         groupName: village ? `${name}, ${village}` : name,
         title: about ? `${title}: ${about}` : title,
         period: formatPeriod(t, request.period.key),
         summary,
+        remark,
         tables: tables(),
         emptyText: isEmpty ? t("reports.noEntries") : undefined,
         notes: [t("reports.madeOn", { date: formatDate(t, today) }), ...(hasPending ? [t("reports.hasPending")] : [])],

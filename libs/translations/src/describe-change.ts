@@ -64,11 +64,31 @@ export function fieldName(t: Translate, field: string): string {
     return isKeyOf(en.entries.field, field) ? t(`entries.field.${field}`) : field;
 }
 
+/** Only the names that came or went, and a first list by its count: the whole group's names would fill the screen. */
+function membersChangeText(t: Translate, books: Books, name: string, earlier: unknown[], later: unknown[]): string {
+    const field = fieldName(t, name);
+    const count = t("entries.changes.listCount", { field, number: later.length });
+    if (earlier.length === 0) return count;
+    const line = (key: "listAdded" | "listRemoved", list: unknown[], other: unknown[]) => {
+        const names = fieldValueText(
+            t,
+            books,
+            name,
+            list.filter((id) => !other.includes(id))
+        );
+        return names && t(`entries.changes.${key}`, { field, names });
+    };
+    const lines = [line("listAdded", later, earlier), line("listRemoved", earlier, later)].filter(Boolean);
+    return lines.join("\n") || count;
+}
+
 /** "Amount: was ₹1,000, now ₹100". */
 export function describeFieldChange(t: Translate, books: Books, fieldChange: FieldChange): string {
     const { field, earlier, value, effectiveMonth } = fieldChange;
     // A non-officer is sent neither number.
     if (field === "phone" && !earlier && !value) return t("entries.changes.phoneHidden");
+    if (field.endsWith("Ids") && Array.isArray(earlier) && Array.isArray(value))
+        return membersChangeText(t, books, field, earlier, value);
     const shown = (each: unknown) => fieldValueText(t, books, field, each) || t("entries.value.blank");
     const change = t("entries.changes.line", {
         field: fieldName(t, field),

@@ -43,6 +43,14 @@ it.each([
     expect(describeFieldChange(t, new TestGroup().books, change)).toBe(words);
 });
 
+it("words the first attendance by its count, and a later one by who came or went", () => {
+    const group = new TestGroup();
+    const [asha, meena, sita] = ["Asha", "Meena", "Sita"].map((name) => group.addMember({ name }));
+    const words = (earlier, value) => describeFieldChange(t, group.books, { field: "attendeeIds", earlier, value });
+    expect(words([], [asha, meena])).toBe("Present: 2");
+    expect(words([asha, meena], [asha, sita])).toBe("Present: added Sita\nPresent: removed Meena");
+});
+
 it.each(languages)("leaves no key, id or field name of random books unworded in %s", async (language) => {
     const translate = await translatorFor(language);
     const texts = [1, 2, 3].flatMap((seed) => {

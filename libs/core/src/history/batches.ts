@@ -1,8 +1,9 @@
 import type { Entry, Id, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { byCreation, compareText, isStanding } from "../books/entries";
+import { byCreation, isStanding } from "../books/entries";
+import { membersInOrder } from "../members/savers";
 import { sumOf } from "../money/sum";
-import { netOf, nameBehind } from "./entry-facts";
+import { memberBehind, netOf } from "./entry-facts";
 
 export type BatchKind = "sheet" | "collection" | "profitShare" | "leaving" | "check";
 
@@ -27,7 +28,7 @@ export function totalOfEntries(entries: readonly Entry[]): Paise {
 
 export interface Batch {
     kind: BatchKind;
-    /** By name. */
+    /** In the order of the register, like the sheet on which they were entered. */
     entries: Entry[];
     first: Entry;
     /** Money in less money out. */
@@ -39,10 +40,9 @@ export function batchOf(books: Books, batchId: Id): Batch | undefined {
     const written = [...books.entriesOfBatch(batchId)].sort(byCreation);
     const [first] = written;
     if (!first) return undefined;
-    const entries = written
-        .map((entry) => ({ entry, name: nameBehind(books, entry).toLowerCase() }))
-        .sort((one, other) => compareText(one.name, other.name) || byCreation(one.entry, other.entry))
-        .map(({ entry }) => entry);
+    const register = membersInOrder(books).map(({ id }) => id);
+    const placeOf = (entry: Entry) => register.indexOf(memberBehind(books, entry) ?? "");
+    const entries = written.sort((one, other) => placeOf(one) - placeOf(other) || byCreation(one, other));
     const kind = batchKindOf(books, batchId);
     return { kind, entries, first, net: netOf(entries), hasStanding: entries.some(isStanding) };
 }

@@ -83,6 +83,14 @@ describe("history", () => {
         expect(batchKindOf(group.books, sheet)).toBe("sheet");
     });
 
+    it("lists a saved sheet in the order of the register", () => {
+        const group = new TestGroup();
+        const ids = ["Sita", "Asha", "Meena"].map((name) => group.addMember({ name }));
+        const rows = [...ids].reverse().map((memberId) => ({ memberId, amount: rupees(100) }));
+        const sheet = group.run("saveSheet", { date: group.today, mode: "cash", rows }, { month: "2026-11" });
+        expect(batchOf(group.books, sheet)!.entries.map(({ memberId }) => memberId)).toEqual(ids);
+    });
+
     it("lists a cash count last in its day, moving no balance", () => {
         const { group, shown } = november();
         group.run("checkBalance", { accountId: "cash", counted: rupees(1000), date: "2026-10-05" });

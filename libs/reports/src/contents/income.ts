@@ -1,16 +1,12 @@
 import type { Books, IncomeReport } from "@shg/core";
-import type { Translate } from "@shg/translations";
+import { describeSetOffs, type Translate } from "@shg/translations";
 import type { Content } from "../document";
+import { profitTotal } from "./profit";
 import { sectionTable } from "./section-table";
 
 export function incomeContent(t: Translate, books: Books, report: IncomeReport): Content {
     const { isEmpty, totals } = report;
     const sections = ["income", "expenses"] as const;
-    const result = {
-        label: t(totals.net < 0 ? "reports.income.loss" : "reports.income.profit"),
-        amount: totals.net,
-        isMain: true,
-    };
     return {
         isEmpty,
         summary: [
@@ -20,10 +16,11 @@ export function incomeContent(t: Translate, books: Books, report: IncomeReport):
                         label: t(`statements.total.${section}`),
                         amount: totals[section],
                     })),
-                    result,
+                    profitTotal(t, totals.net),
                 ],
             },
         ],
+        remark: describeSetOffs(t, books, report.period),
         tables: () =>
             isEmpty
                 ? []

@@ -1,11 +1,18 @@
-import type { Translate } from "@shg/translations";
-import type { LoanDirection, LoansReport } from "@shg/types";
-import type { Content, Table, TotalsGroup } from "../document";
+import type { Books } from "@shg/core";
+import { describeSetOffs, type Translate } from "@shg/translations";
+import type { LoanDirection, LoanReportSide, LoansReport } from "@shg/types";
+import type { Cell, Content, Table, TotalsGroup } from "../document";
 import { dateColumn, moneyColumn, textColumn } from "./columns";
 
 const FIELDS = ["opening", "lent", "principalRepaid", "writtenOff", "closing", "interest"] as const;
 
-export function loansContent(t: Translate, report: LoansReport): Content {
+/** A loan from the paper books carries the books' first day, which is not when it was given. */
+function dateCellOf(t: Translate, books: Books, { loanId, startDate }: LoanReportSide["rows"][number]): Cell {
+    const loan = books.entries.get(loanId);
+    return loan?.kind === "loan" && loan.opening ? t("reports.loans.broughtForward") : { date: startDate };
+}
+
+export function loansContent(t: Translate, books: Books, report: LoansReport): Content {
     const { issued, received, isEmpty } = report;
     const hasWriteOffs = issued.totals.writtenOff !== 0 || received.totals.writtenOff !== 0;
     const fields = FIELDS.filter((field) => field !== "writtenOff" || hasWriteOffs);
@@ -28,7 +35,7 @@ export function loansContent(t: Translate, report: LoansReport): Content {
         ],
         rows: [
             ...report[direction].rows.map((row) => ({
-                cells: [row.name, { date: row.startDate }, ...fields.map((field) => row[field])],
+                cells: [row.name, dateCellOf(t, books, row), ...fields.map((field) => row[field])],
             })),
             {
                 cells: [t("common.total"), undefined, ...fields.map((field) => report[direction].totals[field])],
@@ -39,6 +46,7 @@ export function loansContent(t: Translate, report: LoansReport): Content {
     return {
         isEmpty,
         summary: directions.map(totalsOf),
+        remark: describeSetOffs(t, books, report.period),
         // Listed in a month with no repayment too: that is when the group most needs to see who owes.
         tables: () => directions.filter((direction) => report[direction].rows.length > 0).map(tableOf),
     };

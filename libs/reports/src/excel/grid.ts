@@ -30,6 +30,7 @@ export function gridOf(report: ReportDocument): GridRow[] {
                 look: isMain ? "total" : "plain",
             })),
         ]),
+        ...line(report.remark, "line"),
         ...report.tables.flatMap(({ title, columns, rows }): GridRow[] => [
             GAP,
             ...line(title, "heading"),

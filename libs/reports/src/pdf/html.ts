@@ -47,6 +47,7 @@ ${element("title", report.fileName)}
 <header>${element("h1", report.groupName)}${element("h2", report.title)}${element("p", report.period)}</header>
 ${report.emptyText ? `<p class="empty">${plain(report.emptyText)}</p>` : ""}
 <div class="summary">${report.summary.map(totalsHtml).join("")}</div>
+${element("p", report.remark)}
 ${report.tables.map(tableHtml).join("\n")}
 <footer>${report.notes.map((note) => element("p", note)).join("")}</footer>
 </div></body>
