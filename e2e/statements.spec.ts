@@ -1,5 +1,5 @@
 import { addMonths } from "@shg/core";
-import { button, checkScreen, expect, goBack, openSection, rupees, shown, t, test, text } from "./support";
+import { button, checkScreen, expect, field, goBack, openSection, rupees, shown, t, test, text } from "./support";
 
 test("a member reads the three statements and opens the entries behind a figure", async ({ seed, phones }) => {
     const date = phones.today();
@@ -50,4 +50,34 @@ test("a member reads the three statements and opens the entries behind a figure"
     await shown(page, "assets-cash").click();
     await expect(text(page, t("statements.atStart"))).toBeVisible();
     await checkScreen(page, "figure-cash");
+});
+
+test("a set-off is explained, and Statements and Reports keep one period", async ({ seed, phones }) => {
+    await phones.travelTo("2027-11-20");
+    const members = [{ name: "Asha", openingSavings: rupees(1000) }];
+    const group = await seed({ formationDate: "2027-09-01", openingCash: rupees(2000), members });
+    const terms = { principal: rupees(1200), annualRatePct: 12, instalments: 3, startDate: "2027-09-10" };
+    const borrower = { direction: "issued", memberId: group.members[0].id, mode: "cash" } as const;
+    const { id } = await group.write("addLoan", {}, { ...borrower, ...terms });
+    await group.write("setOffLoan", { id }, { amount: rupees(412), date: "2027-10-10" });
+
+    const page = await phones.openGroup(group);
+    const remark = text(page, t("statements.setOffs", { amount: "₹412", principal: "₹400", interest: "₹12" }));
+    await openSection(page, "statements");
+    await expect(shown(page, "receipts-total")).toBeVisible();
+    await expect(remark).toHaveCount(0);
+    await button(page, t("common.previousMonth")).click();
+    await remark.scrollIntoViewIfNeeded();
+    await checkScreen(page, "receipts-set-off");
+    await goBack(page);
+
+    await openSection(page, "reports");
+    await field(page, t("reports.which")).selectOption("loans");
+    await expect(remark).toBeVisible();
+    await expect(text(page, t("reports.saveAsPdf"))).toBeVisible();
+    await checkScreen(page, "reports-set-off");
+    await button(page, t("common.previousMonth")).click();
+    await goBack(page);
+    await openSection(page, "statements");
+    await expect(shown(page, "payments-loansIssued")).toContainText("₹1,200");
 });

@@ -7,6 +7,8 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { fontFamily } from "../theme/fonts";
 
+export const PDF_OPENS_PRINT_DIALOG: boolean = false;
+
 /** In points. Only iOS reads the margins; Android takes them from the page's own style. */
 const A4 = { width: 595, height: 842, margins: { top: 40, bottom: 40, left: 34, right: 34 } };
 /** Android's web view would otherwise enlarge the page's text by the phone's font setting. */

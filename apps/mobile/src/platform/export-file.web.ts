@@ -1,6 +1,8 @@
 import { htmlOf, type ReportDocument, WORKBOOK_TYPE, workbookOf } from "@shg/reports";
 import { fontFamily } from "../theme/fonts";
 
+export const PDF_OPENS_PRINT_DIALOG = true;
+
 const ONLY_THE_REPORT = `
 html, body { height: auto; overflow: visible; }
 body > :not(.report) { display: none !important; }

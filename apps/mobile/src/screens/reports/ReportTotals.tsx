@@ -31,6 +31,11 @@ export function ReportTotals({ content }: { content: Content }) {
                     ))}
                 </Box>
             ))}
+            {content.remark && (
+                <Block>
+                    <Notice tone="neutral">{content.remark}</Notice>
+                </Block>
+            )}
         </Box>
     );
 }

@@ -6,10 +6,12 @@ import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { SelectInput } from "../../components/fields/SelectField";
 import { PeriodStepper } from "../../components/PeriodStepper";
+import { PinnedText } from "../../components/PinnedText";
 import { Box } from "../../components/primitives/Box";
 import { Screen } from "../../components/Screen";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
+import { PDF_OPENS_PRINT_DIALOG } from "../../platform/export-file";
 import { space } from "../../theme";
 import { PeriodChips } from "../statements/PeriodChips";
 import { FailedItemsBanner } from "../sync/FailedItemsBanner";
@@ -53,8 +55,14 @@ export function Reports({ route }: ScreenProps<"Reports">) {
             ))}
         </Box>
     );
+    const footer = (
+        <>
+            {PDF_OPENS_PRINT_DIALOG && <PinnedText font="note">{t("reports.saveAsPdf")}</PinnedText>}
+            {buttons}
+        </>
+    );
     return (
-        <Screen title={t("reports.title")} refreshable footer={buttons}>
+        <Screen title={t("reports.title")} refreshable footer={footer}>
             <Block>
                 <SelectInput
                     label={t("reports.which")}
@@ -78,7 +86,7 @@ export function Reports({ route }: ScreenProps<"Reports">) {
                         onChange={choice.setAccount}
                     />
                 )}
-                <PeriodChips value={request.period.kind} onChange={choice.setKind} />
+                <PeriodChips {...choice.chips} />
             </Block>
             <PeriodStepper {...choice.stepper} />
             <FailedItemsBanner />

@@ -1,9 +1,15 @@
-import { CASH, membersInOrder, parsePeriod, type PeriodKind } from "@shg/core";
+import { CASH, membersInOrder, parsePeriod } from "@shg/core";
 import { useBooks, useMe } from "@shg/redux";
 import type { ReportRequest } from "@shg/reports";
 import { useState } from "react";
-import { usePeriod } from "../statements/use-period";
+import { type PeriodChoice, usePeriod } from "../statements/use-period";
 import type { ReportChoice } from "./routes";
+
+function givenPeriodOf({ subject, period }: ReportChoice): PeriodChoice | undefined {
+    if (!period) return subject === "passbook" ? { kind: "financialYear" } : undefined;
+    const { kind, to } = parsePeriod(period);
+    return { kind, day: to };
+}
 
 export function useReportChoice(given: ReportChoice = {}) {
     const me = useMe();
@@ -11,13 +17,9 @@ export function useReportChoice(given: ReportChoice = {}) {
         members: membersInOrder(books),
         accounts: [CASH, ...books.bankAccounts.keys()],
     }));
-    const givenPeriod = given.period ? parsePeriod(given.period) : undefined;
 
     const [subject, setSubject] = useState(given.subject ?? "savings");
-    const [kind, setKind] = useState<PeriodKind>(
-        givenPeriod?.kind ?? (given.subject === "passbook" ? "financialYear" : "month")
-    );
-    const { period, stepper } = usePeriod(kind, givenPeriod?.to);
+    const { period, chips, stepper } = usePeriod(givenPeriodOf(given));
     const [chosenMember, setMemberId] = useState(given.memberId ?? (me?.saves ? me.id : undefined));
     const [chosenAccount, setAccount] = useState(given.account);
 
@@ -29,5 +31,5 @@ export function useReportChoice(given: ReportChoice = {}) {
             : subject === "cashBook"
               ? { subject, period, account }
               : { subject, period };
-    return { request, members, accounts, stepper, setSubject, setKind, setMemberId, setAccount };
+    return { request, members, accounts, chips, stepper, setSubject, setMemberId, setAccount };
 }

@@ -1,9 +1,10 @@
-import { incomeAndExpensesOf, type PeriodKind, sectionsOf, type StatementKind, statementKinds } from "@shg/core";
-import { useBooks, useRemembered } from "@shg/redux";
-import { formatDate } from "@shg/translations";
-import { useState } from "react";
+import { incomeAndExpensesOf, sectionsOf, type StatementKind, statementKinds } from "@shg/core";
+import { useBooks } from "@shg/redux";
+import { describeSetOffs, formatDate } from "@shg/translations";
+import { Fragment, useState } from "react";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
+import { Notice } from "../../components/Notice";
 import { PeriodStepper } from "../../components/PeriodStepper";
 import { Screen } from "../../components/Screen";
 import { Tabs } from "../../components/Tabs";
@@ -21,11 +22,11 @@ import { usePeriod } from "./use-period";
 export function Statements({ navigation }: ScreenProps<"Statements">) {
     const { t } = useTranslation();
     const [kind, setKind] = useState<StatementKind>("receiptsAndPayments");
-    const [periodKind, setPeriodKind] = useRemembered<PeriodKind>("statements.period", "month");
-    const { period, lastDay, stepper } = usePeriod(periodKind);
+    const { period, lastDay, chips, stepper } = usePeriod();
     const sections = useBooks((books) => sectionsOf(books, kind, period), [kind, period.key]);
     const profit = useBooks((books) => incomeAndExpensesOf(books, period).profit, [period.key]);
-    const exportAction = useExportAction({ subject: "statements", period: period.key });
+    const setOffs = useBooks((books) => describeSetOffs(t, books, period), [t, period.key]);
+    const exportAction = useExportAction({ subject: "statements" });
     return (
         <Screen title={t("statements.title")} actions={[exportAction]} refreshable>
             <Tabs
@@ -34,7 +35,7 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
                 onChange={setKind}
             />
             <Block>
-                <PeriodChips value={periodKind} onChange={setPeriodKind} />
+                <PeriodChips {...chips} />
             </Block>
             <PeriodStepper {...stepper} />
             <FailedItemsBanner />
@@ -57,7 +58,14 @@ export function Statements({ navigation }: ScreenProps<"Statements">) {
             )}
             {kind === "incomeAndExpenses" && profit >= 0 && <ProfitShareLink />}
             {sections.map(([name, section]) => (
-                <SectionRows key={name} name={name} section={section} period={period.key} />
+                <Fragment key={name}>
+                    <SectionRows name={name} section={section} period={period.key} />
+                    {setOffs && (name === "receipts" || name === "income") && (
+                        <Block>
+                            <Notice tone="neutral">{setOffs}</Notice>
+                        </Block>
+                    )}
+                </Fragment>
             ))}
             <PendingTotalsNote />
             <Block>
