@@ -2,6 +2,7 @@ import { useFormContext } from "react-hook-form";
 import * as z from "zod";
 import { DateField } from "../../components/fields/DateField";
 import { AmountField, CountField, TextField } from "../../components/fields/TextField";
+import { Later } from "../../components/Later";
 import { typed } from "../../forms/typed";
 import { useTranslation } from "../../i18n";
 
@@ -45,19 +46,21 @@ export function GroupFields({ openingCashHint, savingHint }: { openingCashHint: 
                 label={t("group.fields.monthlySaving")}
                 hint={savingHint ?? t("group.hints.monthlySaving")}
             />
-            <AmountField
-                control={control}
-                name="penaltyAmount"
-                label={t("group.fields.penaltyAmount")}
-                hint={t("group.hints.penaltyAmount")}
-                optional
-            />
-            <CountField
-                control={control}
-                name="meetingDay"
-                label={t("group.fields.meetingDay")}
-                hint={t("group.hints.meetingDay")}
-            />
+            <Later>
+                <AmountField
+                    control={control}
+                    name="penaltyAmount"
+                    label={t("group.fields.penaltyAmount")}
+                    hint={t("group.hints.penaltyAmount")}
+                    optional
+                />
+                <CountField
+                    control={control}
+                    name="meetingDay"
+                    label={t("group.fields.meetingDay")}
+                    hint={t("group.hints.meetingDay")}
+                />
+            </Later>
         </>
     );
 }

@@ -1,5 +1,6 @@
 import type { Control } from "react-hook-form";
 import { CountField, TextField } from "../../components/fields/TextField";
+import { Later } from "../../components/Later";
 import { Subheading } from "../../components/Subheading";
 import { useTranslation } from "../../i18n";
 import type { MemberValues, TypedMember } from "./member-form";
@@ -10,11 +11,13 @@ export function FamilyFields({ control }: { control: Control<TypedMember, unknow
     return (
         <>
             <Subheading flush>{t("common.optional", { label: t("members.about") })}</Subheading>
-            <TextField {...field("address")} />
-            <TextField {...field("spouseOrGuardian")} autoCapitalize="words" />
-            <CountField {...field("dependents")} />
-            <TextField {...field("education")} />
-            <TextField {...field("occupation")} />
+            <Later>
+                <TextField {...field("address")} />
+                <TextField {...field("spouseOrGuardian")} autoCapitalize="words" />
+                <CountField {...field("dependents")} />
+                <TextField {...field("education")} />
+                <TextField {...field("occupation")} />
+            </Later>
         </>
     );
 }
