@@ -108,6 +108,8 @@ test("a member sees what to bring and her passbook, but no controls or others' p
     const page = await phones.openGroup(group, { as: group.members[0] });
     // January's saving, December's with its penalty, and an instalment of ₹118.
     await expect(page.getByTestId("my-position")).toContainText(/₹7,300.*₹900.*₹328/);
+    await expect(page.getByTestId("my-position")).toContainText(t("savings.dues.thisMonth"));
+    await expect(page.getByTestId("my-position")).not.toContainText(t("savings.dues.arrears"));
     await checkScreen(page, "my-position");
     await page.getByTestId("my-position").click();
     await expect(page.getByTestId("entry-row")).toHaveText([
@@ -150,6 +152,7 @@ test("members leave in one step, a reopened debt stays in view, and one comes ba
     await button(page, "Asha").click();
     await chooseFromMenu(page, t("members.leaving.title"));
     await expect(page.getByTestId("leaving-result")).toContainText("₹2,200");
+    await expect(text(page, t("members.leaving.unpaid.savings", { amount: "₹100" }))).toBeVisible();
     await checkScreen(page, "leaving");
     await page.getByRole("radio", { name: t("members.leaving.writeOffHint") }).click();
     await leave();

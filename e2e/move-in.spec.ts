@@ -36,6 +36,7 @@ test("a six-year-old group moves in and runs its next month", async ({ phones, s
     await button(page, t("auth.groups.create")).click();
     await field(page, t("group.fields.name")).fill("Savitri Bachat Gat");
     await field(page, t("group.fields.formationDate")).fill("2020-11-01");
+    await expect(text(page, t("group.hints.openingCashLater"))).toBeVisible();
     await field(page, t("group.fields.monthlySaving")).fill("100");
     await field(page, t("group.fields.meetingDay")).fill("10");
     await field(page, t("group.fields.creatorName")).fill("Sunita");

@@ -52,6 +52,7 @@ export * from "./members/privacy";
 export * from "./members/savers";
 export * from "./members/settlement";
 export * from "./members/to-bring";
+export * from "./members/unpaid-on-leaving";
 export * from "./mistakes/already-recorded";
 export * from "./mistakes/collisions";
 export * from "./money/format";

@@ -19,7 +19,7 @@ describe("what to bring", () => {
         expect(nextGatheringOf(group.books, group.today)).toBe("2026-12-10");
     });
 
-    it("adds that month's saving, arrears, penalties and instalments", () => {
+    it("adds savings, arrears, penalties and instalments, and does not call this month's saving arrears", () => {
         const group = new TestGroup({ formationDate: "2026-09-01", openingCash: rupees(5000) });
         const id = group.addMember();
         group.save(id, rupees(100), "2026-09", "2026-09-10");
@@ -30,8 +30,11 @@ describe("what to bring", () => {
             saved: rupees(140),
             loanOutstanding: rupees(1200),
             date: "2026-12-10",
-            saving: rupees(60),
-            arrears: rupees(200),
+            savings: [
+                { month: "2026-11", amount: rupees(100) },
+                { month: "2026-12", amount: rupees(60) },
+            ],
+            arrears: rupees(100),
             penalties: rupees(20),
             instalments: rupees(412 + 408),
             total: rupees(1100),

@@ -55,7 +55,11 @@ export function NewGroup() {
         <FormScreen title={t("auth.groups.create")} form={form}>
             <FormProvider {...form}>
                 <GroupFields
-                    openingCashHint={t("group.hints.openingCash", { date: formatDate(t, startOf(formationDate)) })}
+                    openingCashHint={
+                        isOlder(formationDate)
+                            ? t("group.hints.openingCashLater")
+                            : t("group.hints.openingCash", { date: formatDate(t, formationDate) })
+                    }
                 />
             </FormProvider>
             <TextField

@@ -1,6 +1,5 @@
 import { CASH, formatRupees, leavingTotalsOf, modeOfAccount, planLeaving, settlementsOf } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
-import { useState } from "react";
 import * as z from "zod";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { AccountField } from "../../components/fields/AccountField";
@@ -12,10 +11,12 @@ import { FormScreen } from "../../components/FormScreen";
 import { Text } from "../../components/Text";
 import type { Draft } from "../../forms/draft";
 import { typed } from "../../forms/typed";
+import { useAskFirst } from "../../forms/use-ask-first";
 import { useCommandForm } from "../../forms/use-command-form";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { LeavingSum } from "./LeavingSum";
+import { UnpaidOnLeaving } from "./UnpaidOnLeaving";
 
 const schema = z.object({
     date: typed.date(),
@@ -30,7 +31,6 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
     const { memberId } = route.params;
     const today = useToday();
     const name = useBooks((books) => books.members.get(memberId)?.name ?? "", [memberId]);
-    const [isAsking, setAsking] = useState(false);
 
     const form = useCommandForm({
         schema,
@@ -65,16 +65,12 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
     }));
     const outcome = hasDebtLeft ? restOptions.find(({ value }) => value === rest)?.label : paysOut && payOut;
 
-    const ask = () =>
-        void form.handleSubmit(({ note }) => {
-            if (!writesOff || note) return setAsking(true);
-            form.setError("note", { message: t("members.leaving.needsReason") }, { shouldFocus: true });
-        })();
+    const { isAsking, ask, confirm, dismiss } = useAskFirst(form, ({ note }: z.output<typeof schema>) => {
+        if (!writesOff || note) return true;
+        form.setError("note", { message: t("members.leaving.needsReason") }, { shouldFocus: true });
+        return false;
+    });
     const leave = { icon: "account-remove-outline", destructive: true } as const;
-    const confirm = () => {
-        setAsking(false);
-        form.submit();
-    };
 
     return (
         <FormScreen
@@ -84,8 +80,15 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
             save={{ ...leave, label: t("members.leaving.title") }}
         >
             <LeavingSum plan={plan} totals={totals} />
+            <UnpaidOnLeaving memberId={memberId} date={date || today} />
             {hasDebtLeft && (
-                <ChoiceField control={control} name="rest" label={t("members.leaving.rest")} options={restOptions} />
+                <ChoiceField
+                    control={control}
+                    name="rest"
+                    label={t("members.leaving.rest")}
+                    hint={t("members.leaving.restHint")}
+                    options={restOptions}
+                />
             )}
             {plan.payout > 0 && (
                 <CheckboxField
@@ -104,7 +107,7 @@ export function LeaveGroup({ route }: ScreenProps<"LeaveGroup">) {
                 <ConfirmDialog
                     title={t("members.leaving.confirmTitle", { name })}
                     confirm={{ ...leave, label: t("members.leaving.confirm"), onPress: confirm }}
-                    onDismiss={() => setAsking(false)}
+                    onDismiss={dismiss}
                 >
                     {outcome ? <Text variant="titleMedium">{outcome}</Text> : null}
                     <Text variant="bodyLarge">{t("members.leaving.effect")}</Text>

@@ -10,6 +10,7 @@ import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 import { MemberRow } from "./MemberRow";
 
 export function Members({ navigation }: ScreenProps<"Members">) {
@@ -70,6 +71,7 @@ export function Members({ navigation }: ScreenProps<"Members">) {
                 keyOf={({ member }) => member.id}
                 renderItem={(line) => <MemberRow line={line} isMe={line.member.id === me?.id} />}
                 query={query}
+                header={<FailedItemsBanner />}
                 footer={isSearching ? null : footer}
             />
         </Screen>

@@ -14,6 +14,7 @@ import { ValueRow } from "../../components/ValueRow";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { space } from "../../theme";
+import { FailedItemsBanner } from "../sync/FailedItemsBanner";
 
 const MOST_MONTHS_NAMED = 3;
 const parts = [
@@ -60,7 +61,7 @@ function DuesItem({ row, onPress }: { row: DuesRow; onPress: () => void }) {
 export function Dues({ navigation }: ScreenProps<"Dues">) {
     const { t } = useTranslation();
     const { rows, totals } = useBooks(duesListOf);
-    const header = (
+    const summary = (
         <Box style={{ paddingTop: space.sm }}>
             {parts.map(([field, label]) => (
                 <ValueRow key={field} label={t(label)} amount={totals[field]} />
@@ -75,7 +76,12 @@ export function Dues({ navigation }: ScreenProps<"Dues">) {
                 items={rows}
                 rowsInView={6}
                 keyOf={({ memberId }) => memberId}
-                header={rows.length > 0 ? header : null}
+                header={
+                    <>
+                        <FailedItemsBanner />
+                        {rows.length > 0 && summary}
+                    </>
+                }
                 renderItem={(row) => (
                     <DuesItem
                         row={row}

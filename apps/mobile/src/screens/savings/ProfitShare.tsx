@@ -16,6 +16,7 @@ import { Screen } from "../../components/Screen";
 import { ValueRow } from "../../components/ValueRow";
 import type { Draft } from "../../forms/draft";
 import { typed } from "../../forms/typed";
+import { useAskFirst } from "../../forms/use-ask-first";
 import { useCommandForm } from "../../forms/use-command-form";
 import { useTranslation } from "../../i18n";
 import { SharesPreview } from "./SharesPreview";
@@ -60,7 +61,7 @@ export function ProfitShare() {
     );
     const paidFrom = useBooks((books) => account !== TO_SAVINGS && accountName(t, account, books), [t, account]);
     const [hadProfit] = useState(available > 0);
-    const [isAsking, setAsking] = useState(false);
+    const { isAsking, ask, confirm, dismiss } = useAskFirst(form);
 
     if (!hadProfit && available === 0) {
         return (
@@ -81,11 +82,6 @@ export function ProfitShare() {
     const share = { icon: "chart-pie", label: t("savings.share.title") } as const;
     // What is sure to be refused gets its reason at once, with no question first.
     const canShare = preview !== undefined && preview.shares.length > 0 && preview.shared <= available;
-    const ask = () => void form.handleSubmit(() => setAsking(true))();
-    const confirm = () => {
-        setAsking(false);
-        form.submit();
-    };
 
     return (
         <FormScreen title={share.label} form={canShare ? { ...form, submit: ask } : form} save={share}>
@@ -104,7 +100,7 @@ export function ProfitShare() {
                         account: paidFrom,
                     })}
                     confirm={{ ...share, label: t("savings.share.confirm"), onPress: confirm }}
-                    onDismiss={() => setAsking(false)}
+                    onDismiss={dismiss}
                 />
             )}
         </FormScreen>
