@@ -1,3 +1,4 @@
+import { formatDate, formatDay, formatMonth, formatMonthName } from "@shg/translations";
 import {
     button,
     checkScreen,
@@ -7,6 +8,7 @@ import {
     goBack,
     goOffline,
     goOnline,
+    openSection,
     rupees,
     save,
     shown,
@@ -123,6 +125,65 @@ test("instalments are collected together, offline, and the ticks survive leaving
     await button(page, t("loans.collection.title")).click();
     await expect(shown(page, "collection-row")).toHaveCount(1);
     await expect(amended).toHaveValue("");
+});
+
+test("a meeting of a year ago is caught up with what was due on its day", async ({ seed, phones }) => {
+    const group = await seed({ ...oldGroup, meetingDay: 10 });
+    const [asha, meena, rekha] = group.members;
+    await lend(group, { startDate: "2026-01-10" });
+    const early = await lend(group, { memberId: meena.id, startDate: "2026-01-10" });
+    await group.write("addRepayment", { id: early.id }, { amount: rupees(100), date: "2026-02-20", mode: "cash" });
+    await lend(group, { memberId: rekha.id });
+    const page = await phones.openGroup(group);
+    const dialog = page.getByRole("dialog");
+    await openSection(page, "savings");
+    await page.getByRole("button", { name: formatMonth(t, "2027-03"), exact: true }).click();
+    await button(dialog, t("common.previousYear")).click();
+    await checkScreen(page, "month-dialog");
+    await button(dialog, formatMonthName(t, "2026-02")).click();
+    await checkScreen(page, "sheet-past-month");
+    await button(page, t("savings.when.atMeeting", { date: formatDay(t, "2026-02-10") })).click();
+    await button(page, t("savings.allPaid")).click();
+    await save(page);
+    await expect(shown(page, "sheet-total")).toHaveText("₹0");
+    await expect(shown(page, "sheet-details")).toContainText(formatDate(t, "2026-02-10"));
+
+    await button(page, t("savings.instalments")).click();
+    await button(page, t("loans.collection.tickAll")).click();
+    await expect(shown(page, "collection-total")).toContainText("₹824");
+    const later = t("loans.collection.repaidLater", { amount: "₹100", date: formatDay(t, "2026-02-20") });
+    await expect(shown(page, "collection-row")).toContainText([asha.name, later]);
+    await checkScreen(page, "collection-past-month");
+    await field(page, t("loans.collection.amountOf", { name: meena.name })).fill("300");
+    await button(page, formatDate(t, "2026-02-10")).click();
+    await field(dialog, t("common.date")).fill("2026-03-10");
+    await button(dialog, t("common.done")).click();
+    await expect(page.getByRole("banner")).toContainText(formatMonth(t, "2026-03"));
+    await expect(shown(page, "collection-total")).toContainText("₹1,120");
+    await save(page);
+    await expect
+        .poll(() => group.officer.get(`/loans/${early.id}`))
+        .toMatchObject({ repayments: expect.arrayContaining([expect.objectContaining({ date: "2026-03-10" })]) });
+
+    // The date does not outlast the visit.
+    await button(page, t("common.nextMonth")).click();
+    await button(page, t("common.previousMonth")).click();
+    await expect(shown(page, "sheet-details")).toContainText(t("common.today"));
+    await goBack(page);
+    await openLoans(page);
+    await openLoan(page, rekha.name);
+    await button(page, t("loans.repay.action")).click();
+    const [amount, date] = [field(page, t("common.amount")), field(page, t("common.date"))];
+    await expect(amount).toHaveValue("820");
+    await date.fill("2027-02-10");
+    await expect(amount).toHaveValue("412");
+    await checkScreen(page, "repayment-past-date");
+    await amount.fill("400");
+    await date.fill("2027-03-10");
+    await expect(
+        text(page, t("loans.repay.dueOn", { date: formatDate(t, "2027-03-10"), amount: "₹820" }))
+    ).toBeVisible();
+    await expect(amount).toHaveValue("400");
 });
 
 test("a member finds a loan and sees it, with nothing that writes", async ({ seed, phones }) => {

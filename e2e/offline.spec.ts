@@ -85,6 +85,15 @@ test("a sheet that collides with another officer's names the rows, and the rest 
     await goOnline(page);
     await expect(text(page, t("sync.banner.text", { total: 1 }))).toBeVisible();
     await checkScreen(page, "sheet-with-failed");
+    await chooseFromMenu(page, t("savings.dues.title"));
+    await expect(shown(page, "dues-total")).toBeVisible();
+    await expect(button(page, t("sync.banner.open"))).toBeVisible();
+    await goBack(page);
+    await button(page, t("savings.instalments")).click();
+    await expect(text(page, t("loans.collection.empty"))).toBeVisible();
+    await expect(button(page, t("sync.banner.open"))).toBeVisible();
+    await checkScreen(page, "collection-with-failed");
+    await goBack(page);
     await button(page, t("sync.banner.open")).click();
 
     const failed = page.getByTestId("failed-item");

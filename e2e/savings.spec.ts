@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { formatMonth } from "@shg/translations";
+import { formatDay, formatMonth } from "@shg/translations";
 import {
     ApiUser,
     button,
@@ -152,9 +152,9 @@ test("a sheet paid into the bank by the meeting day suggests no penalty", async 
     await openSection(page, "savings");
     await tick(page, "Asha").click();
     await page.getByTestId("sheet-details").click();
-    await field(page, t("common.date")).fill("2027-11-10");
     await page.getByRole("radio", { name: "Gramin Bank" }).click();
     await checkScreen(page, "sheet-details");
+    await button(page, t("savings.when.atMeeting", { date: formatDay(t, "2027-11-10") })).click();
     await done(page);
     const suggestion = t("savings.penalty.suggested", { amount: "₹10" });
     await expect(rowOf(page, "Meena")).toContainText(suggestion);

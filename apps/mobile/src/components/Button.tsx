@@ -6,7 +6,9 @@ import { Box } from "./primitives/Box";
 import { Touchable } from "./primitives/Touchable";
 import { Text } from "./Text";
 
-interface Props extends Omit<Action, "checked"> {
+interface Props extends Omit<Action, "checked" | "icon"> {
+    /** Left out only for a choice among many, such as a month. */
+    icon?: Action["icon"];
     mode?: "contained" | "tonal" | "outlined" | "text";
     disabled?: boolean;
     busy?: boolean;
@@ -53,7 +55,11 @@ export function Button({
             ]}
         >
             <Box style={styles.content}>
-                {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={20} color={color} />}
+                {busy ? (
+                    <ActivityIndicator aria-hidden color={color} />
+                ) : (
+                    icon && <Icon name={icon} size={20} color={color} />
+                )}
                 <Text variant="labelLarge" style={[styles.label, { color }]}>
                     {label}
                 </Text>

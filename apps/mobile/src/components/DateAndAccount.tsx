@@ -2,7 +2,7 @@ import { CASH } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { accountName, formatDate } from "@shg/translations";
 import type { AccountId, IsoDate } from "@shg/types";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "../i18n";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
@@ -16,11 +16,13 @@ interface Props {
     /** Of the dialog in which they are changed. */
     title: string;
     dateHint?: string;
+    /** In the dialog, such as a button for a likely date. */
+    belowDate?: ReactNode;
     testID?: string;
 }
 
 /** The date and account of many payments in one line, since today and cash are nearly always right. */
-export function DateAndAccount({ date, account, onChange, title, dateHint, testID }: Props) {
+export function DateAndAccount({ date, account, onChange, title, dateHint, belowDate, testID }: Props) {
     const { t } = useTranslation();
     const today = useToday();
     const [isOpen, setOpen] = useState(false);
@@ -54,6 +56,7 @@ export function DateAndAccount({ date, account, onChange, title, dateHint, testI
                         value={date}
                         onChange={(picked) => picked && onChange({ date: picked })}
                     />
+                    {belowDate}
                     <AccountInput
                         label={t("common.account")}
                         value={account}

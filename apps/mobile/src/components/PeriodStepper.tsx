@@ -1,47 +1,43 @@
-import { parsePeriod, shiftPeriod } from "@shg/core";
+import { parsePeriod } from "@shg/core";
 import { formatPeriod } from "@shg/translations";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useTranslation } from "../i18n";
-import { space } from "../theme";
-import { IconButton } from "./IconButton";
+import { radius, TOUCH_TARGET } from "../theme";
+import { Icon } from "./Icon";
+import { MonthDialog } from "./MonthDialog";
+import { PeriodArrows, type PeriodProps } from "./PeriodArrows";
 import { Box } from "./primitives/Box";
+import { Touchable } from "./primitives/Touchable";
 import { Text } from "./Text";
 
-interface Props {
-    /** A month "2026-11", a calendar year "2026" or a financial year "FY2026-27". */
-    value: string;
-    onChange: (period: string) => void;
-    /** In the same form as `value`. */
-    min?: string;
-    max?: string;
-}
-
-export function PeriodStepper({ value, onChange, min, max }: Props) {
+/** Steps through periods. A month's name can be tapped to pick one that is far away. */
+export function PeriodStepper(props: PeriodProps) {
     const { t } = useTranslation();
-    const period = parsePeriod(value);
-    const isMonth = period.kind === "month";
+    const [isPicking, setPicking] = useState(false);
+    const name = (
+        <Text variant="titleMedium" style={styles.name}>
+            {formatPeriod(t, props.value)}
+        </Text>
+    );
+    if (parsePeriod(props.value).kind !== "month") return <PeriodArrows {...props}>{name}</PeriodArrows>;
     return (
-        <Box style={styles.row}>
-            <IconButton
-                icon="chevron-left"
-                label={t(isMonth ? "common.previousMonth" : "common.previousYear")}
-                disabled={min !== undefined && value <= min}
-                onPress={() => onChange(shiftPeriod(period, -1).key)}
-            />
-            <Text variant="titleMedium" aria-live="polite" style={styles.period}>
-                {formatPeriod(t, value)}
-            </Text>
-            <IconButton
-                icon="chevron-right"
-                label={t(isMonth ? "common.nextMonth" : "common.nextYear")}
-                disabled={max !== undefined && value >= max}
-                onPress={() => onChange(shiftPeriod(period, 1).key)}
-            />
-        </Box>
+        <>
+            <PeriodArrows {...props}>
+                <Touchable borderless role="button" onPress={() => setPicking(true)} style={styles.target}>
+                    <Box style={styles.row}>
+                        {name}
+                        <Icon name="menu-down" />
+                    </Box>
+                </Touchable>
+            </PeriodArrows>
+            {isPicking && <MonthDialog {...props} onClose={() => setPicking(false)} />}
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: "row", alignItems: "center", paddingHorizontal: space.xs },
-    period: { flex: 1, textAlign: "center" },
+    target: { alignSelf: "stretch", minHeight: TOUCH_TARGET, justifyContent: "center", borderRadius: radius.pill },
+    row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+    name: { flexShrink: 1, textAlign: "center" },
 });

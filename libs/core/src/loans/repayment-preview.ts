@@ -37,12 +37,18 @@ export function previewRepayment(books: Books, loan: Loan, payment: Omit<Payment
     };
 }
 
-/** What is unpaid up to the end of this month, or else the next instalment. */
-export function dueNowOf(books: Books, loan: Loan, today: IsoDate): Paise {
-    const account = accountOn(books, loan, today);
-    account.accrueTo(today);
-    const due = sumOf(account.rows.slice(0, account.rowsUpToMonthOf(today)), unpaidOf);
-    return due || (account.rows.map(unpaidOf).find((unpaid) => unpaid > 0) ?? 0);
+/** As much of the amount as a repayment on that date can be, since it must leave room for the later ones. */
+export function asMuchAsFits(books: Books, loan: Loan, amount: Paise, date: IsoDate): Paise {
+    const preview = previewRepayment(books, loan, { amount, date, method: "payment", closeEarly: false });
+    return preview.fits ? amount : preview.max;
+}
+
+/** As the loan stood on the date: what was unpaid up to the end of that month, or else the next instalment. */
+export function dueNowOf(books: Books, loan: Loan, date: IsoDate): Paise {
+    const account = accountOn(books, loan, date);
+    account.accrueTo(date);
+    const due = sumOf(account.rows.slice(0, account.rowsUpToMonthOf(date)), unpaidOf);
+    return asMuchAsFits(books, loan, due || (account.rows.map(unpaidOf).find((unpaid) => unpaid > 0) ?? 0), date);
 }
 
 /** As much of her savings as the loan can take on that date. */

@@ -55,7 +55,46 @@ describe("the list of loans", () => {
     });
 });
 
+const duesOn = (books, date) => loansToCollect(books, date).map(({ standing }) => standing.dueThisMonth);
+
+describe.each(["schedule", "balance"] as const)("catching up, with interest on the %s", (interestBasis) => {
+    it("asks for what was due by that month's end, and not for a loan given later", () => {
+        const { group, memberId } = lendingGroup({ interestBasis }, "2026-12-15");
+        group.lend(memberId, { startDate: "2026-06-01" });
+        expect(duesOn(group.books, "2026-01-20")).toEqual([]);
+        expect(duesOn(group.books, "2026-02-05")).toEqual([rupees(412)]);
+        expect(duesOn(group.books, group.today)).toHaveLength(2);
+    });
+
+    it("passes over later repayments, and points out one of the same month", () => {
+        const { group, payOn } = lendingGroup({ interestBasis }, "2026-12-15");
+        const id = payOn("2026-03-10", 412);
+        expect(loansToCollect(group.books, "2026-02-10")).toMatchObject([
+            { standing: { dueThisMonth: rupees(412), overdueAmount: 0 }, repaidLater: undefined },
+        ]);
+        expect(loansToCollect(group.books, "2026-03-05")).toMatchObject([{ repaidLater: { id } }]);
+    });
+
+    it("asks no more than the later repayments leave room for", () => {
+        const { group, loan, loanId, payOn } = lendingGroup({ interestBasis }, "2026-12-15");
+        payOn("2026-04-10", 1100);
+        const [most] = duesOn(group.books, "2026-02-10");
+        expect(most).toBeLessThan(rupees(412));
+        expect(dueNowOf(group.books, loan(), "2026-02-10")).toBe(most);
+        expect(() => group.repay(loanId, most + 1, "2026-02-10")).toThrow("overpayment");
+        group.repay(loanId, most, "2026-02-10");
+        expect(duesOn(group.books, "2026-02-10")).toEqual([]);
+    });
+});
+
 describe("a collection as typed", () => {
+    it("pays for a tick what is due on its date, and keeps a typed amount", () => {
+        const { books, late } = march();
+        const totalOn = (date, mark) => readCollection(loansToCollect(books, date), { [late]: mark }).total;
+        expect([totalOn("2026-03-15", true), totalOn("2026-02-10", true)]).toEqual([rupees(820), rupees(412)]);
+        expect(totalOn("2026-02-10", "820")).toBe(rupees(820));
+    });
+
     it("totals what can be read, names what cannot, and passes over a loan that is not due", () => {
         const { group, books, late, due, fresh } = march();
         const typed = { [late]: "₹ ८२०", [due]: "12,50", [fresh]: "100" };

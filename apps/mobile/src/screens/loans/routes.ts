@@ -1,4 +1,4 @@
-import type { Id, LoanDirection } from "@shg/types";
+import type { AccountId, Id, IsoDate, LoanDirection } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
 import { LoanDetail } from "./detail/LoanDetail";
@@ -13,7 +13,8 @@ export type LoansParams = {
     SetOffForm: { loanId: Id };
     WriteOffForm: { loanId: Id };
     InterestForm: { loanId: Id };
-    Collection: undefined;
+    /** With the date and account of the Savings sheet that it was opened from. */
+    Collection: { date: IsoDate; account: AccountId } | undefined;
 };
 
 export const loansScreens: ScreenTable<LoansParams> = {

@@ -1,8 +1,9 @@
-import { meetingDateIn } from "@shg/core";
-import { useBooks } from "@shg/redux";
-import { formatDate } from "@shg/translations";
+import { meetingDateIn, monthOf } from "@shg/core";
+import { useBooks, useToday } from "@shg/redux";
+import { formatDate, formatDay } from "@shg/translations";
 import type { IsoMonth } from "@shg/types";
 import { memo } from "react";
+import { Button } from "../../components/Button";
 import { DateAndAccount } from "../../components/DateAndAccount";
 import { useTranslation } from "../../i18n";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
@@ -12,14 +13,29 @@ export const PaymentDetails = memo(function PaymentDetails({ month }: { month: I
     const { change } = useSheetEditor(month);
     const { date, account } = useSheetDraft(month, (draft) => ({ date: draft.date, account: draft.account }));
     const meetingDate = useBooks((books) => meetingDateIn(books.group, month), [month]);
-    return (
-        <DateAndAccount
-            testID="sheet-details"
-            title={t("savings.when.title")}
-            dateHint={t("savings.when.hint", { date: formatDate(t, meetingDate) })}
-            date={date}
-            account={account}
-            onChange={change}
+    const start = useBooks((books) => books.group.booksStartDate);
+    const today = useToday();
+    // Offered and never assumed, since an old month's saving is often really paid today.
+    const offer = date !== meetingDate && start <= meetingDate && meetingDate <= today && (
+        <Button
+            mode="outlined"
+            icon="calendar-check"
+            label={t("savings.when.atMeeting", { date: formatDay(t, meetingDate) })}
+            onPress={() => change({ date: meetingDate })}
         />
+    );
+    return (
+        <>
+            <DateAndAccount
+                testID="sheet-details"
+                title={t("savings.when.title")}
+                dateHint={t("savings.when.hint", { date: formatDate(t, meetingDate) })}
+                date={date}
+                account={account}
+                onChange={change}
+                belowDate={offer}
+            />
+            {monthOf(date) > month && offer}
+        </>
     );
 });

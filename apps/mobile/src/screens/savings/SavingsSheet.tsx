@@ -1,7 +1,7 @@
 import { matchesSearch, monthOf, saversOf } from "@shg/core";
 import { isSameItems, useBooks, useIsOfficer, useToday } from "@shg/redux";
 import type { Member } from "@shg/types";
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import type { Action } from "../../components/action";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { List } from "../../components/List";
@@ -26,7 +26,8 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
     const month = route.params?.month ?? monthOf(today);
     const months = usePayableMonths();
     const savers = useBooks(saversOf, [], isSameItems);
-    const { forget } = useSheetEditor(month);
+    const { forget, forgetIfUnmarked } = useSheetEditor(month);
+    useLayoutEffect(forgetIfUnmarked, [forgetIfUnmarked]);
     const [query, setQuery] = useState("");
     const [opened, setOpened] = useState<Member>();
     const [isClearing, setClearing] = useState(false);

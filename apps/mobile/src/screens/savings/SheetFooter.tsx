@@ -16,7 +16,7 @@ import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 export function SheetFooter({ month }: { month: IsoMonth }) {
     const { t } = useTranslation();
     const { id, date, account, rows } = useSheetDraft(month, (draft) => draft);
-    const { forget } = useSheetEditor(month);
+    const { startOver } = useSheetEditor(month);
     const plan = useBooks((books, today) => planSheet(books, { month, date, today }, rows), [month, date, rows]);
     const { save, isSaving, error, dialog } = useSave();
     const hasSaved = useRef(false);
@@ -31,7 +31,7 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
         const savedText = plan.total > 0 ? t("savings.savedAmount", { amount: formatRupees(plan.total) }) : undefined;
         if ((await save({ name: "saveSheet", params: { month }, body }, { savedText })) === undefined) return;
         hasSaved.current = true;
-        forget();
+        startOver();
     }
 
     return (

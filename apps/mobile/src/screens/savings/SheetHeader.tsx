@@ -17,7 +17,7 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isOfficer = useIsOfficer();
-    const { markRows } = useSheetEditor(month);
+    const { markRows, chosenDetails } = useSheetEditor(month);
     const unsavedMonth = useOtherUnsavedMonth(month);
     const { due, paid, dueCount, paidCount, unpaidIds } = useBooks((books) => monthProgressOf(books, month), [month]);
     // An amount that she has typed is kept: "all paid" is for the rest.
@@ -57,7 +57,7 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
                         mode="outlined"
                         icon="hand-coin-outline"
                         label={t("savings.instalments")}
-                        onPress={() => navigation.navigate("Collection")}
+                        onPress={() => navigation.navigate("Collection", chosenDetails())}
                         style={styles.button}
                     />
                 </Box>
@@ -68,7 +68,7 @@ export function SheetHeader({ month, onShowMonth }: { month: IsoMonth; onShowMon
 }
 
 const styles = StyleSheet.create({
-    header: { paddingHorizontal: space.lg, gap: space.xs },
+    header: { paddingHorizontal: space.lg, paddingBottom: space.xs, gap: space.xs },
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
     button: { flexGrow: 1 },
 });

@@ -28,11 +28,10 @@ function storedDrafts(state: AppState): Drafts {
 const hasMarks = (draft: SheetDraft): boolean => Object.keys(draft.rows).length > 0;
 
 function draftOf(app: AppStore, state: AppState, month: IsoMonth): SheetDraft {
-    const { today } = state.session;
     const draft = storedDrafts(state)[month];
+    if (!draft) return { id: "", date: state.session.today, account: CASH, rows: {} };
     // A phone that died between saving a sheet and forgetting it must not offer the same money again.
-    const isLive = draft && !app.books()?.entriesOfBatch(draft.id).length;
-    return isLive ? draft : { id: "", date: today, account: CASH, rows: {} };
+    return app.books()?.entriesOfBatch(draft.id).length ? { ...draft, id: "", rows: {} } : draft;
 }
 
 /** One part of a month's draft. The component is drawn again only when that part changes. */
@@ -58,19 +57,33 @@ function editorOf(app: AppStore, month: IsoMonth) {
     const store = (draft?: SheetDraft) => app.remember(KEY, { ...storedDrafts(app.store.getState()), [month]: draft });
     const change = (fields: Partial<SheetDraft>) => store({ ...current(), id: current().id || uuid(), ...fields });
 
+    /** The date and account stay, for the rest of that meeting. */
+    function startOver(): void {
+        // An untouched sheet keeps no date, or tomorrow it would show today's.
+        store(chosenDetails() && { ...current(), id: uuid(), rows: {} });
+    }
+
     function markRows(memberIds: readonly Id[], mark: (row: RowDraft) => RowDraft): void {
         const draft = current();
         const marked = memberIds.map((id) => [id, mark(draft.rows[id] ?? {})] as const);
         const rows = [...Object.entries(draft.rows).filter(([id]) => !memberIds.includes(id)), ...marked];
         const kept = rows.filter(([, row]) => !isBlank(row));
-        const isAsNew =
-            kept.length === 0 && draft.account === CASH && draft.date === app.store.getState().session.today;
-        // An untouched sheet keeps no date, or next week's would open with today's.
-        if (isAsNew) store(undefined);
+        if (kept.length === 0) startOver();
         else change({ rows: Object.fromEntries(kept) });
     }
 
-    return { change, markRows, forget: () => store(undefined) };
+    /** A date left from an earlier visit must not back-date what she enters now. */
+    function forgetIfUnmarked(): void {
+        if (storedDrafts(app.store.getState())[month] && !hasMarks(current())) store(undefined);
+    }
+
+    /** Undefined while they are the usual ones. */
+    function chosenDetails(): Pick<SheetDraft, "date" | "account"> | undefined {
+        const { date, account } = current();
+        return date === app.store.getState().session.today && account === CASH ? undefined : { date, account };
+    }
+
+    return { change, markRows, startOver, chosenDetails, forgetIfUnmarked, forget: () => store(undefined) };
 }
 
 export function useSheetEditor(month: IsoMonth) {

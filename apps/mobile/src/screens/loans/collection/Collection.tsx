@@ -1,5 +1,5 @@
 import { originOf } from "@shg/core";
-import { useIsOfficer, useToday } from "@shg/redux";
+import { useIsOfficer } from "@shg/redux";
 import { formatMonth } from "@shg/translations";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/Button";
@@ -12,28 +12,36 @@ import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { space } from "../../../theme";
 import { PinnedRefusal } from "../../savings/PinnedRefusal";
+import { FailedItemsBanner } from "../../sync/FailedItemsBanner";
 import { CollectionRow } from "./CollectionRow";
 import { useCollection } from "./use-collection";
 
-export function Collection({ navigation }: ScreenProps<"Collection">) {
+export function Collection({ route, navigation }: ScreenProps<"Collection">) {
     const { t } = useTranslation();
-    const today = useToday();
     const isOfficer = useIsOfficer();
-    const collection = useCollection(() => {
+    const collection = useCollection(route.params, () => {
         if (navigation.isFocused()) navigation.goBack();
     });
     const { due, amounts, paidCount, fault } = collection;
     const isEditable = isOfficer && due.length > 0;
 
-    const header = (
+    // The date stays even over an empty list, which another date may fill.
+    const controls = (
         <Box style={styles.header}>
-            <Button mode="tonal" icon="check-all" label={t("loans.collection.tickAll")} onPress={collection.tickAll} />
             <DateAndAccount
                 title={t("loans.collection.dateAndAccount")}
                 date={collection.date}
                 account={collection.account}
-                onChange={collection.setDetails}
+                onChange={collection.changeDetails}
             />
+            {isEditable && (
+                <Button
+                    mode="tonal"
+                    icon="check-all"
+                    label={t("loans.collection.tickAll")}
+                    onPress={collection.tickAll}
+                />
+            )}
         </Box>
     );
     const footer = (
@@ -53,23 +61,29 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
         <Screen
             body="list"
             title={t(isOfficer ? "loans.collection.title" : "loans.collection.viewTitle")}
-            subtitle={formatMonth(t, today)}
+            subtitle={formatMonth(t, collection.date)}
             footer={isEditable && footer}
         >
             <List
                 items={due}
                 rowsInView={5}
                 keyOf={({ loan }) => originOf(loan)}
-                renderItem={({ loan, standing }) => (
+                renderItem={({ loan, standing, repaidLater }) => (
                     <CollectionRow
                         loan={loan}
                         standing={standing}
-                        typed={amounts[originOf(loan)] ?? ""}
+                        repaidLater={repaidLater}
+                        mark={amounts[originOf(loan)] ?? ""}
                         error={collection.errorOf(originOf(loan))}
-                        onChange={collection.setAmount}
+                        onChange={collection.setMark}
                     />
                 )}
-                header={isEditable ? header : null}
+                header={
+                    <>
+                        <FailedItemsBanner />
+                        {isOfficer && controls}
+                    </>
+                }
                 empty={{
                     icon: "check-all",
                     title: t("loans.collection.empty"),
@@ -86,4 +100,4 @@ export function Collection({ navigation }: ScreenProps<"Collection">) {
     );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.xs } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs } });

@@ -1,6 +1,14 @@
-import { amountAsTyped, formatRupees, nameBehind, type OpenLoan, openLoansOf, originOf } from "@shg/core";
+import {
+    amountAsTyped,
+    type CollectionMark,
+    formatRupees,
+    type LoanToCollect,
+    nameBehind,
+    openLoansOf,
+    originOf,
+} from "@shg/core";
 import { useBooks, useIsOfficer } from "@shg/redux";
-import { formatDate, type Translate } from "@shg/translations";
+import { formatDate, formatDay, type Translate } from "@shg/translations";
 import type { Id, LoanFigures } from "@shg/types";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
@@ -10,7 +18,7 @@ import { ListRow } from "../../../components/ListRow";
 import { Box } from "../../../components/primitives/Box";
 import { Text } from "../../../components/Text";
 import { useTranslation } from "../../../i18n";
-import { hasLargeText, space, useAppTheme } from "../../../theme";
+import { hasLargeText, space, useAppTheme, useTone } from "../../../theme";
 
 function dueText(t: Translate, { dueThisMonth, overdueAmount }: LoanFigures): string {
     const amounts = { amount: formatRupees(dueThisMonth), overdue: formatRupees(overdueAmount) };
@@ -18,15 +26,17 @@ function dueText(t: Translate, { dueThisMonth, overdueAmount }: LoanFigures): st
     return t(overdueAmount === dueThisMonth ? "loans.collection.allOverdue" : "loans.collection.withOverdue", amounts);
 }
 
-interface Props extends OpenLoan {
-    typed: string;
+interface Props extends LoanToCollect {
+    mark: CollectionMark;
     error: string | undefined;
-    onChange: (loanId: Id, typed: string) => void;
+    onChange: (loanId: Id, mark: CollectionMark) => void;
 }
 
-export const CollectionRow = memo(function CollectionRow({ loan, standing, typed, error, onChange }: Props) {
+export const CollectionRow = memo(function CollectionRow(props: Props) {
+    const { loan, standing, repaidLater, mark, error, onChange } = props;
     const { t } = useTranslation();
     const { colors } = useAppTheme();
+    const warning = useTone("warning").text;
     const isOfficer = useIsOfficer();
     const name = useBooks((books) => nameBehind(books, loan), [loan]);
     const hasOtherLoans = useBooks((books) => openLoansOf(books, loan.memberId ?? "").length > 1, [loan]);
@@ -34,9 +44,10 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
     const description = dueText(t, standing) + which;
     if (!isOfficer) return <ListRow icon="hand-coin-outline" title={name} description={description} />;
 
+    const typed = mark === true ? amountAsTyped(standing.dueThisMonth) : mark;
     const isTicked = typed.trim() !== "";
     const tint = isTicked ? colors.elevation.level2 : undefined;
-    const change = (text: string) => onChange(originOf(loan), text);
+    const change = (next: CollectionMark) => onChange(originOf(loan), next);
     return (
         <Box
             testID="collection-row"
@@ -49,7 +60,7 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
                         label={name}
                         description={description}
                         checked={isTicked}
-                        onChange={(checked) => change(checked ? amountAsTyped(standing.dueThisMonth) : "")}
+                        onChange={(checked) => change(checked || "")}
                     />
                 </Box>
                 <Box style={!hasLargeText && styles.amount}>
@@ -61,6 +72,14 @@ export const CollectionRow = memo(function CollectionRow({ loan, standing, typed
                     />
                 </Box>
             </Box>
+            {repaidLater && (
+                <Text variant="bodyMedium" style={{ color: warning }}>
+                    {t("loans.collection.repaidLater", {
+                        amount: formatRupees(repaidLater.amount),
+                        date: formatDay(t, repaidLater.date),
+                    })}
+                </Text>
+            )}
             {error ? (
                 <Text variant="bodyMedium" style={{ color: colors.error }}>
                     {error}

@@ -1,6 +1,7 @@
 import {
-    amountAsTyped,
     CASH,
+    type CollectionMark,
+    type CollectionMarks,
     formatRupees,
     loansToCollect,
     modeOfAccount,
@@ -17,25 +18,35 @@ import { v4 as uuid } from "uuid";
 import { useSave } from "../../../forms/use-save";
 import { useTranslation } from "../../../i18n";
 
-interface Unsaved {
+interface CollectionDetails {
+    account: AccountId;
+    /** Only if she chose one, here or on the Savings sheet. */
+    date?: IsoDate;
+}
+
+interface Unsaved extends CollectionDetails {
     /** Of the batch that it becomes, so that it is known as saved even if the app is killed before it is forgotten. */
     id: Id;
+    /** In which she filled it in, whatever its date. */
     month: IsoMonth;
-    /** As typed, by the loan's origin id. */
-    amounts: Partial<Record<Id, string>>;
-    account: AccountId;
-    /** Only if she chose one. */
-    date?: IsoDate;
+    /** By the loan's origin id. */
+    amounts: CollectionMarks;
 }
 
 const blankOf = (month: IsoMonth): Unsaved => ({ id: uuid(), month, amounts: {}, account: CASH });
 
-/** This month's collection as far as she has filled it in. It is kept on the phone until it is saved. */
-export function useCollection(onSaved: () => void) {
+const isMarked = (mark: CollectionMark | undefined) => mark === true || Boolean(mark?.trim());
+
+/** A date that was left with nothing marked must not back-date a later collection. */
+function detailsOf({ amounts, date, account }: Unsaved): CollectionDetails {
+    return Object.values(amounts).some(isMarked) ? { date, account } : { account: CASH };
+}
+
+/** The collection as far as she has filled it in. It is kept on the phone until it is saved. */
+export function useCollection(carried: CollectionDetails | undefined, onSaved: () => void) {
     const { t } = useTranslation();
     const today = useToday();
     const month = monthOf(today);
-    const due = useBooks((books) => loansToCollect(books, today));
     const [kept, keep, forget] = useRemembered<Unsaved | null>("collection", null);
     const { save, isSaving, refusal, error, clearError, dialog } = useSave();
     const [hasTried, setTried] = useState(false);
@@ -47,28 +58,34 @@ export function useCollection(onSaved: () => void) {
         (unsaved: Unsaved | null) => (unsaved?.month === month && unsaved.id !== savedId ? unsaved : blankOf(month)),
         [month, savedId]
     );
-    const { id, amounts, account, date = today } = useMemo(() => current(kept), [current, kept]);
+    const { id, amounts } = useMemo(() => current(kept), [current, kept]);
+    const [details, setDetails] = useState(() => carried ?? detailsOf(current(kept)));
+    const { account, date = today } = details;
+    const due = useBooks((books) => loansToCollect(books, date), [date]);
     const { rows, total, problems } = useMemo(() => readCollection(due, amounts), [due, amounts]);
     const update = useCallback(
         (changeOf: (unsaved: Unsaved) => Partial<Unsaved>) =>
             keep((previous) => {
                 const unsaved = current(previous);
-                return { ...unsaved, ...changeOf(unsaved) };
+                return { ...unsaved, date: details.date, account: details.account, ...changeOf(unsaved) };
             }),
-        [keep, current]
+        [keep, current, details]
     );
-    const setAmount = useCallback(
-        (loanId: Id, text: string) => update((unsaved) => ({ amounts: { ...unsaved.amounts, [loanId]: text } })),
+    const setMark = useCallback(
+        (loanId: Id, mark: CollectionMark) =>
+            update((unsaved) => ({ amounts: { ...unsaved.amounts, [loanId]: mark } })),
         [update]
     );
 
     /** An amount that she has typed is kept. */
     function tickAll(): void {
-        const ticks = due.map(({ loan, standing }) => [
-            originOf(loan),
-            amounts[originOf(loan)]?.trim() || amountAsTyped(standing.dueThisMonth),
-        ]);
-        update(() => ({ amounts: Object.fromEntries(ticks) }));
+        const unmarked = due.map(({ loan }) => originOf(loan)).filter((loanId) => !isMarked(amounts[loanId]));
+        update(() => ({ amounts: { ...amounts, ...Object.fromEntries(unmarked.map((loanId) => [loanId, true])) } }));
+    }
+
+    function changeDetails(change: Partial<CollectionDetails>): void {
+        setDetails({ ...details, ...change });
+        update(() => change);
     }
 
     async function submit(): Promise<void> {
@@ -102,13 +119,13 @@ export function useCollection(onSaved: () => void) {
         total,
         isSaving,
         dialog,
-        setAmount,
+        setMark,
+        changeDetails,
         tickAll,
         errorOf,
         paidCount: rows.length,
         /** What stops it being saved. It names the first row at fault, which may be out of view. */
         fault: name === undefined ? (refused ?? nothingTicked) : t("loans.collection.check", { name }),
-        setDetails: (details: Partial<Pick<Unsaved, "date" | "account">>) => update(() => details),
         submit: () => void submit(),
     };
 }

@@ -8,7 +8,8 @@ import {
     usualAccountOf,
 } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
-import { useState } from "react";
+import { formatDate } from "@shg/translations";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
 import { CheckRow } from "../../../components/CheckRow";
@@ -38,9 +39,9 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
     const { t } = useTranslation();
     const today = useToday();
     const [closeEarly, setCloseEarly] = useState(route.params.closeEarly ?? false);
-    const { dueNow, earliest, usualAccount } = useBooks(
+    const { dueToday, earliest, usualAccount } = useBooks(
         (books) => ({
-            dueNow: dueNowOf(books, loan, today),
+            dueToday: dueNowOf(books, loan, today),
             earliest: earliestDatesOf(books, loan),
             usualAccount: usualAccountOf(books, loan.direction, loan),
         }),
@@ -48,16 +49,33 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
     );
     const form = useCommandForm({
         schema: closeEarly ? closureSchema : paymentSchema,
-        defaults: { amount: amountAsTyped(dueNow), date: today, account: usualAccount, note: "" },
+        defaults: { amount: amountAsTyped(dueToday), date: today, account: usualAccount, note: "" },
         command: ({ account, amount, ...values }) => ({
             name: "addRepayment",
             params: { id: loan.id },
             body: { ...values, ...modeOfAccount(account), amount: closeEarly ? closingAmount : amount, closeEarly },
         }),
     });
-    const { control, isSaving } = form;
+    const { control, isSaving, watch } = form;
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const closingAmount: number = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
+    const due = useBooks((books) => dueNowOf(books, loan, date || today), [loan, date]);
+
+    // The amount follows the date until she types her own. It must not follow the books, which saving changes.
+    const hasTyped = useRef(false);
+    const offerDue = useEffectEvent(() => {
+        if (hasTyped.current) return;
+        form.setValue("amount", amountAsTyped(due));
+        form.clearErrors("amount");
+    });
+    useEffect(() => offerDue(), [date]);
+    useEffect(() => {
+        const changes = watch(
+            (_values, { name, type }) => (hasTyped.current ||= name === "amount" && type === "change")
+        );
+        return changes.unsubscribe;
+    }, [watch]);
+
     const amount = closeEarly ? closingAmount : amountSchema.safeParse(amountText).data;
     const split = <RepaymentPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />;
 
@@ -73,7 +91,10 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
                     control={control}
                     name="amount"
                     label={t("common.amount")}
-                    hint={t("loans.repay.dueNow", { amount: formatRupees(dueNow) })}
+                    hint={t(date && date !== today ? "loans.repay.dueOn" : "loans.repay.dueNow", {
+                        amount: formatRupees(due),
+                        date: formatDate(t, date || today),
+                    })}
                     onSubmit={form.submit}
                 />
             )}
