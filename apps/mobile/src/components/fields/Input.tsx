@@ -1,5 +1,6 @@
 import { type RefObject, useRef, useState } from "react";
 import { Pressable, StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { selectOnFocus } from "../../platform/select-on-focus";
 import { space, useAppTheme } from "../../theme";
 import { Box } from "../primitives/Box";
 import { Text } from "../Text";
@@ -48,6 +49,7 @@ export function Input(props: InputProps) {
         compact,
         onSubmit,
         keepsFocus,
+        selectTextOnFocus,
         hint,
         error,
         frameRef,
@@ -58,7 +60,9 @@ export function Input(props: InputProps) {
     const [isFocused, setFocused] = useState(false);
     const ownRef = useRef<TextInput>(null);
     const input = inputRef ?? ownRef;
-    const focus = () => {
+    const selecting = selectTextOnFocus ? selectOnFocus : undefined;
+    const focus: TextInputProps["onFocus"] = (event) => {
+        selecting?.onFocus?.(event);
         setFocused(true);
         hideGoodNews();
     };
@@ -71,6 +75,7 @@ export function Input(props: InputProps) {
                         <TextInput
                             autoComplete="off"
                             {...passed}
+                            {...selecting}
                             ref={input}
                             aria-label={label}
                             aria-invalid={Boolean(error)}
