@@ -70,6 +70,8 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
     );
     await goOnline(page);
     await expect(text(page, t("common.notFound"))).toBeVisible();
+    await expect(button(page, t("sync.banner.open"))).toBeVisible();
+    await expect(text(page, t("common.saved"))).toBeHidden();
     await checkScreen(page, "missing-record");
     await goBack(page);
     await goBack(page);
@@ -80,7 +82,14 @@ test("a refused entry stays in view until she fixes or discards it", async ({ ph
     await checkScreen(page, "outbox-failed");
 
     await button(failed.first(), t("sync.fix")).click();
-    await field(page, t("common.amount")).fill("301");
+    // A busy phone can take her first digit before any timer that the tap has set.
+    await field(page, t("common.amount")).evaluate(async (input) => {
+        input.focus();
+        document.execCommand("insertText", false, "3");
+        await new Promise((resolve) => setTimeout(resolve, 20));
+    });
+    await page.keyboard.type("01");
+    await expect(field(page, t("common.amount"))).toHaveValue("301");
     await button(page, t("sync.sendAgain")).click();
     await expect(page.getByRole("main").getByRole("alert")).toContainText("₹300");
     await checkScreen(page, "outbox-fix");
