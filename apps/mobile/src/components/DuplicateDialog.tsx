@@ -1,5 +1,4 @@
-import { formatRupees } from "@shg/core";
-import { formatDate } from "@shg/translations";
+import { duplicateText, sameAgainText } from "@shg/translations";
 import type { ErrorBody } from "@shg/types";
 import { useTranslation } from "../i18n";
 import { Button } from "./Button";
@@ -16,29 +15,17 @@ interface Props {
 
 export function DuplicateDialog({ error, onSame, onRecordToo, onDismiss }: Props) {
     const { t } = useTranslation();
-    const duplicates = error.duplicates ?? [];
-    const isPayment = duplicates.some((duplicate) => duplicate.amount !== undefined);
     const actions = (
         <>
             <Button mode="outlined" icon="plus" label={t("common.duplicate.recordToo")} onPress={onRecordToo} />
-            <Button
-                icon="check"
-                label={t(isPayment ? "common.duplicate.samePayment" : "common.duplicate.sameRecord")}
-                onPress={onSame}
-            />
+            <Button icon="check" label={sameAgainText(t, error)} onPress={onSame} />
         </>
     );
     return (
         <Dialog title={t("common.duplicate.title")} onDismiss={onDismiss} actions={actions}>
-            {duplicates.map(({ id, authorName: name, date, amount }) => (
-                <Text key={id} variant="bodyLarge">
-                    {amount === undefined
-                        ? t("common.duplicate.record", { name, date: formatDate(t, date) })
-                        : t("common.duplicate.payment", {
-                              name,
-                              date: formatDate(t, date),
-                              amount: formatRupees(amount),
-                          })}
+            {error.duplicates?.map((duplicate) => (
+                <Text key={duplicate.id} variant="bodyLarge">
+                    {duplicateText(t, duplicate)}
                 </Text>
             ))}
         </Dialog>

@@ -6,7 +6,7 @@ import { hasLargeText, space, type Tone, useTone } from "../theme";
 import { Hint } from "./Hint";
 import { Icon, type IconName } from "./Icon";
 import { type Flow, Money } from "./Money";
-import { PendingBadge } from "./PendingBadge";
+import { BadgeIfPending } from "./PendingBadge";
 import { Box } from "./primitives/Box";
 import { Touchable } from "./primitives/Touchable";
 import { Text } from "./Text";
@@ -64,7 +64,7 @@ export function ListRow(props: ListRowProps) {
                     </Text>
                 )}
                 {props.children}
-                {recordId !== undefined && <PendingBadge recordId={recordId} />}
+                {recordId !== undefined && <BadgeIfPending recordId={recordId} />}
             </Box>
             {!hasLargeText && figures}
             {props.trailing}

@@ -1,3 +1,4 @@
+import { hasRows } from "@shg/core";
 import { useAppStore } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import type { Command, ErrorBody, Id } from "@shg/types";
@@ -47,8 +48,7 @@ export function useSave() {
         setQuestion(undefined);
         if (answer === "undecided") return undefined;
         if (answer === "recordToo") return submit(confirmedAsNew(command), options);
-        const hasRows = command.name === "saveSheet" || command.name === "collectRepayments";
-        const rest = hasRows ? app.withoutCollisions(command) : null;
+        const rest = hasRows(command) ? app.withoutCollisions(command) : null;
         if (rest) return submit(rest, options);
         showToast(t("common.duplicate.notRecorded"));
         return error.duplicates?.[0]?.existingId;

@@ -59,9 +59,12 @@ function collectionWithout(books: Books, collection: Command<"collectRepayments"
     return { ...collection, body: { ...collection.body, rows } };
 }
 
+export const hasRows = (command: Command): command is Batch =>
+    command.name === "saveSheet" || command.name === "collectRepayments";
+
 /** A sheet or collection less the parts that are already in the books. Null if nothing is left, or for any other command. */
 export function withoutCollisions(books: Books, command: Command, context: CommandContext): Command | null {
-    if (command.name !== "saveSheet" && command.name !== "collectRepayments") return null;
+    if (!hasRows(command)) return null;
     const rest =
         command.name === "saveSheet"
             ? sheetWithout(books, command, context)

@@ -4,7 +4,7 @@ import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
 import { List } from "../../components/List";
 import { MissingRecord } from "../../components/MissingRecord";
-import { PendingBadge } from "../../components/PendingBadge";
+import { BadgeIfPending } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
 import { SpeedDial } from "../../components/SpeedDial";
 import { Subheading } from "../../components/Subheading";
@@ -44,7 +44,7 @@ export function ActivityDetail({ navigation, route }: ScreenProps<"ActivityDetai
             <UnsentNotes />
             <Block>
                 <ActivityFacts activity={activity} />
-                <PendingBadge recordId={activityId} />
+                <BadgeIfPending recordId={activityId} />
             </Block>
             <ValueRow label={t("activities.income")} amount={result.income} flow="in" />
             <ValueRow label={t("activities.expense")} amount={result.expense} flow="out" />

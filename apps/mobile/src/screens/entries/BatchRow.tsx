@@ -3,6 +3,7 @@ import { batchKindOf, isStanding, totalOfEntries } from "@shg/core";
 import { useBooks, useIsAnyPending } from "@shg/redux";
 import type { Entry, Id } from "@shg/types";
 import { Badge } from "../../components/Badge";
+import { PendingBadge } from "../../components/PendingBadge";
 import { ListRow, type ListRowProps } from "../../components/ListRow";
 import { useTranslation } from "../../i18n";
 
@@ -38,7 +39,7 @@ export function BatchRow({ batchId, entries, detail, children, ...row }: Props) 
                 <Badge tone="error" icon="cancel" label={t("entries.countVoided", { number: voided })} />
             )}
             {children}
-            {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+            {isPending && <PendingBadge />}
         </ListRow>
     );
 }

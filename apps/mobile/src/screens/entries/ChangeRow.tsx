@@ -8,7 +8,7 @@ import { Badge } from "../../components/Badge";
 import { Hint } from "../../components/Hint";
 import type { IconName } from "../../components/Icon";
 import { ListRow } from "../../components/ListRow";
-import { PendingBadge } from "../../components/PendingBadge";
+import { BadgeIfPending } from "../../components/PendingBadge";
 import { Text } from "../../components/Text";
 import { useTranslation } from "../../i18n";
 import type { Tone } from "../../theme";
@@ -48,7 +48,7 @@ export const ChangeRow = memo(function ChangeRow({ change }: { change: Change })
             <Badge {...looks[change.type]} label={t(`entries.changes.${change.type}`)} />
             <Text variant="bodyMedium">{lines.join("\n")}</Text>
             <Hint>{t("entries.changes.by", { name, moment: formatMoment(t, change.at) })}</Hint>
-            <PendingBadge recordId={change.type === "edit" ? change.record.id : change.entry.id} />
+            <BadgeIfPending recordId={change.type === "edit" ? change.record.id : change.entry.id} />
         </ListRow>
     );
 });

@@ -5,7 +5,7 @@ import type { Entry } from "@shg/types";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Money } from "../../components/Money";
-import { PendingBadge } from "../../components/PendingBadge";
+import { BadgeIfPending } from "../../components/PendingBadge";
 import { Box } from "../../components/primitives/Box";
 import { Text } from "../../components/Text";
 import { useTranslation } from "../../i18n";
@@ -35,7 +35,7 @@ export function EntryHeading({ entry }: { entry: Entry }) {
                         testID="entry-amount"
                     />
                 )}
-                <PendingBadge recordId={entry.id} />
+                <BadgeIfPending recordId={entry.id} />
             </Box>
         </Box>
     );

@@ -6,7 +6,7 @@ import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { MissingRecord } from "../../components/MissingRecord";
-import { PendingBadge } from "../../components/PendingBadge";
+import { BadgeIfPending } from "../../components/PendingBadge";
 import { Screen } from "../../components/Screen";
 import { ValueRow } from "../../components/ValueRow";
 import { useSave } from "../../forms/use-save";
@@ -61,7 +61,7 @@ export function MeetingDetail({ navigation, route }: ScreenProps<"MeetingDetail"
             <FailedItemsBanner />
             <Block row>
                 <MeetingStatus meeting={meeting} />
-                <PendingBadge recordId={meetingId} />
+                <BadgeIfPending recordId={meetingId} />
             </Block>
             {time ? <ValueRow label={t("meetings.time")} value={formatTime(t, time)} /> : null}
             {place ? <ValueRow label={t("meetings.place")} value={place} /> : null}

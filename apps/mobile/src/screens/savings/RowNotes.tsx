@@ -2,6 +2,7 @@ import { formatRupees, type SheetLine } from "@shg/core";
 import type { Paise } from "@shg/types";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../components/Badge";
+import { PendingBadge } from "../../components/PendingBadge";
 import { Hint } from "../../components/Hint";
 import { Box } from "../../components/primitives/Box";
 import { Text } from "../../components/Text";
@@ -31,7 +32,7 @@ export function RowNotes({ line, isPending }: { line: SheetLine; isPending: bool
                 )}
                 {penaltyTaken > 0 && <Badge icon="check" label={t("savings.penalty.paid", inRupees(penaltyTaken))} />}
                 {hasWaiver && <Badge label={t("savings.penalty.isWaived")} />}
-                {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+                {isPending && <PendingBadge />}
             </Box>
             {undecided.earlier > 0 && (
                 <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>

@@ -1,6 +1,6 @@
 import { type GroupListing, useAppStore, useGroups, useOpenGroup, useSession } from "@shg/redux";
 import { useEffect } from "react";
-import { Badge } from "../../components/Badge";
+import { PendingBadge } from "../../components/PendingBadge";
 import { Block } from "../../components/Block";
 import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
@@ -47,7 +47,7 @@ export function GroupPicker({ navigation }: ScreenProps<"GroupPicker">) {
             trailing={<Icon name={id === openId ? "check" : "chevron-right"} />}
             onPress={() => (id === openId ? navigation.popToTop() : enterGroup(app, id))}
         >
-            {pending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+            {pending && <PendingBadge />}
         </ListRow>
     );
     const notices = (

@@ -1,10 +1,11 @@
+import { hasRows } from "@shg/core";
 import { useAppStore, useBooks } from "@shg/redux";
 import { Divider } from "react-native-paper";
 import { Block } from "../../components/Block";
 import { Box } from "../../components/primitives/Box";
 import { CollisionNotice } from "./CollisionNotice";
 import { CommandRow } from "./CommandRow";
-import { type Failure, hasRows } from "./failure";
+import type { Failure } from "./failure";
 import { FailureReason } from "./FailureReason";
 import { RepairButtons } from "./RepairButtons";
 

@@ -1,6 +1,5 @@
-import { formatRupees } from "@shg/core";
 import { subjectOf, useAppStore } from "@shg/redux";
-import { errorText, formatDate } from "@shg/translations";
+import { duplicateText, errorText } from "@shg/translations";
 import { Notice } from "../../components/Notice";
 import { useTranslation } from "../../i18n";
 import type { Failure } from "./failure";
@@ -11,13 +10,9 @@ export function FailureReason({ item, error, isOpenGroup }: Failure) {
     const app = useAppStore();
     const books = isOpenGroup ? app.books() : undefined;
 
-    const duplicates = (error.duplicates ?? []).map(({ existingId, authorName: name, date, amount }) => {
-        const day = formatDate(t, date);
-        const words =
-            amount === undefined
-                ? t("common.duplicate.record", { name, date: day })
-                : t("common.duplicate.payment", { name, date: day, amount: formatRupees(amount) });
-        const row = books && item.subject === "" ? subjectOf(books, books.record(existingId)) : "";
+    const duplicates = (error.duplicates ?? []).map((duplicate) => {
+        const words = duplicateText(t, duplicate);
+        const row = books && item.subject === "" ? subjectOf(books, books.record(duplicate.existingId)) : "";
         return row ? `${row}: ${words}` : words;
     });
     if (duplicates.length === 0) return <Notice tone="error">{errorText(t, error, books)}</Notice>;

@@ -1,7 +1,7 @@
 import { type OutboxItem, useOpenGroup, useOutbox, useRefresh, useSyncStatus } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import { memo } from "react";
-import { Badge } from "../../components/Badge";
+import { PendingBadge } from "../../components/PendingBadge";
 import { Block } from "../../components/Block";
 import { Hint } from "../../components/Hint";
 import { List } from "../../components/List";
@@ -25,7 +25,7 @@ const Item = memo(function Item({ item, isOpenGroup }: { item: OutboxItem; isOpe
         <CommandRow command={command} subject={subject} groupName={isOpenGroup ? undefined : groupName}>
             {state === "waiting" && <Hint>{t("sync.waitingHint")}</Hint>}
             {state === "pending" && error && <Hint>{t("sync.doubtHint", { reason: errorText(t, error) })}</Hint>}
-            {state === "pending" && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+            {state === "pending" && <PendingBadge />}
         </CommandRow>
     );
 });

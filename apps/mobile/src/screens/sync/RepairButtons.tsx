@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { hasRows } from "@shg/core";
 import { fixableFields, useAppStore } from "@shg/redux";
+import { sameAgainText } from "@shg/translations";
 import { useState } from "react";
 import type { Action } from "../../components/action";
 import { Block } from "../../components/Block";
@@ -7,7 +9,7 @@ import { Button } from "../../components/Button";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { useTranslation } from "../../i18n";
 import { commandTitle } from "./command-words";
-import { type Failure, hasRows } from "./failure";
+import type { Failure } from "./failure";
 import { useRepair } from "./use-repair";
 
 interface Props extends Failure {
@@ -27,7 +29,6 @@ export function RepairButtons({ item, error, isOpenGroup, collision }: Props) {
 
     const isDuplicate = error.code === "possible_duplicate";
     const isLoneDuplicate = isDuplicate && !hasRows(command);
-    const isPayment = error.duplicates?.some((duplicate) => duplicate.amount !== undefined);
     const choices: Action[] = [];
     const offer = (icon: Action["icon"], label: string, onPress: () => void) => choices.push({ icon, label, onPress });
     if (collision) {
@@ -37,7 +38,7 @@ export function RepairButtons({ item, error, isOpenGroup, collision }: Props) {
         );
     }
     if (isLoneDuplicate) {
-        offer("check", t(isPayment ? "common.duplicate.samePayment" : "common.duplicate.sameRecord"), () =>
+        offer("check", sameAgainText(t, error), () =>
             repair(() => app.keepStanding(id), t("common.duplicate.notRecorded"))
         );
     }

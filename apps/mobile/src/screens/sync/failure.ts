@@ -1,5 +1,5 @@
 import type { OutboxItem } from "@shg/redux";
-import type { Command, ErrorBody } from "@shg/types";
+import type { ErrorBody } from "@shg/types";
 
 /** An item that the server refused. */
 export interface Failure {
@@ -8,5 +8,3 @@ export interface Failure {
     /** Only the open group's books are at hand. */
     isOpenGroup: boolean;
 }
-
-export const hasRows = ({ name }: Command) => name === "saveSheet" || name === "collectRepayments";

@@ -1,7 +1,7 @@
 import { loanHistoryOf, standingOf } from "@shg/core";
 import { useBooks, useIsAnyPending, useIsOfficer } from "@shg/redux";
 import { useState } from "react";
-import { Badge } from "../../../components/Badge";
+import { PendingBadge } from "../../../components/PendingBadge";
 import { Block } from "../../../components/Block";
 import { Button } from "../../../components/Button";
 import { List } from "../../../components/List";
@@ -33,7 +33,7 @@ export const LoanDetail = withLoan<ScreenProps<"LoanDetail">>(function LoanDetai
         <>
             {isPending && (
                 <Block>
-                    <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />
+                    <PendingBadge />
                 </Block>
             )}
             <FailedItemsBanner />

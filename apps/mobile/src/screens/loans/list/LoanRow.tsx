@@ -6,6 +6,7 @@ import type { Loan, LoanFigures } from "@shg/types";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../../components/Badge";
+import { PendingBadge } from "../../../components/PendingBadge";
 import { ListRow } from "../../../components/ListRow";
 import { Box } from "../../../components/primitives/Box";
 import { useTranslation } from "../../../i18n";
@@ -55,7 +56,7 @@ export const LoanRow = memo(function LoanRow({ loan, standing }: { loan: Loan; s
             <Box style={styles.badges}>
                 {!loan.void && <StatusBadges standing={standing} />}
                 {standing && hasLeft && <Badge tone="warning" label={t("loans.hasLeft")} />}
-                {isPending && <Badge icon="clock-outline" tone="warning" label={t("common.pending")} />}
+                {isPending && <PendingBadge />}
             </Box>
         </ListRow>
     );
