@@ -5,6 +5,7 @@ import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Box } from "./primitives/Box";
 import { Text } from "./Text";
+import { useAnnouncement } from "./use-announcement";
 
 interface Props {
     children: string;
@@ -24,6 +25,7 @@ const icons: Record<Tone, IconName> = {
 
 export function Notice({ children, title, tone = "info", icon, action }: Props) {
     const { container, onContainer: color } = useTone(tone);
+    useAnnouncement(tone === "error" ? children : undefined);
     return (
         <Box role={tone === "error" ? "alert" : undefined} style={[styles.notice, { backgroundColor: container }]}>
             <Box style={styles.row}>

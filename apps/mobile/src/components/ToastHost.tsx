@@ -8,12 +8,14 @@ import { Icon } from "./Icon";
 import { PinnedText } from "./PinnedText";
 import { Box } from "./primitives/Box";
 import { toastClearance } from "./toast";
+import { useAnnouncement } from "./use-announcement";
 
 type Params = ToastConfigParams<{ isError?: boolean; action?: Action }>;
 
 function Message({ text1, props: { isError, action }, hide }: Params) {
     const { colors } = useAppTheme();
     const marginBottom = useSyncExternalStore(toastClearance.subscribe, toastClearance.read);
+    useAnnouncement(text1);
     const color = isError ? colors.onErrorContainer : colors.inverseOnSurface;
     const act = () => {
         hide();

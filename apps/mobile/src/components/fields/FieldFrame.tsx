@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, useAppTheme } from "../../theme";
 import { Text } from "../Text";
+import { useAnnouncement } from "../use-announcement";
 
 export interface FrameProps {
     /** Beneath the field while it has no error. */
@@ -20,6 +21,7 @@ export function FieldFrame({
 }: FrameProps & { heading?: string; children: ReactNode }) {
     const { colors } = useAppTheme();
     const beneath = error || hint;
+    useAnnouncement(error);
     return (
         <View ref={frameRef} collapsable={false}>
             {heading ? (

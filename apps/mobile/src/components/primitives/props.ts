@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { AccessibilityProps, StyleProp, TextProps, ViewStyle } from "react-native";
 
 /** What a phone and a browser both understand. For a ref, a measurement or a gesture, use React Native's own View. */
@@ -20,8 +20,7 @@ export interface BareTextProps
 }
 
 export interface TouchableProps extends BoxProps {
-    /** One element. */
-    children: ReactNode;
+    children: ReactElement;
     onPress: () => void;
     disabled?: boolean;
     /** In a menu: the choice that is on. */
