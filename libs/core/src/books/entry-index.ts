@@ -4,7 +4,7 @@ import type { KeyField } from "./archive";
 const NONE: readonly never[] = [];
 
 /** Entries that are fetched a key at a time. */
-interface Reserve {
+export interface Reserve {
     keys(): Iterable<string>;
     get(key: string): readonly Entry[];
 }
@@ -38,11 +38,9 @@ export class EntryIndex {
     get(key: string): readonly Entry[] {
         const buckets = this.built();
         if (this.reserve && !this.fetchedKeys.has(key)) {
+            this.fetchedKeys.add(key);
             const fetched = this.reserve.get(key);
-            if (fetched.length > 0) {
-                this.fetchedKeys.add(key);
-                buckets.set(key, fetched.concat(buckets.get(key) ?? NONE));
-            }
+            if (fetched.length > 0) buckets.set(key, fetched.concat(buckets.get(key) ?? NONE));
         }
         return buckets.get(key) ?? NONE;
     }

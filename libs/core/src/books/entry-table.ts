@@ -1,19 +1,25 @@
 import type { Entry, Id } from "@shg/types";
 import type { ArchivedEntries, KeyField } from "./archive";
-import { byField, EntryIndex } from "./entry-index";
+import { byField, EntryIndex, type Reserve } from "./entry-index";
 
 /** Entries by id: the archive's, and over them those that have been put since. */
 export class EntryTable {
     size: number;
     private readonly later = new Map<Id, Entry>();
     private readonly indexes: EntryIndex[] = [];
+    /** A new entry's id is asked for several times in a row. */
+    private notArchived: Id | undefined;
 
     constructor(private readonly archived: ArchivedEntries) {
         this.size = archived.size;
     }
 
     get(id: Id): Entry | undefined {
-        return this.later.get(id) ?? this.archived.where("id", id)[0];
+        const later = this.later.get(id);
+        if (later || id === this.notArchived) return later;
+        const [archived] = this.archived.where("id", id);
+        if (!archived) this.notArchived = id;
+        return archived;
     }
 
     *values(): IterableIterator<Entry> {
@@ -23,10 +29,15 @@ export class EntryTable {
 
     /** The table keeps the index up from then on. */
     indexBy(field: KeyField): EntryIndex {
-        const index = new EntryIndex(byField(field), () => this.later.values(), {
+        const reserve: Reserve = {
             keys: () => this.archived.valuesOf(field),
             get: (key) => this.archived.where(field, key).filter(({ id }) => !this.later.has(id)),
-        });
+        };
+        const index = new EntryIndex(
+            byField(field),
+            () => this.later.values(),
+            this.archived.size > 0 ? reserve : undefined
+        );
         this.indexes.push(index);
         return index;
     }
