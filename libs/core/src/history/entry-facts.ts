@@ -1,6 +1,6 @@
 import type { AccountId, Entry, Id, Loan, Paise } from "@shg/types";
 import type { Books } from "../books/books";
-import { isStanding, loanIdOf, originOf } from "../books/entries";
+import { accountOf, isStanding, loanIdOf, originOf } from "../books/entries";
 import { mustFindEntry } from "../books/lookup";
 import { flowOf } from "../books/turnover";
 import { sumOf } from "../money/sum";
@@ -16,6 +16,11 @@ export function netOf(entries: Iterable<Entry>, account?: AccountId): Paise {
 /** The latest version of the loan that the entry is, repays or adjusts. */
 export function loanBehind(books: Books, entry: Entry): Loan | undefined {
     return books.loans.get(loanIdOf(entry) ?? "");
+}
+
+/** The account that an entry moved money in or checked; null where there is none. */
+export function accountBehind(entry: Entry): AccountId | null {
+    return entry.kind === "balanceCheck" ? entry.accountId : accountOf(entry);
 }
 
 export function memberBehind(books: Books, entry: Entry): Id | undefined {

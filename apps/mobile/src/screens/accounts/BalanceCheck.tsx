@@ -14,7 +14,7 @@ import { typed } from "../../forms/typed";
 import { useCommandForm } from "../../forms/use-command-form";
 import { i18n, useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
-import { useRecheck } from "../entries/use-recheck";
+import { useRecheck } from "../../forms/use-recheck";
 import { useOpenBanks } from "./use-open-banks";
 
 const fields = z.object({

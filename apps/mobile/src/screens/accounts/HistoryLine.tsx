@@ -1,11 +1,10 @@
-import { CASH, formatRupees, type HistoryRow } from "@shg/core";
+import { accountBehind, CASH, formatRupees, type HistoryRow } from "@shg/core";
 import { isSameItems, useBooks } from "@shg/redux";
 import { formatDate, placeName } from "@shg/translations";
 import type { AccountId } from "@shg/types";
 import { memo } from "react";
 import { Subheading } from "../../components/Subheading";
 import { useTranslation } from "../../i18n";
-import { accountBehind } from "../entries/account-behind";
 import { BatchRow } from "../entries/BatchRow";
 import { EntryRow } from "../entries/EntryRow";
 

@@ -15,7 +15,7 @@ import { useCommandForm } from "../../forms/use-command-form";
 import { i18n, useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { offeredCategories } from "../entries/offered-categories";
-import { useRecheck } from "../entries/use-recheck";
+import { useRecheck } from "../../forms/use-recheck";
 import { bankSideOf, defaultEnds, type End, moves } from "./moves";
 import { useOpenBanks } from "./use-open-banks";
 

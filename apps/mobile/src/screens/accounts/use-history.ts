@@ -1,6 +1,6 @@
 import { CASH, historyOf } from "@shg/core";
 import { useBooks, useRemembered } from "@shg/redux";
-import { useRowsWanted } from "../entries/use-rows-wanted";
+import { useRowsWanted } from "../../components/use-rows-wanted";
 import { type HistoryChoice, spanOf } from "./history-choice";
 
 /** The remembered filters, and the rows that they and the search leave. */

@@ -10,7 +10,7 @@ import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { correctionDefaults, correctionFormSchema } from "./correction-form";
 import { CorrectionFields } from "./CorrectionFields";
-import { useRecheck } from "./use-recheck";
+import { useRecheck } from "../../forms/use-recheck";
 
 function CorrectionForm({ entry, onSaved }: { entry: Entry; onSaved: (replacementId: Id) => void }) {
     const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { batchKindOf, loanBehind, memberBehind, nameBehind, splitOf } from "@shg/core";
+import { accountBehind, batchKindOf, loanBehind, memberBehind, nameBehind, splitOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { describeCheck, formatDate, placeName } from "@shg/translations";
 import type { Entry } from "@shg/types";
 import { ValueRow } from "../../components/ValueRow";
 import { useTranslation } from "../../i18n";
-import { accountBehind } from "./account-behind";
 import { isWriteOff, noteLabelOf } from "./field-labels";
 
 /** An entry's label and value rows, each leading on to what it names. */

@@ -9,7 +9,7 @@ import { Screen } from "../../components/Screen";
 import { Subheading } from "../../components/Subheading";
 import { ValueRow } from "../../components/ValueRow";
 import { useTranslation } from "../../i18n";
-import { PinnedRefusal } from "../savings/PinnedRefusal";
+import { PinnedRefusal } from "../../components/PinnedRefusal";
 import type { Step, StepProps } from "./steps";
 import { useFinish } from "./use-finish";
 

@@ -8,7 +8,7 @@ import { Box } from "../../components/primitives/Box";
 import { Screen, type ScreenProps } from "../../components/Screen";
 import { useTranslation } from "../../i18n";
 import { useAppTheme } from "../../theme";
-import { PinnedRefusal } from "../savings/PinnedRefusal";
+import { PinnedRefusal } from "../../components/PinnedRefusal";
 import { type Guide, type Step, steps } from "./steps";
 import { useFinish } from "./use-finish";
 

@@ -9,7 +9,7 @@ import { TotalAndSave } from "../../components/TotalAndSave";
 import { useSave } from "../../forms/use-save";
 import { useTranslation } from "../../i18n";
 import { space } from "../../theme";
-import { PinnedRefusal } from "./PinnedRefusal";
+import { PinnedRefusal } from "../../components/PinnedRefusal";
 import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 
 /** The running total, and Save. */

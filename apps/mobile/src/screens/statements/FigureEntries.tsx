@@ -8,7 +8,7 @@ import { Tile, Tiles } from "../../components/Tiles";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
 import { EntryRow } from "../entries/EntryRow";
-import { useRowsWanted } from "../entries/use-rows-wanted";
+import { useRowsWanted } from "../../components/use-rows-wanted";
 
 /** The entries behind one figure of a statement, each with its part in it. */
 export function FigureEntries({ route }: ScreenProps<"FigureEntries">) {

@@ -11,7 +11,7 @@ import { TotalAndSave } from "../../../components/TotalAndSave";
 import { useTranslation } from "../../../i18n";
 import type { ScreenProps } from "../../../navigation/types";
 import { space } from "../../../theme";
-import { PinnedRefusal } from "../../savings/PinnedRefusal";
+import { PinnedRefusal } from "../../../components/PinnedRefusal";
 import { FailedItemsBanner } from "../../sync/FailedItemsBanner";
 import { CollectionRow } from "./CollectionRow";
 import { useCollection } from "./use-collection";

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { PinnedText } from "../../components/PinnedText";
-import { useAnnouncement } from "../../components/use-announcement";
-import { radius, space, useTone } from "../../theme";
+import { PinnedText } from "./PinnedText";
+import { useAnnouncement } from "./use-announcement";
+import { radius, space, useTone } from "../theme";
 
 /** A refusal in a footer. A Notice there would leave no room for the page, with large text or the keyboard open. */
 export function PinnedRefusal({ children }: { children: string | undefined }) {
