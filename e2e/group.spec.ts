@@ -75,7 +75,7 @@ test("a raised saving starts next month, sends only changed fields, and can be p
 
     const later = shiftMonth(phones.today(), 3);
     await chooseFromMenu(page, t("group.edit"));
-    await button(page, t("common.nextMonth")).click({ clickCount: 2 });
+    for (let month = 0; month < 2; month++) await button(page, t("common.nextMonth")).click();
     await save(page);
     await expect
         .poll(async () => (await group.get("")).terms)

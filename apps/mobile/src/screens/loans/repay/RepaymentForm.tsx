@@ -9,7 +9,7 @@ import {
 } from "@shg/core";
 import { useBooks, useToday } from "@shg/redux";
 import { formatDate } from "@shg/translations";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
 import { CheckRow } from "../../../components/CheckRow";
@@ -24,6 +24,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
 import { RepaymentPreview } from "./RepaymentPreview";
+import { useOfferedAmount } from "./use-offered-amount";
 
 const amountSchema = typed.amount();
 const paymentSchema = z.object({
@@ -56,26 +57,11 @@ export const RepaymentForm = withLoan<ScreenProps<"RepaymentForm">>(function Rep
             body: { ...values, ...modeOfAccount(account), amount: closeEarly ? closingAmount : amount, closeEarly },
         }),
     });
-    const { control, isSaving, watch } = form;
+    const { control, isSaving } = form;
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const closingAmount: number = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
     const due = useBooks((books) => dueNowOf(books, loan, date || today), [loan, date]);
-
-    // The amount follows the date until she types her own. It must not follow the books, which saving changes.
-    const hasTyped = useRef(false);
-    const offerDue = useEffectEvent(() => {
-        if (hasTyped.current) return;
-        form.setValue("amount", amountAsTyped(due));
-        form.clearErrors("amount");
-    });
-    useEffect(() => offerDue(), [date]);
-    useEffect(() => {
-        const changes = watch(
-            (_values, { name, type }) => (hasTyped.current ||= name === "amount" && type === "change")
-        );
-        return changes.unsubscribe;
-    }, [watch]);
-
+    useOfferedAmount(form, date, due);
     const amount = closeEarly ? closingAmount : amountSchema.safeParse(amountText).data;
     const split = <RepaymentPreview method="payment" {...{ loan, amount, date, closeEarly, isSaving }} />;
 

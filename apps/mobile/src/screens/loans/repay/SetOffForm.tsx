@@ -14,6 +14,7 @@ import type { ScreenProps } from "../../../navigation/types";
 import { hasLargeText } from "../../../theme";
 import { withLoan } from "../with-loan";
 import { RepaymentPreview } from "./RepaymentPreview";
+import { useOfferedAmount } from "./use-offered-amount";
 
 const schema = z.object({ amount: typed.amount(), date: typed.date(), note: typed.note() });
 
@@ -36,6 +37,11 @@ export const SetOffForm = withLoan<ScreenProps<"SetOffForm">>(function SetOffFor
     const { control, isSaving } = form;
     const [amountText, date] = useWatch({ control, name: ["amount", "date"] });
     const debt = useBooks((books) => closingAmountOf(books, loan, date || today), [loan, date]);
+    useOfferedAmount(
+        form,
+        date,
+        useBooks((books) => mostSetOffOf(books, loan, date || today), [loan, date])
+    );
     const amount = schema.shape.amount.safeParse(amountText).data;
     const split = <RepaymentPreview method="setOff" {...{ loan, amount, date, isSaving }} />;
 
