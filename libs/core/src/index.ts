@@ -6,7 +6,6 @@ export * from "./books/entries";
 export * from "./books/heads";
 export * from "./books/lookup";
 export * from "./books/position";
-export * from "./books/sorted";
 export { OPENING_DAY } from "./books/timeline";
 export { flowOf } from "./books/turnover";
 export * from "./books/verify";

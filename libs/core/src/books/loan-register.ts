@@ -21,9 +21,7 @@ function replayIfStanding(loan: Loan | undefined, entries: readonly Entry[]): Lo
 
 /** Keeps each loan's replay, and its interest and principal in the balances, in step with its entries. */
 export class LoanRegister {
-    /** The latest version of each loan, voided or not, by origin id. */
-    readonly loans = new Map<Id, Loan>();
-    private readonly archivedLoans: ReadonlyMap<Id, Loan>;
+    private known: Record<"now" | "archived", Map<Id, Loan>> | undefined;
     private readonly replays = new Map<Id, LoanReplay | undefined>();
     private readonly stale = new Set<Id>();
 
@@ -31,10 +29,11 @@ export class LoanRegister {
         private readonly archive: Archive,
         private readonly byLoan: EntryIndex,
         private readonly balances: Balances
-    ) {
-        const archived = archive.entries.where("kind", "loan").filter(isLatestLoan).sort(byCreation);
-        for (const loan of archived) this.loans.set(originOf(loan), loan);
-        this.archivedLoans = new Map(this.loans);
+    ) {}
+
+    /** The latest version of each loan, voided or not, by origin id. */
+    get loans(): Map<Id, Loan> {
+        return this.knownLoans().now;
     }
 
     add(entry: Entry): void {
@@ -73,11 +72,18 @@ export class LoanRegister {
         for (const originId of this.stale) {
             postReplay(this.postedReplayOf(originId), this.balances.unpost);
             const replay = replayIfStanding(this.loans.get(originId), this.byLoan.get(originId));
-            if (replay || this.archivedLoans.has(originId)) this.replays.set(originId, replay);
+            if (replay || this.knownLoans().archived.has(originId)) this.replays.set(originId, replay);
             else this.replays.delete(originId);
             postReplay(replay, this.balances.post);
         }
         this.stale.clear();
+    }
+
+    private knownLoans() {
+        if (this.known) return this.known;
+        const loans = this.archive.entries.where("kind", "loan").filter(isLatestLoan).sort(byCreation);
+        const archived = new Map(loans.map((loan) => [originOf(loan), loan]));
+        return (this.known = { now: new Map(archived), archived });
     }
 
     private markStale(entry: Entry): void {
@@ -87,7 +93,7 @@ export class LoanRegister {
 
     /** The replay that the balances hold. Until a loan changes, that is the one behind the archive's totals. */
     private postedReplayOf(originId: Id): LoanReplay | undefined {
-        const archived = this.replays.has(originId) ? undefined : this.archivedLoans.get(originId);
+        const archived = this.replays.has(originId) ? undefined : this.knownLoans().archived.get(originId);
         if (archived)
             this.replays.set(originId, replayIfStanding(archived, this.archive.entries.where("loanId", originId)));
         return this.replays.get(originId);

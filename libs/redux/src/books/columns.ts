@@ -1,10 +1,14 @@
 import type { BookRecord } from "@shg/types";
 
-/** One field of a table's records: each value in turn, or the distinct values and which one each record has. */
-export interface Column {
-    field: string;
-    values: unknown[];
-    picks?: number[];
+/**
+ * One field of a table's records: each value in turn, or the distinct values and which one each record has. Texts of
+ * one length that all differ, such as ids, are joined, since one long text is read far sooner than thousands.
+ */
+export type Column = { field: string } & ({ values: unknown[]; picks?: number[] } | { joined: string; width: number });
+
+export function valueAt(column: Column, row: number): unknown {
+    if ("joined" in column) return column.joined.slice(row * column.width, (row + 1) * column.width);
+    return column.values[column.picks?.[row] ?? row];
 }
 
 /** Records with the same kind and fields. `first` supplies every field that has no column. */
@@ -16,7 +20,8 @@ export interface Table<Row extends BookRecord = BookRecord> {
 
 type Fields = Record<string, unknown>;
 
-function columnOf(records: readonly Fields[], field: string): Column {
+/** None where every record has the same value. */
+function columnOf(records: readonly Fields[], field: string): Column[] {
     const positions = new Map<unknown, number>();
     const picks = records.map((record) => {
         const value = record[field];
@@ -25,7 +30,11 @@ function columnOf(records: readonly Fields[], field: string): Column {
         return position;
     });
     const values = [...positions.keys()];
-    return values.length === records.length ? { field, values } : { field, values, picks };
+    if (values.length === 1) return [];
+    if (values.length < records.length) return [{ field, values, picks }];
+    const width = String(values[0]).length;
+    const isEven = values.every((value) => typeof value === "string" && value.length === width);
+    return [isEven ? { field, joined: values.join(""), width } : { field, values }];
 }
 
 function fieldsOf(record: Fields): string[] {
@@ -47,16 +56,14 @@ export function packRecords(records: Iterable<BookRecord>): Table[] {
     return [...shapes.values()].map((alike) => ({
         first: alike[0],
         size: alike.length,
-        columns: fieldsOf(alike[0])
-            .map((field) => columnOf(alike, field))
-            .filter((column) => column.values.length > 1),
+        columns: fieldsOf(alike[0]).flatMap((field) => columnOf(alike, field)),
     }));
 }
 
 export function unpackRow<Row extends BookRecord>({ first, columns }: Table<Row>, row: number): Row {
     const record = { ...first };
     const fields: Fields = record;
-    for (const { field, values, picks } of columns) fields[field] = values[picks?.[row] ?? row];
+    for (const column of columns) fields[column.field] = valueAt(column, row);
     return record;
 }
 

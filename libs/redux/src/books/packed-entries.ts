@@ -1,12 +1,18 @@
-import { countUpTo, type KeyField } from "@shg/core";
+import type { KeyField } from "@shg/core";
 import type { Entry } from "@shg/types";
-import { type Column, type Table, unpackRow } from "./columns";
+import { type Column, type Table, unpackRow, valueAt } from "./columns";
 
 type RowFinder = (value: string) => readonly number[];
 
 const NO_ROWS: readonly number[] = [];
 
-function finderOf({ values, picks }: Column): RowFinder {
+function distinctValuesOf(column: Column, size: number): unknown[] {
+    return "values" in column ? column.values : Array.from({ length: size }, (_, row) => valueAt(column, row));
+}
+
+function finderOf(column: Column, size: number): RowFinder {
+    const values = distinctValuesOf(column, size);
+    const picks = "picks" in column ? column.picks : undefined;
     const positions = new Map<unknown, number>();
     values.forEach((value, position) => positions.set(value, position));
     const rowsByPosition = picks && values.map((): number[] => []);
@@ -18,10 +24,16 @@ function finderOf({ values, picks }: Column): RowFinder {
 }
 
 /** Needs no index, which for ids would be as large as the books. */
-function idFinderOf({ values }: Column): RowFinder {
+function idFinderOf(column: Column, size: number): RowFinder {
     return (id) => {
-        const row = countUpTo(values, id) - 1;
-        return values[row] === id ? [row] : NO_ROWS;
+        for (let low = 0, high = size; low < high;) {
+            const row = (low + high) >>> 1;
+            const found = String(valueAt(column, row));
+            if (found === id) return [row];
+            if (found < id) low = row + 1;
+            else high = row;
+        }
+        return NO_ROWS;
     };
 }
 
@@ -43,7 +55,8 @@ export class PackedEntries {
     }
 
     valuesOf(field: KeyField): string[] {
-        const values = this.columnOf(field)?.values ?? [this.sharedValueOf(field)];
+        const column = this.columnOf(field);
+        const values = column ? distinctValuesOf(column, this.size) : [this.sharedValueOf(field)];
         return values.filter((value) => typeof value === "string");
     }
 
@@ -68,7 +81,7 @@ export class PackedEntries {
 
     private finderFor(field: KeyField): RowFinder {
         const column = this.columnOf(field);
-        if (column) return field === "id" ? idFinderOf(column) : finderOf(column);
+        if (column) return (field === "id" ? idFinderOf : finderOf)(column, this.size);
         const shared = this.sharedValueOf(field);
         return (value) => (value === shared ? [...this.unpacked.keys()] : NO_ROWS);
     }
