@@ -7,7 +7,7 @@ import type { Database } from "../database/schema";
 import { shareStrings } from "./books-sharing";
 import { Turns } from "./books-turns";
 
-const CACHED_RECORDS = 80_000;
+const CACHED_RECORDS = 70_000;
 /** What a group's indexes cost when it has no records, counted in records. */
 const GROUP_OVERHEAD = 30;
 
