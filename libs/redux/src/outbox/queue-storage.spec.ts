@@ -19,6 +19,14 @@ async function withOneUnsent() {
     return { ...world, setAside, another: world.commands.extra(world.members.lata, 20) };
 }
 
+/** Eight in the main part, and two in the recent one. */
+async function withTenUnsent() {
+    const world = await withOneUnsent();
+    for (let count = 1; count < 10; count++) await save(world.asha, world.commands.extra(world.members.rani, 50));
+    await world.clock.advance(0);
+    return world;
+}
+
 describe("the stored queue", () => {
     it("survives a slow first read, and so does an entry made before that read ends", async () => {
         const { asha, clock, another } = await withOneUnsent();
@@ -105,5 +113,84 @@ describe("the stored queue", () => {
             ["addRepayment", "waiting", "Rani"],
             ["saveSheet", "pending", ""],
         ]);
+    });
+});
+
+describe("a long queue", () => {
+    const recentKey = `${queueKey}.recent`;
+
+    it("stores no more for its hundredth entry than for its twentieth", async () => {
+        const { asha, commands, members, clock } = await withTenUnsent();
+        let written = 0;
+        asha.storageFault = ({ area, text = "" }) => void (written += area === "storage" ? text.length : 0);
+        const sizes = [];
+        while (sizes.length < 90) {
+            written = 0;
+            await save(asha, commands.extra(members.rani, 50));
+            sizes.push(written);
+            await clock.advance(60_000);
+        }
+        expect(Math.max(...sizes.slice(-10))).toBeLessThan(1.01 * Math.max(...sizes.slice(0, 10)));
+        await asha.restart();
+        expect(asha.summary.totalSavings).toBe(500_000);
+    });
+
+    it.each<[string, string, StorageFault]>([
+        ["before the main part is written", queueKey, "crashBefore"],
+        ["before the recent part is emptied", recentKey, "crashBefore"],
+        ["after both", recentKey, "crashAfter"],
+    ])("keeps its order, each entry once, if the phone dies %s", async (_, key, fault) => {
+        const { asha, commands, members, clock } = await withTenUnsent();
+        for (let count = 0; count < 7; count++) await save(asha, commands.extra(members.rani, 50));
+        const ids = asha.outbox.map(({ id }) => id);
+        asha.storageFault = (call) => (call.name === key && call.operation === "write" ? fault : undefined);
+        await clock.advance(60_000);
+        expect(asha.isOn).toBe(false);
+
+        asha.storageFault = () => undefined;
+        await asha.restart();
+        expect(asha.outbox.map(({ id }) => id)).toEqual(ids);
+    });
+
+    it("does not bring back what has left it, when the recent part could not be emptied", async () => {
+        const { asha, clock } = await withTenUnsent();
+        asha.storageFault = (call) => (call.name === recentKey && call.operation === "write" ? "fail" : undefined);
+        asha.hasSignal = true;
+        await clock.advance(60_000);
+        expect(asha.stored.storage.get(recentKey)).toContain("addContribution");
+
+        asha.hasSignal = false;
+        await asha.restart();
+        expect([asha.outbox, asha.summary.totalSavings]).toEqual([[], 50_000]);
+    });
+
+    it("keeps what is saved after a rewrite that may or may not have happened", async () => {
+        const { asha, commands, members, clock, another } = await withTenUnsent();
+        for (let count = 0; count < 7; count++) await save(asha, commands.extra(members.rani, 50));
+        asha.storageFault = ({ name, operation }) =>
+            name === queueKey ? (operation === "write" ? "failAfter" : "fail") : undefined;
+        await clock.advance(60_000);
+        asha.storageFault = () => undefined;
+        await save(asha, another);
+        await asha.restart();
+        expect(asha.outbox).toHaveLength(18);
+    });
+
+    it.each([queueKey, recentKey])("loses nothing when one part is damaged", async (key) => {
+        const { asha, setAside } = await withTenUnsent();
+        asha.stored.storage.set(key, "{");
+        await asha.restart();
+        await asha.restart();
+        expect([asha.status.pending, setAside()]).toEqual([10, ["{"]]);
+    });
+
+    it("opens as it was first stored in two parts", async () => {
+        const { asha } = await withOneUnsent();
+        const [main, recent] = readFileSync(new URL("../testing/queue-in-parts.txt", import.meta.url), "utf8").split(
+            "\n"
+        );
+        asha.stored.storage.set(queueKey, main).set(recentKey, recent);
+        await asha.restart();
+        expect(asha.outbox.map(({ subject }) => subject)).toEqual(Array(10).fill("Rani"));
     });
 });

@@ -1,84 +1,69 @@
-import { createPersistoid, getStoredState, KEY_PREFIX } from "redux-persist";
-import * as z from "zod";
 import type { Device } from "../device";
-import type { KeyValueStorage } from "../ports";
-import { succeeds } from "../storage/attempts";
-import { keys, names, type Owner } from "../storage/names";
-import { type QueuedItem, queuedItemSchema } from "./queued-item";
+import { keys, type Owner } from "../storage/names";
+import { bytesOf, QueuePart, type Source } from "./queue-part";
+import type { QueuedItem } from "./queued-item";
 
-const QUEUE_VERSION = 1;
-
-const storedQueueSchema = z.object({
-    items: z.array(queuedItemSchema),
-    _persist: z.object({ version: z.literal(QUEUE_VERSION) }),
-});
+/** Android stores a value of over 2 MB but cannot read it back. The rest is room for failures' details. */
+const MOST_BYTES = 1_400_000;
+/** So many items are rewritten in no time. */
+const FEW = 8;
 
 /**
- * One user's queue in redux-persist's stored form. It uses the library's reader and writer directly, because
- * `persistReducer` stores an empty queue after a slow or failed read, and stores only after the state has changed.
+ * One user's stored queue. What is added to a long one goes into a small part of its own, so that a save does not
+ * rewrite it all. Writing it whole starts a new generation, and recent items of an older one no longer count.
  */
 export class QueueStorage {
-    private readonly key: string;
-    private newestText = "";
+    private readonly main: QueuePart;
+    private readonly recent: QueuePart;
+    private generation = 0;
+    /** Undefined where a failure has left it in doubt. */
+    private inMain: readonly QueuedItem[] | undefined;
+    private isRecentEmpty = false;
 
-    constructor(
-        private readonly device: Device,
-        private readonly owner: Owner
-    ) {
-        this.key = keys.queue(owner);
+    constructor(device: Device, owner: Owner) {
+        this.main = new QueuePart(device, keys.queue(owner));
+        this.recent = new QueuePart(device, keys.recentQueue(owner));
     }
 
     /** Rejects if it cannot tell what is stored; nothing may be written until it has succeeded. */
-    async read(): Promise<{ items: QueuedItem[]; source: "stored" | "spare" | "damaged" }> {
-        const { storage, books, clock } = this.device.ports;
-        const text = await storage.getItem(KEY_PREFIX + this.key);
-        const items = text === null ? undefined : await this.decode(text);
-        if (items) return { items, source: "stored" };
+    async read(): Promise<{ items: QueuedItem[]; source: Source }> {
+        const main = await this.main.read();
+        const recent = await this.recent.read();
+        const sources = new Set([main.source, recent.source]);
+        const source = (["damaged", "spare"] as const).find((each) => sources.has(each)) ?? "stored";
+        this.generation = Math.max(main.generation, recent.generation);
+        this.inMain = source === "stored" && main.generation === this.generation ? main.items : undefined;
+        this.isRecentEmpty = recent.source === "stored" && recent.items.length === 0;
 
-        if (text === null) {
-            const spare = await books.read(names.spareQueue(this.owner)).catch(() => null);
-            return { items: (await this.decode(spare)) ?? [], source: "stored" };
-        }
-        await books.write(names.damagedQueue(this.owner, clock.now()), text);
-        const spare = await this.decode(await books.read(names.spareQueue(this.owner)));
-        return spare ? { items: spare, source: "spare" } : { items: [], source: "damaged" };
+        // They are of a later generation only beside an old spare of the main part, or none.
+        const added = recent.generation >= main.generation ? recent.items : [];
+        const isNew = ({ command }: QueuedItem) => !main.items.some((item) => item.command.id === command.id);
+        return { items: [...main.items, ...added.filter(isNew)], source };
+    }
+
+    hasRoomFor(item: QueuedItem): boolean {
+        return this.main.bytes + this.recent.bytes + bytesOf(JSON.stringify(item)) <= MOST_BYTES;
+    }
+
+    /** Whether it is time for `writeWhole`, which can wait until she is not waiting. */
+    hasManyRecent(items: readonly QueuedItem[]): boolean {
+        return items.length - (this.inMain?.length ?? 0) > FEW;
     }
 
     /** Resolves true only once the storage has confirmed the write. */
-    write(items: readonly QueuedItem[]): Promise<boolean> {
-        const storage = { ...this.device.ports.storage, setItem: (key: string, text: string) => this.store(key, text) };
-        const persistoid = createPersistoid({ key: this.key, storage, writeFailHandler: rethrow });
-        persistoid.update({ items, _persist: { version: QUEUE_VERSION, rehydrated: true } });
-        return succeeds(() => persistoid.flush());
+    async write(items: readonly QueuedItem[]): Promise<boolean> {
+        const { inMain = [], generation } = this;
+        if (inMain.length < FEW || inMain.some((item, place) => item !== items[place])) return this.writeWhole(items);
+        this.isRecentEmpty = false;
+        return this.recent.write({ items: items.slice(inMain.length), generation });
     }
 
-    private async store(key: string, text: string): Promise<void> {
-        const { storage } = this.device.ports;
-        try {
-            await storage.setItem(key, text);
-        } catch (error) {
-            // An entry called unsaved gets typed again, so it must not turn up after a restart.
-            if ((await storage.getItem(key)) !== text) throw error;
-        }
-        this.keepSpare(text);
+    async writeWhole(items: readonly QueuedItem[]): Promise<boolean> {
+        const generation = ++this.generation;
+        this.inMain = undefined;
+        if (!(await this.main.write({ items, generation }))) return false;
+        this.inMain = items;
+        if (!this.isRecentEmpty) this.isRecentEmpty = await this.recent.write({ items: [], generation });
+        return true;
     }
-
-    /** In the background, so that the book storage can never hold up a save. Only the newest text is written. */
-    private keepSpare(text: string): void {
-        const { ports, turns } = this.device;
-        this.newestText = text;
-        void turns.books.take(async () => {
-            if (text === this.newestText) await succeeds(() => ports.books.write(names.spareQueue(this.owner), text));
-        });
-    }
-
-    private async decode(text: string | null): Promise<QueuedItem[] | undefined> {
-        const storage: KeyValueStorage = { ...this.device.ports.storage, getItem: () => Promise.resolve(text) };
-        const state = await getStoredState({ key: this.key, storage }).catch(() => undefined);
-        return storedQueueSchema.safeParse(state).data?.items;
-    }
-}
-
-function rethrow(error: unknown): never {
-    throw error;
 }

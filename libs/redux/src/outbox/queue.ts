@@ -3,21 +3,12 @@ import type { Turns } from "../storage/turns";
 import type { QueueStorage } from "./queue-storage";
 import type { QueueChange, QueuedItem } from "./queued-item";
 
-/** Android stores a value of over 2 MB but cannot read it back. The rest is room for failures' details. */
-const MOST_BYTES = 1_200_000;
-
-function storedBytes(items: readonly QueuedItem[]): number {
-    const text = JSON.stringify(items);
-    // Each Devanagari letter takes three bytes.
-    return text.length + 2 * text.replace(/[ -~]+/g, "").length;
-}
-
 /** The user's unsent commands, oldest first. */
 export class Queue {
     items: readonly QueuedItem[] = [];
     isRead = false;
     wasDamaged = false;
-    /** Whether `items` holds changes that are not stored yet. */
+    /** Whether the stored queue is due to be rewritten: `items` holds changes that it lacks, or its recent part is long. */
     isAhead = false;
     private isClosed = false;
 
@@ -37,7 +28,7 @@ export class Queue {
             if (!(await this.read())) return false;
             if (!this.isAhead) return true;
             this.isAhead = false;
-            const stored = await this.storage.write(this.items);
+            const stored = await this.storage.writeWhole(this.items);
             this.isAhead ||= !stored;
             return stored;
         });
@@ -48,7 +39,8 @@ export class Queue {
         return this.turns.take(async () => {
             if (!(await this.read())) return rejected("storage_failed");
             const next = change(this.items);
-            if (next.length > this.items.length && storedBytes(next) > MOST_BYTES) return rejected("queue_full");
+            const added = next[this.items.length];
+            if (added && !this.storage.hasRoomFor(added)) return rejected("queue_full");
             if (!(await this.storage.write(next))) {
                 // The failed write may have damaged what was there.
                 this.isAhead = true;
@@ -56,6 +48,7 @@ export class Queue {
             }
             // Applied afresh, since the server may have answered meanwhile.
             this.items = change(this.items);
+            this.isAhead ||= this.storage.hasManyRecent(next);
             this.onChange();
             return { ok: true };
         });
@@ -85,7 +78,7 @@ export class Queue {
         if (stored) {
             this.items = stored.items;
             this.isRead = true;
-            this.isAhead = stored.source !== "stored";
+            this.isAhead = stored.source !== "stored" || this.storage.hasManyRecent(stored.items);
             this.wasDamaged = stored.source === "damaged";
         }
         this.onChange();

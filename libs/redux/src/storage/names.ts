@@ -15,8 +15,9 @@ export function ownerOf(serverAddress: string, phone: string): Owner {
 export const keys = {
     session: "shg.session",
     groups: (owner: Owner) => `shg.groups.${owner}`,
-    /** redux-persist puts `persist:` before it. */
+    /** redux-persist puts `persist:` before these. */
     queue: (owner: Owner) => `queue.${owner}`,
+    recentQueue: (owner: Owner) => `queue.${owner}.recent`,
 };
 
 /** In the book storage. Whatever begins with `copy.` is removed when its user signs out. */
@@ -26,7 +27,7 @@ export const names = {
     groupCopies: (owner: Owner, groupId: Id) => `copy.${owner}.${groupId}.`,
     segments: (owner: Owner, groupId: Id) => `copy.${owner}.${groupId}.books.`,
     remembered: (owner: Owner, groupId: Id) => `copy.${owner}.${groupId}.remembered`,
-    spareQueue: (owner: Owner) => `queue.${owner}.spare`,
-    damagedQueue: (owner: Owner, at: number) => `queue.${owner}.damaged.${at}`,
+    spareOf: (queueKey: string) => `${queueKey}.spare`,
+    damagedOf: (queueKey: string, at: number) => `${queueKey}.damaged.${at}`,
     stranded: (owner: Owner, groupId: Id) => `stranded.${owner}.${groupId}.`,
 };
