@@ -67,6 +67,7 @@ export function createAppStore(ports: Ports) {
         remember: (key: string, value: unknown) => session.workspace?.remembered?.set(key, value),
 
         submit: signedIn(submit),
+        /** Changes nothing. A `submit` of the same command then takes less time. */
         preview: (command: Command): Judgement =>
             session.workspace ? preview(session.workspace, command) : refused("signed_out"),
         /** A sheet or collection less the rows that another officer has saved, or null if none is left. */

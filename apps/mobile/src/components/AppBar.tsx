@@ -1,4 +1,4 @@
-import { useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,15 +26,12 @@ export interface AppBarProps {
     onBack?: () => void;
 }
 
-export function AppBar({
-    title,
-    subtitle,
-    actions,
-    menu,
-    search,
-    onBack,
-    isFocused,
-}: AppBarProps & { isFocused: boolean }) {
+function OwnBack({ onBack }: { onBack: () => void }) {
+    useBackButton(useIsFocused(), onBack);
+    return null;
+}
+
+export function AppBar({ title, subtitle, actions, menu, search, onBack }: AppBarProps) {
     const { t } = useTranslation();
     const { colors, fonts } = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -50,7 +47,6 @@ export function AppBar({
     };
     const ownBack = isSearching ? closeSearch : onBack;
     const back = ownBack ?? (isFirst ? undefined : () => navigation.goBack());
-    useBackButton(isFocused && ownBack !== undefined, () => ownBack?.());
 
     return (
         <Box role="banner" style={[styles.bar, { paddingTop: insets.top, backgroundColor: colors.elevation.level2 }]}>
@@ -98,6 +94,7 @@ export function AppBar({
                     <IconButton icon="dots-vertical" label={t("common.menu")} onPress={() => setMenuOpen(true)} />
                 )}
             </Box>
+            {ownBack && <OwnBack onBack={ownBack} />}
             {isMenuOpen && menu && <Menu items={menu} onDismiss={() => setMenuOpen(false)} />}
         </Box>
     );

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, useAppTheme } from "../theme";
@@ -5,15 +6,14 @@ import { useShieldOnClosing } from "./TapShield";
 import { useSettled } from "./use-settled";
 
 interface Props {
-    isFocused: boolean;
     onHeight: (height: number) => void;
     children: ReactNode;
 }
 
 /** A Screen's pinned bottom. */
-export function Footer({ isFocused, onHeight, children }: Props) {
+export function Footer({ onHeight, children }: Props) {
     const { colors } = useAppTheme();
-    const isSettled = useSettled(isFocused);
+    const isSettled = useSettled(useIsFocused());
     return (
         <View
             {...useShieldOnClosing()}

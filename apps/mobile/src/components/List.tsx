@@ -1,8 +1,10 @@
-import { type ReactElement, useContext } from "react";
+import { PatientStore } from "@shg/redux";
+import { type ReactElement, useContext, useState } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { useTranslation } from "../i18n";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { rowsFilling } from "./rows-filling";
+import { watchRowsInView } from "./rows-in-view";
 import { BottomClearance } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
 
@@ -18,6 +20,8 @@ interface Props<Item> extends Pick<FlatListProps<Item>, "extraData" | "onEndReac
     query?: string;
     /** How many rows fill a small phone's screen, where tall rows or a header leave room for only a few. */
     rowsInView?: number;
+    /** For a list whose rows one tap can all change: those in view are then redrawn first. */
+    changesAtOnce?: boolean;
 }
 
 /** A virtualised list for `<Screen body="list">`. Subheadings are items like any other. */
@@ -30,11 +34,13 @@ export function List<Item>({
     empty,
     query,
     rowsInView = 10,
+    changesAtOnce,
     ...rest
 }: Props<Item>) {
     const { t } = useTranslation();
     const paddingBottom = useContext(BottomClearance);
     const refreshControl = useRefreshControl();
+    const [watched] = useState(() => (changesAtOnce ? watchRowsInView() : undefined));
     const noMatches = { icon: "magnify", title: t("common.noMatches"), hint: t("common.noMatchesHint") } as const;
     const emptyState = query?.trim() ? noMatches : empty;
     return (
@@ -42,14 +48,21 @@ export function List<Item>({
             {...rest}
             data={items}
             keyExtractor={keyOf}
-            renderItem={({ item }) => renderItem(item)}
+            renderItem={({ item }) =>
+                watched ? (
+                    <PatientStore focus={watched.focusOf(keyOf(item))}>{renderItem(item)}</PatientStore>
+                ) : (
+                    renderItem(item)
+                )
+            }
+            onViewableItemsChanged={watched?.onViewableItemsChanged}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
             ListEmptyComponent={emptyState && <EmptyState {...emptyState} />}
             refreshControl={refreshControl}
             initialNumToRender={rowsFilling(rowsInView)}
             maxToRenderPerBatch={rowsInView}
-            windowSize={5}
+            windowSize={3}
             // Android would otherwise drop the keyboard when a row's field scrolls out of view.
             removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"

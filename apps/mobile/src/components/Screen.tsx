@@ -2,10 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { coveredScreen } from "../platform/covered-screen";
 import { COLUMN_WIDTH, space, useAppTheme } from "../theme";
 import { AppBar, type AppBarProps } from "./AppBar";
 import { Footer } from "./Footer";
+import { Box } from "./primitives/Box";
 import { BottomClearance } from "./screen-context";
 import { ScrollBody } from "./ScrollBody";
 import { toastClearance } from "./toast";
@@ -27,33 +27,31 @@ export interface ScreenProps extends AppBarProps {
     fab?: ReactNode;
 }
 
-export function Screen({ children, body = "scroll", refreshable, flush, header, footer, fab, ...appBar }: ScreenProps) {
+/** The only part of a screen that is redrawn when another covers it. */
+function Backdrop({ bottomTaken, children }: { bottomTaken: number; children: ReactNode }) {
     const { colors } = useAppTheme();
-    const insets = useSafeAreaInsets();
+    const paddingBottom = useSafeAreaInsets().bottom;
     const isFocused = useIsFocused();
+    useEffect(() => {
+        if (isFocused) toastClearance.set(paddingBottom + bottomTaken);
+    }, [isFocused, paddingBottom, bottomTaken]);
+    return <Box style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>{children}</Box>;
+}
+
+export function Screen({ children, body = "scroll", refreshable, flush, header, footer, fab, ...appBar }: ScreenProps) {
     const refreshControl = useRefreshControl();
     const [footerHeight, setFooterHeight] = useState(0);
     const [fabHeight, setFabHeight] = useState(0);
 
     const fabRoom = fab && fabHeight > 0 ? fabHeight + space.lg : 0;
     const clearance = fabRoom + space.lg;
-    const covered = insets.bottom + fabRoom + (footer ? footerHeight : 0);
-    useEffect(() => {
-        if (isFocused) toastClearance.set(covered);
-    }, [isFocused, covered]);
 
     return (
-        <View
-            style={[
-                styles.fill,
-                { backgroundColor: colors.background, paddingBottom: insets.bottom },
-                !isFocused && coveredScreen.style,
-            ]}
-        >
-            <AppBar {...appBar} isFocused={isFocused} />
+        <Backdrop bottomTaken={fabRoom + (footer ? footerHeight : 0)}>
+            <AppBar {...appBar} />
             <KeyboardAvoidingView role="main" behavior="padding" style={styles.column}>
                 {header}
-                <View style={styles.fill}>
+                <Box style={styles.fill}>
                     <BottomClearance value={clearance}>
                         {body === "list" ? (
                             children
@@ -74,14 +72,10 @@ export function Screen({ children, body = "scroll", refreshable, flush, header, 
                             {fab}
                         </View>
                     ) : null}
-                </View>
-                {footer ? (
-                    <Footer isFocused={isFocused} onHeight={setFooterHeight}>
-                        {footer}
-                    </Footer>
-                ) : null}
+                </Box>
+                {footer ? <Footer onHeight={setFooterHeight}>{footer}</Footer> : null}
             </KeyboardAvoidingView>
-        </View>
+        </Backdrop>
     );
 }
 

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ErrorBody, Id } from "@shg/types";
-import { useRef } from "react";
+import { startTransition, useEffect, useEffectEvent, useRef } from "react";
 import { type DefaultValues, type FieldPath, type FieldValues, useForm } from "react-hook-form";
 import type * as z from "zod";
 import type { Draft } from "./draft";
@@ -29,13 +29,25 @@ export function useCommandForm<Typed extends FieldValues, Values>(options: Optio
         resolver: zodResolver(options.schema),
         defaultValues: options.defaults,
     });
-    const { save, isSaving, error, refusal, clearError, dialog } = useSave();
+    const { save, judgeAhead, isSaving, error, refusal, clearError, dialog } = useSave();
     const guard = useLeaveGuard(form.formState.isDirty);
     const lastSaved = useRef<{ typed: string; resultId: Id }>(undefined);
 
+    const draftIfValid = useEffectEvent(() => {
+        const checked = options.schema.safeParse(form.getValues());
+        return checked.success ? options.command(checked.data) : undefined;
+    });
+    const { subscribe } = form;
+    useEffect(() => {
+        const callback = () => judgeAhead(() => draftIfValid());
+        callback();
+        return subscribe({ formState: { values: true }, callback });
+    }, [subscribe, judgeAhead]);
+
     function showAtField(refused: ErrorBody, message: string): boolean {
         const name = fieldsFor(refused, options.fields).find((each) => isOnScreen(form.control, each));
-        if (name) form.setError(name, { message }, { shouldFocus: true });
+        // Only a form that has been through `handleSubmit` clears an error when she types again.
+        if (name) void form.handleSubmit(() => form.setError(name, { message }, { shouldFocus: true }))();
         return name !== undefined;
     }
 
@@ -48,15 +60,22 @@ export function useCommandForm<Typed extends FieldValues, Values>(options: Optio
         if (resultId === undefined) return;
         lastSaved.current = { typed, resultId };
         guard.allowLeaving();
-        form.reset(form.getValues());
-        if (!navigation.isFocused()) return;
-        if (options.onSaved) options.onSaved(resultId, values);
-        else navigation.goBack();
+        const isInView = navigation.isFocused();
+        if (isInView && !options.onSaved) return navigation.goBack();
+        // Not at once: the form may be about to close, and need not be redrawn first.
+        startTransition(() => form.reset(form.getValues()));
+        if (isInView) options.onSaved?.(resultId, values);
+    }
+
+    function submit(): void {
+        // `handleSubmit` redraws every field, so it is called only where there is an error to show or to clear.
+        const checked = form.formState.isSubmitted ? undefined : options.schema.safeParse(form.getValues());
+        void (checked?.success ? saveValues(checked.data) : form.handleSubmit(saveValues, clearError)());
     }
 
     return {
         ...form,
-        submit: () => void form.handleSubmit(saveValues, clearError)(),
+        submit,
         /** For "save and add another": what is saved next is a new record, even if it reads the same. */
         startOver: (defaults = options.defaults) => {
             lastSaved.current = undefined;

@@ -2,7 +2,7 @@ import { hasRows } from "@shg/core";
 import { useAppStore } from "@shg/redux";
 import { errorText } from "@shg/translations";
 import type { Command, ErrorBody, Id } from "@shg/types";
-import { startTransition, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { v4 as uuid } from "uuid";
 import { DuplicateDialog } from "../components/DuplicateDialog";
 import { hideGoodNews, showToast } from "../components/toast";
@@ -11,6 +11,10 @@ import { commandOf, confirmedAsNew, type Draft } from "./draft";
 
 /** The same write again this soon is the second half of a double tap. */
 const DOUBLE_TAP_MS = 1000;
+/** Most saves end sooner, and drawing the spinner first would only hold them up. */
+const QUIET_MS = 100;
+/** A pause in her typing or ticking. */
+const PAUSE_MS = 200;
 
 type Answer = "same" | "recordToo" | "undecided";
 
@@ -21,7 +25,10 @@ interface SaveOptions {
     onRefused?: (refusal: ErrorBody, text: string) => boolean;
 }
 
-/** One write at a time to the books. `save` gives the record's id, or undefined if nothing more should happen. */
+/**
+ * One write at a time to the books. `save` gives the record's id, or undefined if nothing more should happen. Call
+ * `judgeAhead` whenever what would be saved changes, and Save has only to store it.
+ */
 export function useSave() {
     const { t } = useTranslation();
     const app = useAppStore();
@@ -30,6 +37,20 @@ export function useSave() {
     const [question, setQuestion] = useState<{ error: ErrorBody; answer: (answer: Answer) => void }>();
     // The id outlives a failed try: if that was stored after all, the next is known for the same entry.
     const attempt = useRef({ id: "", isUnderWay: false, saved: "", savedAt: 0 });
+
+    const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+    useEffect(() => () => clearTimeout(pause.current), []);
+    const judgeAhead = useCallback(
+        (draftOf: () => Draft | undefined) => {
+            clearTimeout(pause.current);
+            pause.current = setTimeout(() => {
+                const draft = draftOf();
+                const id = (attempt.current.id ||= uuid());
+                if (draft) app.preview(commandOf(draft, id, app.store.getState().groups.openId));
+            }, PAUSE_MS);
+        },
+        [app]
+    );
 
     async function submit(command: Command, options: SaveOptions): Promise<Id | undefined> {
         const result = await app.submit(command);
@@ -61,12 +82,12 @@ export function useSave() {
             return undefined;
         state.id ||= uuid();
         state.isUnderWay = true;
-        // Most saves end within a frame, and drawing the spinner first would only hold them up.
-        startTransition(() => setSaving(true));
+        const spinner = setTimeout(() => setSaving(true), QUIET_MS);
         setRefusal(undefined);
         const resultId = await submit(commandOf(draft, state.id, app.store.getState().groups.openId), options).finally(
             () => {
                 state.isUnderWay = false;
+                clearTimeout(spinner);
                 setSaving(false);
             }
         );
@@ -83,5 +104,5 @@ export function useSave() {
         />
     );
     const error = refusal && errorText(t, refusal, app.books());
-    return { save, isSaving, refusal, error, clearError: () => setRefusal(undefined), dialog };
+    return { save, judgeAhead, isSaving, refusal, error, clearError: () => setRefusal(undefined), dialog };
 }

@@ -1,16 +1,14 @@
 import { createNavigationContainerRef, DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { type Focus, ScreenStore, useOpenGroup, useSession } from "@shg/redux";
+import { type Focus, PatientStore, useOpenGroup, useSession } from "@shg/redux";
 import { type ReactNode, useEffect } from "react";
 import { reportOpenScreens } from "../platform/back-button";
-import { coveredScreen } from "../platform/covered-screen";
 import { useAppTheme } from "../theme";
 import { screensOnEntering } from "./enter-group";
 import { loadScreensAhead } from "./on-demand";
 import { screens } from "./screens";
+import { Stack } from "./Stack";
 import type { RootParams, ScreenName } from "./types";
 
-const Stack = createNativeStackNavigator<RootParams>();
 export const navigationRef = createNavigationContainerRef<RootParams>();
 
 const needNoBooks: ScreenName[] = ["GroupPicker", "GroupForm", "Settings", "Outbox", "SignIn"];
@@ -40,7 +38,7 @@ function reportDepth(): void {
 }
 
 function withOwnStore({ navigation, children }: { navigation: Focus; children: ReactNode }) {
-    return <ScreenStore focus={navigation}>{children}</ScreenStore>;
+    return <PatientStore focus={navigation}>{children}</PatientStore>;
 }
 
 export function Navigation() {
@@ -65,10 +63,7 @@ export function Navigation() {
             onReady={reportDepth}
             onStateChange={reportDepth}
         >
-            <Stack.Navigator
-                screenOptions={{ headerShown: false, ...coveredScreen.options }}
-                screenLayout={withOwnStore}
-            >
+            <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }} screenLayout={withOwnStore}>
                 {(only ?? everyScreen).map(declare)}
             </Stack.Navigator>
         </NavigationContainer>

@@ -7,8 +7,8 @@ export class EntryTable {
     size: number;
     private readonly later = new Map<Id, Entry>();
     private readonly indexes: EntryIndex[] = [];
-    /** A new entry's id is asked for several times in a row. */
-    private notArchived: Id | undefined;
+    /** A new entry's id is asked for several times as it is judged and put. */
+    private readonly notArchived = new Set<Id>();
 
     constructor(private readonly archived: ArchivedEntries) {
         this.size = archived.size;
@@ -16,9 +16,9 @@ export class EntryTable {
 
     get(id: Id): Entry | undefined {
         const later = this.later.get(id);
-        if (later || id === this.notArchived) return later;
+        if (later || this.archived.size === 0 || this.notArchived.has(id)) return later;
         const [archived] = this.archived.where("id", id);
-        if (!archived) this.notArchived = id;
+        if (!archived) this.notArchived.add(id);
         return archived;
     }
 

@@ -1,5 +1,6 @@
-import { Books, type CommandContext, judge } from "@shg/core";
+import { Books, type CommandContext } from "@shg/core";
 import type { BookRecord, Command, ErrorBody, Id } from "@shg/types";
+import { JudgedAhead } from "./judged-ahead";
 import type { QueuedItem } from "./queued-item";
 
 /** A refused command keeps the records from when it last passed, if it has since the app started. */
@@ -15,6 +16,7 @@ interface Layer {
 
 /** The server's last known books of one group, with queued commands applied on top. */
 export class Overlay {
+    readonly ahead = new JudgedAhead();
     private layers: Layer[] = [];
     private verdicts = new Map<Id, Verdict>();
 
@@ -66,7 +68,7 @@ export class Overlay {
 
     private judgeItem({ command, createdId, queuedAt }: QueuedItem): Verdict {
         if (createdId !== undefined && this.books.record(createdId)) return { is: "arrived", records: [] };
-        const judged = judge(this.books, command, this.contextAt(queuedAt));
+        const judged = this.ahead.judge(this.books, command, this.contextAt(queuedAt));
         if (judged.ok) return { is: "applied", records: judged.records };
         if (judged.error.code === "id_taken") return { is: "arrived", records: [] };
         return { is: "refused", error: judged.error, records: this.verdicts.get(command.id)?.records ?? [] };

@@ -46,7 +46,7 @@ describe("a refused item", () => {
             error: { code: "insufficient_balance" },
         });
         expect(await asha.app.resend(loan, { principal: 30_000 })).toEqual({ ok: true });
-        await clock.advance(0);
+        await clock.advance(500);
         expect(asha.outbox).toEqual([]);
         expect(serverSummary().loansIssuedOutstanding).toBe(20_000);
     });
@@ -54,7 +54,7 @@ describe("a refused item", () => {
     it("can be discarded, and then what waited fails in view", async () => {
         const { asha, loan, clock, states } = await refusedLoan();
         await asha.app.discard(loan);
-        await clock.advance(0);
+        await clock.advance(500);
         expect(states()).toEqual(["failed not_found"]);
     });
 
@@ -97,7 +97,7 @@ describe("two officers", () => {
         expect(asha.outbox[0]?.error?.duplicates).toMatchObject([{ authorName: "Meena", amount: 5000 }]);
 
         await asha.app[action](id, { confirmDuplicate: true });
-        await clock.advance(0);
+        await clock.advance(500);
         expect([asha.outbox, serverSummary().totalSavings]).toEqual([[], total]);
     });
 
@@ -108,7 +108,7 @@ describe("two officers", () => {
         const standing = await save(meena, commands.member("Usha"));
         await reconnect();
         await asha.app.keepStanding(copy);
-        await clock.advance(0);
+        await clock.advance(500);
         expect(asha.outbox).toEqual([]);
         expect(serverBooks().record(payment)).toMatchObject({ memberId: standing });
     });
@@ -123,7 +123,7 @@ describe("two officers", () => {
         expect(asha.outbox[0]?.error?.rows).toMatchObject([{ memberId: members.meena }]);
 
         await asha.app.saveTheRest(sheet);
-        await clock.advance(0);
+        await clock.advance(500);
         expect(asha.outbox).toEqual([]);
         expect(serverSummary()).toMatchObject({ totalSavings: 30_000, cashInHand: 0 });
     });

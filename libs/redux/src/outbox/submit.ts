@@ -1,4 +1,4 @@
-import { Books, judge, newIdOf, Refusal } from "@shg/core";
+import { Books, type CommandContext, judge, newIdOf, Refusal } from "@shg/core";
 import type { BookRecord, Command, Id } from "@shg/types";
 import { type Rejected, rejected } from "../errors";
 import type { Workspace } from "../session/workspace";
@@ -19,9 +19,16 @@ export function booksFor(workspace: Workspace, command: Command): Books | undefi
     return command.name === "createGroup" ? new Books() : undefined;
 }
 
+/** What is judged and sent now must be what would be after a restart, whatever the form does next. */
+const copyOf = (command: Command): Command => JSON.parse(JSON.stringify(command));
+
+function judgeOnce({ open }: Workspace, books: Books, command: Command, context: CommandContext): Judgement {
+    return open ? open.overlay.ahead.judgeAndKeep(books, command, context) : judge(books, command, context);
+}
+
 export function preview(workspace: Workspace, command: Command): Judgement {
     const books = booksFor(workspace, command);
-    return books ? judge(books, command, workspace.judgeContext()) : refused("not_found");
+    return books ? judgeOnce(workspace, books, copyOf(command), workspace.judgeContext()) : refused("not_found");
 }
 
 export function itemFor(books: Books, command: Command, judged: Judgement & { ok: true }, now: string): QueuedItem {
@@ -38,9 +45,8 @@ export function itemFor(books: Books, command: Command, judged: Judgement & { ok
 
 /** Judges the command by the server's rules, stores it, and only then says that it is saved. */
 export function submit(workspace: Workspace, given: Command): Promise<Submitted> {
-    const json = JSON.stringify(given);
-    // A copy, so that what is sent now is what would be sent after a restart, whatever the form does next.
-    const command: Command = JSON.parse(json);
+    const command = copyOf(given);
+    const json = JSON.stringify(command);
 
     // In turns: two entries judged at once could both spend the same money.
     return workspace.officerTurns.take(async () => {
@@ -55,7 +61,7 @@ export function submit(workspace: Workspace, given: Command): Promise<Submitted>
         const books = booksFor(workspace, command);
         if (!books) return refused("not_found");
         const context = workspace.judgeContext();
-        const judged = judge(books, command, context);
+        const judged = judgeOnce(workspace, books, command, context);
         if (!judged.ok) return judged.error.code === "id_taken" ? { ok: true, resultId: newIdOf(command) } : judged;
 
         if (judged.records.length > 0) {

@@ -70,7 +70,7 @@ describe("a server restored from an older backup", () => {
         const backup = api.ledger.backup();
         api.faultFor = ({ method }) => (method === "GET" ? { is: "droppedRequest" } : undefined);
         const id = await save(asha, commands.extra(members.rani, 50));
-        await clock.advance(0);
+        await clock.advance(500);
         api.ledger.restore(backup);
         await save(meena, commands.extra(members.lata, 1));
         api.faultFor = () => undefined;
@@ -78,7 +78,7 @@ describe("a server restored from an older backup", () => {
         expect(asha.outbox).toMatchObject([{ state: "failed", error: { code: "lost_by_server" } }]);
 
         await asha.app.resend(id);
-        await clock.advance(0);
+        await clock.advance(500);
         expect(serverSummary().totalSavings).toBe(5100);
     });
 

@@ -1,3 +1,4 @@
+import { SHOULD_AUTOBATCH, type UnknownAction } from "@reduxjs/toolkit";
 import { type Books, isSameJson } from "@shg/core";
 import { outboxView } from "../outbox/outbox-view";
 import { groupsChanged, type OpenStatus } from "../state/groups-slice";
@@ -28,7 +29,7 @@ export class Publisher {
         const list = directory.listings(queue.items);
         const hasChanged = open && (open.books !== this.shown?.books || open.books.version !== this.shown?.version);
         this.shown = open && { books: open.books, version: open.books.version };
-        workspace.dispatch(
+        this.show(
             groupsChanged({
                 list: isSameJson(list, state.groups.list) ? state.groups.list : list,
                 listStatus: directory.status,
@@ -38,8 +39,8 @@ export class Publisher {
                 booksVersion: state.groups.booksVersion + (hasChanged ? 1 : 0),
             })
         );
-        if (workspace.outbox !== state.outbox.items) workspace.dispatch(outboxChanged(workspace.outbox));
-        workspace.dispatch(
+        if (workspace.outbox !== state.outbox.items) this.show(outboxChanged(workspace.outbox));
+        this.show(
             syncChanged({
                 lastSyncedAt: directory.find(directory.openId)?.syncedAt ?? null,
                 queueUnreadable: !queue.isRead,
@@ -48,5 +49,10 @@ export class Publisher {
                 stranded: copy?.stranded.current ?? null,
             })
         );
+    }
+
+    /** Screens hear of it once, just before the next frame. By then a form that saved has closed, and is not redrawn. */
+    private show(action: UnknownAction): void {
+        this.workspace.dispatch({ ...action, meta: { [SHOULD_AUTOBATCH]: true } });
     }
 }

@@ -20,7 +20,7 @@ describe("signing out", () => {
 
         await phone.app.signOut();
         await signIn(api, phone, phones.asha);
-        await clock.advance(0);
+        await clock.advance(500);
         expect(serverSummary().totalSavings).toBe(5000);
     });
 

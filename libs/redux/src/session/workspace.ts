@@ -24,6 +24,9 @@ import { Directory } from "./directory";
 import { Publisher } from "./publisher";
 import { RememberedValues } from "./remembered-values";
 
+/** Lets a saved entry be drawn first. */
+const SEND_DELAY_MS = 150;
+
 export interface Account {
     user: User;
     serverAddress: string;
@@ -147,7 +150,7 @@ export class Workspace {
         if (this.isClosed) return;
         this.publisher.publish();
         this.warmer.nudge();
-        if (this.queue.isAhead || nextToSend(this)) this.sender.nudge();
+        if (this.queue.isAhead || nextToSend(this)) this.sender.nudge(SEND_DELAY_MS);
     }
 
     dispatch(action: UnknownAction): void {

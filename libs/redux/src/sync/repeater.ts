@@ -26,15 +26,21 @@ export class Repeater {
         return (this.next ??= this.running.then(again, again));
     }
 
-    /** Like `wake`, but does not cut a delay short. */
-    nudge(): void {
+    /** Runs it after `delayMs`, unless it is already waiting for a turn. */
+    nudge(delayMs = 0): void {
         if (this.running) this.isNudged = true;
-        else if (!this.cancelTimer) void this.wake();
+        else if (this.cancelTimer) return;
+        else if (delayMs > 0) this.wakeAfter(delayMs);
+        else void this.wake();
     }
 
     stop(): void {
         this.isStopped = true;
         this.cancelTimer?.();
+    }
+
+    private wakeAfter(delayMs: number): void {
+        if (!this.isStopped) this.cancelTimer = this.clock.schedule(() => void this.wake(), delayMs);
     }
 
     private async run(): Promise<void> {
@@ -50,9 +56,7 @@ export class Repeater {
         } finally {
             this.running = undefined;
             if (delayMs === null && this.isNudged) void this.wake();
-            if (delayMs !== null && !this.isStopped) {
-                this.cancelTimer = this.clock.schedule(() => void this.wake(), delayMs);
-            }
+            if (delayMs !== null) this.wakeAfter(delayMs);
         }
     }
 }

@@ -1,7 +1,6 @@
 import { useIsOfficer } from "@shg/redux";
 import { useDeferredValue, useState } from "react";
 import type { Action } from "../../components/action";
-import { List } from "../../components/List";
 import { Screen } from "../../components/Screen";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
@@ -11,10 +10,9 @@ import { PendingTotalsNote } from "../sync/PendingTotalsNote";
 import { AccountList } from "./AccountList";
 import { AddEntryDial } from "./AddEntryDial";
 import { FilterDialog } from "./FilterDialog";
-import { isFiltered } from "./history-choice";
 import { HistoryHeader } from "./HistoryHeader";
-import { HistoryLine } from "./HistoryLine";
-import { useHistory } from "./use-history";
+import { HistoryList } from "./HistoryList";
+import { useHistoryChoice } from "./use-history-choice";
 
 export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
     const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
     const [isFiltering, setFiltering] = useState(false);
     const [query, setQuery] = useState("");
     const search = useDeferredValue(query).trim();
-    const { choice, setChoice, lines, showMore } = useHistory(search);
+    const { choice, setChoice } = useHistoryChoice();
     const { account, period } = choice;
 
     const statements: Action = {
@@ -60,23 +58,7 @@ export function BankAndCash({ navigation }: ScreenProps<"BankAndCash">) {
             actions={[exportAction]}
             fab={<AddEntryDial account={account} />}
         >
-            <List
-                // Results start at their top, wherever the history was scrolled to.
-                key={search ? "results" : "history"}
-                testID="history"
-                items={lines}
-                rowsInView={5}
-                keyOf={({ row }) => row.entry.id}
-                renderItem={(line) => <HistoryLine {...line} account={account} />}
-                onEndReached={showMore}
-                header={header}
-                query={search}
-                empty={{
-                    icon: "book-open-outline",
-                    title: t("accounts.history.empty"),
-                    hint: t(isFiltered(choice) ? "accounts.history.emptyFiltered" : "accounts.history.emptyHint"),
-                }}
-            />
+            <HistoryList choice={choice} search={search} header={header} />
             {isFiltering && <FilterDialog choice={choice} onChange={setChoice} onDismiss={() => setFiltering(false)} />}
         </Screen>
     );

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { historyFiguresOf } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import { accountName, formatPeriod } from "@shg/translations";
 import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
-import { type Flow, Money } from "../../components/Money";
 import { Box } from "../../components/primitives/Box";
 import { Text } from "../../components/Text";
 import { useTranslation } from "../../i18n";
-import { radius, space, textScale, useAppTheme } from "../../theme";
-import { type HistoryChoice, isFiltered, spanOf } from "./history-choice";
+import { radius, space, useAppTheme } from "../../theme";
+import { type HistoryChoice, isFiltered } from "./history-choice";
+import { HistoryFigures } from "./HistoryFigures";
 
 interface Props {
     choice: HistoryChoice;
@@ -26,27 +25,17 @@ export function HistoryHeader({ choice, onFilter, onClear, isSearching }: Props)
     const { colors } = useAppTheme();
     const navigation = useNavigation();
     const { account, period, type } = choice;
-    const { scope, figures } = useBooks(
-        (books) => ({
-            scope: [
+    const scope = useBooks(
+        (books) =>
+            [
                 account ? accountName(t, account, books) : t("accounts.history.allAccounts"),
                 period ? formatPeriod(t, period) : t("accounts.history.allMonths"),
             ].join(" · "),
-            figures: historyFiguresOf(books, account, spanOf(choice)),
-        }),
         [t, account, period]
     );
     const hasFilter = isFiltered(choice);
     if (isSearching && !hasFilter) return null;
 
-    const figure = (name: keyof typeof figures, flow?: Flow) => (
-        <Box style={styles.figure} testID={`history-${name}`}>
-            <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-                {t(`accounts.history.${name}`)}
-            </Text>
-            <Money amount={figures[name]} flow={flow} />
-        </Box>
-    );
     return (
         <>
             <Box style={styles.heading}>
@@ -75,14 +64,7 @@ export function HistoryHeader({ choice, onFilter, onClear, isSearching }: Props)
                     </Box>
                     {hasFilter && <IconButton icon="close" label={t("accounts.history.clear")} onPress={onClear} />}
                 </Box>
-                {!isSearching && (
-                    <Box style={styles.figures}>
-                        {figure("opening")}
-                        {figure("moneyIn", "in")}
-                        {figure("moneyOut", "out")}
-                        {figure("closing")}
-                    </Box>
-                )}
+                {!isSearching && <HistoryFigures choice={choice} />}
             </Box>
         </>
     );
@@ -107,6 +89,4 @@ const styles = StyleSheet.create({
     },
     scope: { flexDirection: "row", alignItems: "center" },
     words: { flex: 1, paddingRight: space.sm },
-    figures: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
-    figure: { flexGrow: 1, flexBasis: "40%", minWidth: 120 * textScale },
 });

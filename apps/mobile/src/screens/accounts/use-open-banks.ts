@@ -1,9 +1,11 @@
 import { accountBalancesOf, CASH } from "@shg/core";
-import { useBooks } from "@shg/redux";
+import { isSameItems, useBooks } from "@shg/redux";
 import type { Id } from "@shg/types";
 
 export function useOpenBanks(): Id[] {
-    return useBooks((books) =>
-        accountBalancesOf(books).flatMap(({ id, closed }) => (id === CASH || closed ? [] : [id]))
+    return useBooks(
+        (books) => accountBalancesOf(books).flatMap(({ id, closed }) => (id === CASH || closed ? [] : [id])),
+        [],
+        isSameItems
     );
 }

@@ -69,6 +69,7 @@ export function SavingsSheet({ route, navigation }: ScreenProps<"SavingsSheet">)
             <List
                 items={savers.filter(({ name }) => matchesSearch(name, query))}
                 rowsInView={6}
+                changesAtOnce
                 keyOf={({ id }) => id}
                 query={query}
                 header={

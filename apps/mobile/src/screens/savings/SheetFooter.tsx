@@ -1,7 +1,7 @@
 import { CASH, formatRupees, modeOfAccount, planSheet } from "@shg/core";
 import { useBooks } from "@shg/redux";
 import type { IsoMonth } from "@shg/types";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Box } from "../../components/primitives/Box";
 import { showToast } from "../../components/toast";
@@ -18,18 +18,20 @@ export function SheetFooter({ month }: { month: IsoMonth }) {
     const { id, date, account, rows } = useSheetDraft(month, (draft) => draft);
     const { startOver } = useSheetEditor(month);
     const plan = useBooks((books, today) => planSheet(books, { month, date, today }, rows), [month, date, rows]);
-    const { save, isSaving, error, dialog } = useSave();
+    const { save, judgeAhead, isSaving, error, dialog } = useSave();
     const hasSaved = useRef(false);
+    const body = { id, date, ...modeOfAccount(account), rows: plan.payments };
+    const draft = plan.payments.length > 0 ? ({ name: "saveSheet", params: { month }, body } as const) : undefined;
+    useEffect(() => judgeAhead(() => draft));
 
     async function saveSheet(): Promise<void> {
-        if (plan.payments.length === 0) {
+        if (!draft) {
             // After a save, this is the second half of a double tap, and "saved" should stay in view.
             if (!hasSaved.current && !isSaving) showToast(t("savings.nothingMarked"));
             return;
         }
-        const body = { id, date, ...modeOfAccount(account), rows: plan.payments };
         const savedText = plan.total > 0 ? t("savings.savedAmount", { amount: formatRupees(plan.total) }) : undefined;
-        if ((await save({ name: "saveSheet", params: { month }, body }, { savedText })) === undefined) return;
+        if ((await save(draft, { savedText })) === undefined) return;
         hasSaved.current = true;
         startOver();
     }

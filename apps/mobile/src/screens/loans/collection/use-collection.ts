@@ -13,7 +13,7 @@ import {
 import { useBooks, useRemembered, useToday } from "@shg/redux";
 import { problemText } from "@shg/translations";
 import type { AccountId, Id, IsoDate, IsoMonth } from "@shg/types";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { v4 as uuid } from "uuid";
 import { useSave } from "../../../forms/use-save";
 import { useTranslation } from "../../../i18n";
@@ -48,7 +48,7 @@ export function useCollection(carried: CollectionDetails | undefined, onSaved: (
     const today = useToday();
     const month = monthOf(today);
     const [kept, keep, forget] = useRemembered<Unsaved | null>("collection", null);
-    const { save, isSaving, refusal, error, clearError, dialog } = useSave();
+    const { save, judgeAhead, isSaving, refusal, error, clearError, dialog } = useSave();
     const [hasTried, setTried] = useState(false);
     const [sent, setSent] = useState<Unsaved | null>();
 
@@ -88,13 +88,17 @@ export function useCollection(carried: CollectionDetails | undefined, onSaved: (
         update(() => change);
     }
 
+    const body = { id, date, ...modeOfAccount(account), rows };
+    const isReady = rows.length > 0 && problems.size === 0;
+    const draft = isReady ? ({ name: "collectRepayments", params: {}, body } as const) : undefined;
+    useEffect(() => judgeAhead(() => draft));
+
     async function submit(): Promise<void> {
         setTried(true);
         setSent(kept);
-        if (rows.length === 0 || problems.size > 0) return clearError();
-        const body = { id, date, ...modeOfAccount(account), rows };
+        if (!draft) return clearError();
         const savedText = t("loans.collection.saved", { amount: formatRupees(total) });
-        if (!(await save({ name: "collectRepayments", params: {}, body }, { savedText }))) return;
+        if (!(await save(draft, { savedText }))) return;
         setTried(false);
         forget();
         onSaved();

@@ -1,7 +1,6 @@
+import type { Store } from "@reduxjs/toolkit";
 import { type ReactNode, useMemo } from "react";
-import { Provider } from "react-redux";
-import type { ReduxStore } from "../state/store";
-import { useAppStore } from "./StoreProvider";
+import { Provider, useStore } from "react-redux";
 
 /** A screen's `navigation` fits. */
 export interface Focus {
@@ -9,9 +8,9 @@ export interface Focus {
     addListener(event: "focus", listener: () => void): () => void;
 }
 
-const COVERED_DELAY_MS = 400;
+const UNSEEN_DELAY_MS = 400;
 
-function withPatience(store: ReduxStore, focus: Focus): ReduxStore {
+function withPatience(store: Store, focus: Focus): Store {
     function subscribe(listener: () => void) {
         let timer: ReturnType<typeof setTimeout> | undefined;
         const notify = () => {
@@ -22,7 +21,7 @@ function withPatience(store: ReduxStore, focus: Focus): ReduxStore {
         const leaveFocus = focus.addListener("focus", notify);
         const leaveStore = store.subscribe(() => {
             if (focus.isFocused()) notify();
-            else timer ??= setTimeout(notify, COVERED_DELAY_MS);
+            else timer ??= setTimeout(notify, UNSEEN_DELAY_MS);
         });
         return () => {
             clearTimeout(timer);
@@ -33,9 +32,9 @@ function withPatience(store: ReduxStore, focus: Focus): ReduxStore {
     return { ...store, subscribe };
 }
 
-/** Goes around each screen. One that is covered hears of a change a moment later, so the one in view redraws first. */
-export function ScreenStore({ focus, children }: { focus: Focus; children: ReactNode }) {
-    const { store } = useAppStore();
+/** Goes around a screen or a row. Out of view, it hears of a change a moment later, so what is in view redraws first. */
+export function PatientStore({ focus, children }: { focus: Focus; children: ReactNode }) {
+    const store = useStore();
     const patientStore = useMemo(() => withPatience(store, focus), [store, focus]);
     return <Provider store={patientStore}>{children}</Provider>;
 }
