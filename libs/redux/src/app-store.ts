@@ -59,6 +59,12 @@ export function createAppStore(ports: Ports) {
         /** Remembered across restarts. Resolves once the stored copy is read; a first download goes on after. */
         openGroup: async (id: Id) => session.workspace?.openGroup(id),
         closeGroup: async () => session.workspace?.openGroup(null),
+        /** While she picks a group: reads the likeliest ones' books. Gives the function that lets go of them. */
+        readAhead: () => {
+            const ahead = session.workspace?.ahead;
+            ahead?.start();
+            return () => ahead?.drop();
+        },
         dismissLostAccess: () => void store.dispatch(groupsChanged({ lostAccessTo: null })),
 
         /** The open group's books with her queue on top. Mutable: screens read them through `useBooks`. */

@@ -28,7 +28,7 @@ export class GroupCopy {
     ) {}
 
     /** A copy that cannot be read counts as none, and is fetched again. */
-    static async open(device: Device, owner: Owner, id: Id, contextAt: (now: string) => CommandContext) {
+    static async open(device: Device, owner: Owner, id: Id, contextNow: () => CommandContext) {
         const log = new SegmentLog(device.ports.books, names.segments(owner, id));
         const load = () => log.load();
         const stored = await device.turns.books.take(() =>
@@ -40,7 +40,7 @@ export class GroupCopy {
         const stranded = new StrandedRecords(device, names.stranded(owner, id));
         await stranded.read();
         const segments = stored.length === 0 && stranded.current?.gone ? [standInFor(stranded.current)] : stored;
-        return new GroupCopy(device, log, new OpenGroup(id, segments, contextAt), stranded);
+        return new GroupCopy(device, log, new OpenGroup(id, segments, contextNow), stranded);
     }
 
     get id(): Id {

@@ -20,13 +20,13 @@ export class OpenGroup {
     constructor(
         readonly id: Id,
         stored: readonly Segment[],
-        contextAt: (now: string) => CommandContext
+        contextNow: () => CommandContext
     ) {
         const wholeCount = stored.map((segment) => segment.whole).lastIndexOf(true) + 1;
         const [first, ...later] = stored.slice(0, wholeCount);
         const books = new Books(first?.records, first?.archive);
         for (const record of recordsOf(later)) books.put(record);
-        this.overlay = new Overlay(books, contextAt);
+        this.overlay = new Overlay(books, contextNow);
         this.held = stored[wholeCount - 1];
         this.partial = stored.slice(wholeCount);
     }

@@ -22,7 +22,7 @@ export class Overlay {
 
     constructor(
         public books: Books,
-        private readonly contextAt: (now: string) => CommandContext
+        private readonly contextNow: () => CommandContext
     ) {}
 
     /** The latest verdict on a command. It outlasts the command's failure, until `keepOnly` drops it. */
@@ -35,8 +35,9 @@ export class Overlay {
         let kept = 0;
         while (kept < this.layers.length && this.layers[kept]?.command === items[kept]?.command) kept++;
         this.liftTo(kept);
+        let context: CommandContext | undefined;
         for (const item of items.slice(kept)) {
-            const verdict = this.judgeItem(item);
+            const verdict = this.judgeItem(item, (context ??= this.contextNow()));
             this.verdicts.set(item.command.id, verdict);
             const undo = verdict.is === "applied" ? this.books.apply(verdict.records) : undefined;
             this.layers.push({ command: item.command, undo });
@@ -66,9 +67,9 @@ export class Overlay {
         while (this.layers.length > count) this.layers.pop()?.undo?.();
     }
 
-    private judgeItem({ command, createdId, queuedAt }: QueuedItem): Verdict {
+    private judgeItem({ command, createdId, queuedAt }: QueuedItem, context: CommandContext): Verdict {
         if (createdId !== undefined && this.books.record(createdId)) return { is: "arrived", records: [] };
-        const judged = this.ahead.judge(this.books, command, this.contextAt(queuedAt));
+        const judged = this.ahead.judge(this.books, command, { ...context, now: queuedAt });
         if (judged.ok) return { is: "applied", records: judged.records };
         if (judged.error.code === "id_taken") return { is: "arrived", records: [] };
         return { is: "refused", error: judged.error, records: this.verdicts.get(command.id)?.records ?? [] };

@@ -22,6 +22,7 @@ import { Repeater } from "../sync/repeater";
 import { nextToSend, sendingTask } from "../sync/send";
 import { Directory } from "./directory";
 import { Publisher } from "./publisher";
+import { ReadAhead } from "./read-ahead";
 import { RememberedValues } from "./remembered-values";
 
 /** Lets a saved entry be drawn first. */
@@ -48,6 +49,7 @@ export class Workspace {
     copy: GroupCopy | undefined;
     remembered: RememberedValues | undefined;
     isClosed = false;
+    readonly ahead = new ReadAhead(this);
     private readonly publisher = new Publisher(this);
     private readonly warmer: Repeater;
     private openings = 0;
@@ -100,11 +102,12 @@ export class Workspace {
 
     async openGroup(id: Id | null): Promise<void> {
         if (id !== null && id === this.copy?.id) return;
+        const readAhead = this.ahead.take(id);
         const opening = this.putAway();
         this.directory.setOpen(id);
         if (id !== null) {
             const remembered = new RememberedValues(this.device, names.remembered(this.owner, id));
-            const copy = await GroupCopy.open(this.device, this.owner, id, (now) => this.judgeContext(now));
+            const copy = await (readAhead ?? this.readCopy(id));
             const values = await remembered.read();
             if (opening !== this.openings) return;
             this.copy = copy;
@@ -113,6 +116,10 @@ export class Workspace {
             this.publish();
         }
         void this.puller.wake();
+    }
+
+    readCopy(id: Id): Promise<GroupCopy> {
+        return GroupCopy.open(this.device, this.owner, id, () => this.judgeContext());
     }
 
     loseAccess(id: Id): Promise<void> {
@@ -125,6 +132,7 @@ export class Workspace {
         if (this.isClosed) return;
         if (this.directory.openId === id) await this.openGroup(null);
         this.queue.note((items) => items.filter((item) => item.command.groupId !== id || !isAcknowledged(item)));
+        this.ahead.drop();
         await removeCopies(this.device, (name) => name.startsWith(names.groupCopies(this.owner, id)));
         this.directory.remove(id);
     }
@@ -139,10 +147,10 @@ export class Workspace {
         return records;
     }
 
-    judgeContext(now?: string): CommandContext {
+    judgeContext(): CommandContext {
         const { uid, phone } = this.account.user;
         const time = this.device.ports.clock.now();
-        return { actor: { uid, phone }, today: todayInIndia(time), now: now ?? new Date(time).toISOString() };
+        return { actor: { uid, phone }, today: todayInIndia(time), now: new Date(time).toISOString() };
     }
 
     /** Lays the queue on the books and shows the result. */

@@ -23,6 +23,7 @@ export function GroupPicker({ navigation }: ScreenProps<"GroupPicker">) {
     const { groups, status, lostAccessTo } = useGroups();
     const { id: openId } = useOpenGroup();
     useEffect(() => void app.refresh(), [app]);
+    useEffect(() => app.readAhead(), [app]);
 
     const refresh = { icon: "refresh", label: t("auth.groups.refresh"), onPress: () => void app.refresh() } as const;
     const empty = {
