@@ -90,6 +90,24 @@ describe("books opened from stored totals", () => {
         });
     });
 
+    it("open as they were first stored with totals and packed lists", () => {
+        const text = readFileSync(new URL("../testing/books-with-totals.txt", import.meta.url), "utf8");
+        const { records, archive } = decodeSegment(text)!;
+        const books = new Books(records, archive);
+        expect(books.size).toBe(99);
+        expect(positionOf(books)).toEqual({
+            cashInHand: 2999800,
+            bankBalance: 1514729,
+            loansIssuedOutstanding: 727278,
+            totalSavings: 2200447,
+            loansReceivedOutstanding: 0,
+            grants: 0,
+            surplus: 3041360,
+        });
+        const attendees = [...books.meetings.values()].flatMap(({ attendeeIds }) => attendeeIds);
+        expect(attendees.filter((id) => books.members.has(id))).toHaveLength(42);
+    });
+
     it("need TOTALS_VERSION raised whenever these sums change", () => {
         const sums = seeds.map((seed) =>
             new Books(randomBooks(seed).books.records())

@@ -2,12 +2,18 @@ import type { BookRecord } from "@shg/types";
 
 /**
  * One field of a table's records: each value in turn, or the distinct values and which one each record has. Texts of
- * one length that all differ, such as ids, are joined, since one long text is read far sooner than thousands.
+ * one length that all differ, such as ids, are joined, since one long text is read far sooner than thousands. Lists,
+ * such as who came to each meeting, pick their items from the distinct ones.
  */
-export type Column = { field: string } & ({ values: unknown[]; picks?: number[] } | { joined: string; width: number });
+export type Column = { field: string } & (
+    | { values: unknown[]; picks?: number[] }
+    | { joined: string; width: number }
+    | { items: unknown[]; lists: number[][] }
+);
 
 export function valueAt(column: Column, row: number): unknown {
     if ("joined" in column) return column.joined.slice(row * column.width, (row + 1) * column.width);
+    if ("lists" in column) return column.lists[row]?.map((position) => column.items[position]);
     return column.values[column.picks?.[row] ?? row];
 }
 
@@ -23,12 +29,17 @@ type Fields = Record<string, unknown>;
 /** None where every record has the same value. */
 function columnOf(records: readonly Fields[], field: string): Column[] {
     const positions = new Map<unknown, number>();
-    const picks = records.map((record) => {
-        const value = record[field];
+    function pick(value: unknown): number {
         const position = positions.get(value) ?? positions.size;
         positions.set(value, position);
         return position;
-    });
+    }
+    const cells = records.map((record) => record[field]);
+    if (cells.every(Array.isArray)) {
+        const lists = cells.map((list) => list.map(pick));
+        return [{ field, items: [...positions.keys()], lists }];
+    }
+    const picks = cells.map(pick);
     const values = [...positions.keys()];
     if (values.length === 1) return [];
     if (values.length < records.length) return [{ field, values, picks }];

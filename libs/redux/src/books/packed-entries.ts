@@ -25,12 +25,22 @@ function finderOf(column: Column, size: number): RowFinder {
 
 /** Needs no index, which for ids would be as large as the books. */
 function idFinderOf(column: Column, size: number): RowFinder {
+    if (!("joined" in column)) return finderOf(column, size);
+    const { joined, width } = column;
+    // Letter by letter, since cutting each id out to compare it takes several times as long.
+    function compareAt(row: number, id: string): number {
+        for (let place = 0; place < width; place++) {
+            const difference = joined.charCodeAt(row * width + place) - id.charCodeAt(place);
+            if (difference !== 0) return difference;
+        }
+        return 0;
+    }
     return (id) => {
-        for (let low = 0, high = size; low < high;) {
+        for (let low = 0, high = id.length === width ? size : 0; low < high;) {
             const row = (low + high) >>> 1;
-            const found = String(valueAt(column, row));
-            if (found === id) return [row];
-            if (found < id) low = row + 1;
+            const difference = compareAt(row, id);
+            if (difference === 0) return [row];
+            if (difference < 0) low = row + 1;
             else high = row;
         }
         return NO_ROWS;

@@ -9,6 +9,9 @@ describe("the stored copy of the books", () => {
         const { asha, commands, members } = await village();
         await save(asha, commands.sheet(Object.values(members)));
         await save(asha, commands.void(await save(asha, commands.loan(members.rani, 10))));
+        const meeting = { date: asha.state.session.today, status: "held", agenda: [{ item: "Loans" }] };
+        for (const attendeeIds of [[members.rani, members.lata], [], [members.lata]])
+            await save(asha, commands.make("addMeeting", { ...meeting, attendeeIds }));
         const records = [...asha.books.records()];
         expect(byId(unpackRecords(JSON.parse(JSON.stringify(packRecords(records)))))).toStrictEqual(
             byId(JSON.parse(JSON.stringify(records)))
