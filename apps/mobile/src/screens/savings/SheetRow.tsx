@@ -26,7 +26,7 @@ export const SheetRow = memo(function SheetRow({ member, month, canEdit, onOpen 
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const navigation = useNavigation();
-    const { line, entries, draft, mark } = useSheetLine(member, month);
+    const { line, entries, draft, toggle } = useSheetLine(member, month);
     const isPending = useIsAnyPending(entries.map(({ id }) => id));
     const isPaying = line.plan.saving > 0;
     const canTick = canEdit && (line.remaining > 0 || isPaying);
@@ -35,7 +35,7 @@ export const SheetRow = memo(function SheetRow({ member, month, canEdit, onOpen 
         if (!canEdit) navigation.navigate("MemberProfile", { memberId: member.id });
         // A stray tap must not wipe an amount that she typed.
         else if (!canTick || typeof draft.saving === "number") onOpen(member);
-        else mark({ saving: isPaying ? undefined : "ticked" });
+        else toggle();
     }
 
     const tint = line.plan.payments.length > 0 ? colors.elevation.level2 : undefined;

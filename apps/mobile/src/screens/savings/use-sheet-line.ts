@@ -16,5 +16,7 @@ export function useSheetLine(member: Member, month: IsoMonth) {
         isSameJson
     );
     const mark = (fields: RowDraft) => markRows([member.id], (row) => ({ ...row, ...fields }));
-    return { line, entries, draft, mark };
+    // From the sheet as it stands: a row that has just scrolled into view may not show "All paid" yet.
+    const toggle = () => markRows([member.id], (row) => ({ ...row, saving: row.saving ? undefined : "ticked" }));
+    return { line, entries, draft, mark, toggle };
 }
