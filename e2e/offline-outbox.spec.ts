@@ -151,6 +151,8 @@ test("a server that went back to a backup is noticed, and gets the missing entry
     const page = await phones.openGroup(group);
     await enterExpenses(page, ["400"]);
     await expect(status(page)).toContainText(t("sync.status.allSent"));
+    // It leaves the stored queue once the stored books hold it.
+    await page.waitForFunction(() => !Object.values(localStorage).join().includes("addActivityEntry"));
     await page.reload();
     await expect(page.getByTestId("cash-in-hand")).toContainText("₹600");
 

@@ -13,10 +13,11 @@ interface Props {
 /** A Screen's pinned bottom. */
 export function Footer({ onHeight, children }: Props) {
     const { colors } = useAppTheme();
-    const isSettled = useSettled(useIsFocused());
+    const isFocused = useIsFocused();
+    const isSettled = useSettled(isFocused);
     return (
         <View
-            {...useShieldOnClosing()}
+            {...useShieldOnClosing(isFocused)}
             style={[styles.footer, { borderColor: colors.outlineVariant }]}
             // A covered screen measures zero, which would put the toast on its button when she comes back.
             onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}

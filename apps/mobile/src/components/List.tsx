@@ -2,11 +2,14 @@ import { PatientStore } from "@shg/redux";
 import { type ReactElement, useContext, useState } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { useTranslation } from "../i18n";
+import { keepListsFilling } from "../platform/list-batches";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { rowsFilling } from "./rows-filling";
 import { watchRowsInView } from "./rows-in-view";
 import { BottomClearance } from "./screen-context";
 import { useRefreshControl } from "./use-refresh-control";
+
+keepListsFilling();
 
 interface Props<Item> extends Pick<FlatListProps<Item>, "extraData" | "onEndReached" | "testID"> {
     items: readonly Item[];

@@ -25,15 +25,15 @@ function shield(tap: Tap): void {
  * Props for a View that a tap inside it can close, as Save closes a form. The second half of a double tap would
  * otherwise land on whatever lay beneath.
  */
-export function useShieldOnClosing() {
+export function useShieldOnClosing(isShown = true) {
     const lastTap = useRef<Tap>(undefined);
-    useLayoutEffect(
-        () => () => {
+    useLayoutEffect(() => {
+        if (!isShown) return undefined;
+        return () => {
             const tap = lastTap.current;
             if (tap && Date.now() - tap.at < RECENT_MS) shield(tap);
-        },
-        []
-    );
+        };
+    }, [isShown]);
     return {
         onStartShouldSetResponderCapture({ nativeEvent }: GestureResponderEvent): boolean {
             lastTap.current = { x: nativeEvent.pageX, y: nativeEvent.pageY, at: Date.now() };
