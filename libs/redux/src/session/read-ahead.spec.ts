@@ -11,8 +11,10 @@ async function atThePicker() {
     const letGo = meena.app.readAhead();
     await clock.advance(1000);
     const reads: string[] = [];
-    meena.storageFault = ({ operation, name }) =>
-        void (operation === "read" && name.includes(".books.") && reads.push(name));
+    meena.storageFault = ({ operation, name }) => {
+        if (operation === "read" && name.includes(".books.")) reads.push(name);
+        return undefined;
+    };
     return { ...world, letGo, reads };
 }
 
