@@ -21,14 +21,17 @@ export async function showLanguage(language: Language): Promise<void> {
 
 const Translation = createContext<{ t: Translate }>(i18n);
 
-/** Every row of a list asks for the same few words. */
+const MOST_REMEMBERED = 2000;
+
+/** The rows of a list ask for the same few words, mostly with the same amounts. */
 function remembering(t: Translate): Translate {
     const known = new Map<unknown, unknown>();
     return new Proxy(t, {
         apply(translate, self, args) {
-            if (args.length > 1) return Reflect.apply(translate, self, args);
-            if (!known.has(args[0])) known.set(args[0], Reflect.apply(translate, self, args));
-            return known.get(args[0]);
+            const key: unknown = args.length > 1 ? JSON.stringify(args) : args[0];
+            if (known.size > MOST_REMEMBERED) known.clear();
+            if (!known.has(key)) known.set(key, Reflect.apply(translate, self, args));
+            return known.get(key);
         },
     });
 }

@@ -52,12 +52,16 @@ export const RegisterRow = memo(function RegisterRow({ row }: { row: Row }) {
                     <Money amount={row.paid} />
                 </Box>
                 <Box style={styles.cells}>
-                    {row.cells.map(({ month, status }) => (
-                        <Box key={month} style={styles.cell}>
-                            {hasLargeText && <Text variant="bodySmall">{formatMonthName(t, month)}</Text>}
-                            <StatusMark status={status} />
-                        </Box>
-                    ))}
+                    {row.cells.map(({ month, status }) =>
+                        hasLargeText ? (
+                            <Box key={month} style={styles.cell}>
+                                <Text variant="bodySmall">{formatMonthName(t, month)}</Text>
+                                <StatusMark status={status} />
+                            </Box>
+                        ) : (
+                            <StatusMark key={month} status={status} />
+                        )
+                    )}
                 </Box>
             </Box>
         </Touchable>
@@ -68,7 +72,12 @@ const styles = StyleSheet.create({
     row: { paddingTop: space.xs, paddingBottom: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
     title: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: space.lg },
     name: { flex: 1 },
-    cells: { flexDirection: "row", flexWrap: hasLargeText ? "wrap" : "nowrap", paddingHorizontal: space.sm },
+    cells: {
+        flexDirection: "row",
+        flexWrap: hasLargeText ? "wrap" : "nowrap",
+        justifyContent: "space-around",
+        paddingHorizontal: space.sm,
+    },
     cell: hasLargeText ? { width: "25%", alignItems: "center" } : { flex: 1, alignItems: "center" },
     heads: { paddingVertical: space.xs },
     // Wider than its column, so that a long name such as "नोव्हें" stays on one line.

@@ -8,6 +8,7 @@ import { FormScreen } from "../../components/FormScreen";
 import { MissingRecord } from "../../components/MissingRecord";
 import { Text } from "../../components/Text";
 import { showToast } from "../../components/toast";
+import { useFirstRows } from "../../components/use-first-rows";
 import { useLeaveGuard } from "../../forms/use-leave-guard";
 import { useTranslation } from "../../i18n";
 import type { ScreenProps } from "../../navigation/types";
@@ -21,6 +22,7 @@ function FixForm({ item }: { item: OutboxItem }) {
     const app = useAppStore();
     const navigation = useNavigation();
     const [fields] = useState(() => fixableFields(item.command));
+    const drawnFields = useFirstRows(fields, 6);
     const [error, setError] = useState<string>();
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(schemaOf(fields)),
@@ -48,7 +50,7 @@ function FixForm({ item }: { item: OutboxItem }) {
         <FormScreen title={t("sync.fix")} form={form} save={{ icon: "send-outline", label: t("sync.sendAgain") }}>
             <Text variant="titleMedium">{commandTitle(t, item.command, item.subject)}</Text>
             {item.error && !error && <FailureReason item={item} error={item.error} isOpenGroup />}
-            {fields.map((field) => (
+            {drawnFields.map((field) => (
                 <FixField key={field.name} field={field} control={control} />
             ))}
         </FormScreen>

@@ -66,7 +66,7 @@ export function Collection({ route, navigation }: ScreenProps<"Collection">) {
         >
             <List
                 items={due}
-                rowsInView={5}
+                rowsInView={7}
                 keyOf={({ loan }) => originOf(loan)}
                 renderItem={({ loan, standing, repaidLater }) => (
                     <CollectionRow
