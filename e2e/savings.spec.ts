@@ -188,9 +188,13 @@ test("with 200 members, a tick redraws its row and the total only", async ({ see
     }).toPass({ timeout: 15_000 });
     expect(await page.getByTestId("sheet-row").count()).toBeLessThan(100);
 
-    await button(page, t("savings.allPaid")).click();
+    // She unticks an absent member before that row, which is out of view, has shown its tick.
+    const absent = await tick(page, "Member 108").elementHandle();
+    await button(page, t("savings.allPaid")).evaluate((allPaid: HTMLElement, row) => {
+        for (const each of [allPaid, row]) each?.dispatchEvent(new MouseEvent("click", { bubbles: true }));
+    }, absent);
     await save(page);
-    await expect.poll(() => group.get("/summary")).toMatchObject({ totalSavings: rupees(20_000) });
+    await expect.poll(() => group.get("/summary")).toMatchObject({ totalSavings: rupees(19_900) });
 });
 
 test("one contribution is split and paid ahead, then profit is shared and savings paid out", async ({

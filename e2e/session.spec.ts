@@ -1,6 +1,21 @@
 import { addMonths } from "@shg/core";
 import { headerNames } from "@shg/types";
-import { button, checkScreen, chooseFromMenu, expect, field, newPhone, t, test, text } from "./support";
+import {
+    button,
+    checkScreen,
+    chooseFromMenu,
+    expect,
+    field,
+    goBack,
+    goOffline,
+    newPhone,
+    openSection,
+    rupees,
+    save,
+    t,
+    test,
+    text,
+} from "./support";
 
 test("a first download waits for signal, and a member who is removed loses the books", async ({ phones, seed }) => {
     const group = await seed();
@@ -20,6 +35,30 @@ test("a first download waits for signal, and a member who is removed loses the b
     await expect(text(page, t("auth.accessLost", { name: group.name }))).toBeVisible();
     await expect(text(page, t("auth.groups.empty"))).toBeVisible();
     await checkScreen(page, "access-lost");
+});
+
+test("she switches between two groups with no signal, and each keeps its own books", async ({ phones, seed }) => {
+    const first = await seed();
+    const second = await seed({ name: "Jijau Bachat Gat", openingCash: rupees(2000) });
+    const joinDate = phones.today();
+    await second.write("addMember", {}, { name: "Sunita Tai", phone: first.officer.phone, joinDate });
+    const page = await phones.openGroup(first);
+    async function switchTo({ name }: { name: string }, cashInHand: string) {
+        await chooseFromMenu(page, t("group.switch"));
+        await button(page, name).click();
+        await expect(page.getByRole("heading", { name })).toBeVisible();
+        await expect(page.getByTestId("cash-in-hand")).toContainText(cashInHand);
+    }
+    await switchTo(second, "₹2,000");
+    await switchTo(first, "₹1,000");
+
+    await goOffline(page);
+    await openSection(page, "savings");
+    await button(page, t("savings.allPaid")).click();
+    await save(page);
+    await goBack(page);
+    await switchTo(second, "₹2,000");
+    await switchTo(first, "₹1,300");
 });
 
 test("an app that is too old says so and keeps the entry, which signing out warns of", async ({ phones, seed }) => {
