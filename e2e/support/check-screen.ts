@@ -43,8 +43,10 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
     if (display.screenshotDir)
         await page.screenshot({ path: join(display.screenshotDir, `${name}.png`), animations: "disabled" });
 
+    // The builder would send the page all of axe twice for each scan.
+    const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
     // Legacy mode spares a second page for each scan; the app has no frames for it to miss.
-    const { violations } = await new AxeBuilder({ page })
+    const { violations } = await new AxeBuilder({ page, axeSource })
         .setLegacyMode()
         .options({ resultTypes: ["violations"] })
         .analyze();

@@ -28,10 +28,10 @@ describe("a command that was judged before Save", () => {
     });
 
     it("is judged again on another day", async () => {
-        const { asha, commands, clock } = await village();
+        const { asha, meena, commands, clock } = await village();
         const command = commands.withdrawal(800);
         Object.assign(command.body, { date: addDays(asha.state.session.today, 2) });
-        asha.hasSignal = false;
+        for (const phone of [asha, meena]) phone.app.setForeground(false);
         expect(asha.app.preview(command).ok).toBe(false);
         await clock.advance(2 * 86_400_000);
         expect(await asha.app.submit(command)).toMatchObject({ ok: true });
