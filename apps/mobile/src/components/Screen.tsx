@@ -27,7 +27,7 @@ export interface ScreenProps extends AppBarProps {
     fab?: ReactNode;
 }
 
-/** The only part of a screen that is redrawn when another covers it. */
+/** Apart from Screen, so that being covered or uncovered does not redraw the whole screen. */
 function Backdrop({ bottomTaken, children }: { bottomTaken: number; children: ReactNode }) {
     const { colors } = useAppTheme();
     const paddingBottom = useSafeAreaInsets().bottom;

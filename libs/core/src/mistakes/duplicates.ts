@@ -52,14 +52,12 @@ function entryPairs({ books, authorId, entries }: Draft): Pair[] {
     // Most entries are told apart by their rupees alone, which is quick.
     const nearRupees = new Set(added.flatMap(({ amount }) => [-1, 0, 1].map((step) => rupeesIn(amount) + step)));
     const byOthers = new Map<string | null, Entry[]>();
-    for (const day of books.daysWithEntries(addDays(date, -WINDOW_DAYS), addDays(date, WINDOW_DAYS))) {
-        for (const entry of books.entriesOn(day)) {
-            if (entry.authorId === authorId || !nearRupees.has(rupeesIn(entry.amount)) || !isStanding(entry)) continue;
-            const likeness = likenessOf(entry);
-            const alike = byOthers.get(likeness);
-            if (alike) alike.push(entry);
-            else if (likeness) byOthers.set(likeness, [entry]);
-        }
+    for (const entry of books.entriesBetween(addDays(date, -WINDOW_DAYS), addDays(date, WINDOW_DAYS))) {
+        if (entry.authorId === authorId || !nearRupees.has(rupeesIn(entry.amount)) || !isStanding(entry)) continue;
+        const likeness = likenessOf(entry);
+        const alike = byOthers.get(likeness);
+        if (alike) alike.push(entry);
+        else if (likeness) byOthers.set(likeness, [entry]);
     }
     return added.flatMap((entry): Pair[] => {
         const existing = byOthers.get(likenessOf(entry))?.find((other) => isSameAmount(entry, other));

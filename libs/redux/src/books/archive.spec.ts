@@ -30,6 +30,13 @@ function textOf(books: Books): string {
     return encodeSegment({ since: 0, revision: 1, mark: "", role: "officer", whole: true, records });
 }
 
+function booksStoredIn(fixture: string): Books {
+    const { records, archive } = decodeSegment(
+        readFileSync(new URL(`../testing/${fixture}`, import.meta.url), "utf8")
+    )!;
+    return new Books(records, archive);
+}
+
 /** Each asks the books another way, so whichever comes first meets them still packed. */
 const questions: ((books: Books, today: string) => unknown)[] = [
     summaryOf,
@@ -76,8 +83,7 @@ describe("books opened from stored totals", () => {
     });
 
     it("are built from the records of a copy that release 0.1 stored", () => {
-        const segment = decodeSegment(readFileSync(new URL("../testing/books-v1.txt", import.meta.url), "utf8"))!;
-        const books = new Books(segment.records, segment.archive);
+        const books = booksStoredIn("books-v1.txt");
         expect(books.size).toBe(33);
         expect(positionOf(books)).toEqual({
             cashInHand: 172470,
@@ -91,9 +97,7 @@ describe("books opened from stored totals", () => {
     });
 
     it("open as they were first stored with totals and packed lists", () => {
-        const text = readFileSync(new URL("../testing/books-with-totals.txt", import.meta.url), "utf8");
-        const { records, archive } = decodeSegment(text)!;
-        const books = new Books(records, archive);
+        const books = booksStoredIn("books-with-totals.txt");
         expect(books.size).toBe(99);
         expect(positionOf(books)).toEqual({
             cashInHand: 2999800,
