@@ -1,7 +1,6 @@
 import type { AccountId, Id } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
-import { BankAndCash } from "./BankAndCash";
 import type { Move } from "./moves";
 
 export type AccountsParams = {
@@ -12,8 +11,8 @@ export type AccountsParams = {
 };
 
 export const accountsScreens: ScreenTable<AccountsParams> = {
-    BankAndCash,
-    BankAccountForm: onDemand(async () => (await import("../rarer-screens")).BankAccountForm),
-    TransactionForm: onDemand(async () => (await import("../rarer-screens")).TransactionForm),
-    BalanceCheck: onDemand(async () => (await import("../rarer-screens")).BalanceCheck),
+    BankAndCash: onDemand(async () => (await import("../later-screens")).BankAndCash),
+    BankAccountForm: onDemand(async () => (await import("../later-screens")).BankAccountForm),
+    TransactionForm: onDemand(async () => (await import("../later-screens")).TransactionForm),
+    BalanceCheck: onDemand(async () => (await import("../later-screens")).BalanceCheck),
 };

@@ -10,8 +10,8 @@ export type ActivitiesParams = {
 };
 
 export const activitiesScreens: ScreenTable<ActivitiesParams> = {
-    Activities: onDemand(async () => (await import("../rarer-screens")).Activities),
-    ActivityDetail: onDemand(async () => (await import("../rarer-screens")).ActivityDetail),
-    ActivityForm: onDemand(async () => (await import("../rarer-screens")).ActivityForm),
-    ActivityEntryForm: onDemand(async () => (await import("../rarer-screens")).ActivityEntryForm),
+    Activities: onDemand(async () => (await import("../later-screens")).Activities),
+    ActivityDetail: onDemand(async () => (await import("../later-screens")).ActivityDetail),
+    ActivityForm: onDemand(async () => (await import("../later-screens")).ActivityForm),
+    ActivityEntryForm: onDemand(async () => (await import("../later-screens")).ActivityEntryForm),
 };

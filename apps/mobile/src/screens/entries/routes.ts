@@ -1,8 +1,6 @@
 import type { Id } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
-import { BatchDetail } from "./BatchDetail";
-import { EntryDetail } from "./EntryDetail";
 
 export type EntriesParams = {
     EntryDetail: { entryId: Id };
@@ -12,8 +10,8 @@ export type EntriesParams = {
 };
 
 export const entriesScreens: ScreenTable<EntriesParams> = {
-    EntryDetail,
-    BatchDetail,
-    CorrectEntry: onDemand(async () => (await import("../rarer-screens")).CorrectEntry),
-    Changes: onDemand(async () => (await import("../rarer-screens")).Changes),
+    EntryDetail: onDemand(async () => (await import("../later-screens")).EntryDetail),
+    BatchDetail: onDemand(async () => (await import("../later-screens")).BatchDetail),
+    CorrectEntry: onDemand(async () => (await import("../later-screens")).CorrectEntry),
+    Changes: onDemand(async () => (await import("../later-screens")).Changes),
 };

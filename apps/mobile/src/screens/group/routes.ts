@@ -9,5 +9,5 @@ export type GroupParams = {
 
 export const groupScreens: ScreenTable<GroupParams> = {
     GroupHome,
-    GroupForm: onDemand(async () => (await import("../rarer-screens")).GroupForm),
+    GroupForm: onDemand(async () => (await import("../later-screens")).GroupForm),
 };

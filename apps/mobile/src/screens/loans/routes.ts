@@ -1,8 +1,6 @@
 import type { AccountId, Id, IsoDate, LoanDirection } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
-import { LoanDetail } from "./detail/LoanDetail";
-import { Loans } from "./list/Loans";
 
 /** A `loanId` or `correctId` may be that of any version of the loan. */
 export type LoansParams = {
@@ -18,12 +16,12 @@ export type LoansParams = {
 };
 
 export const loansScreens: ScreenTable<LoansParams> = {
-    Loans,
-    LoanDetail,
-    LoanForm: onDemand(async () => (await import("../rarer-screens")).LoanForm),
-    RepaymentForm: onDemand(async () => (await import("../rarer-screens")).RepaymentForm),
-    SetOffForm: onDemand(async () => (await import("../rarer-screens")).SetOffForm),
-    WriteOffForm: onDemand(async () => (await import("../rarer-screens")).WriteOffForm),
-    InterestForm: onDemand(async () => (await import("../rarer-screens")).InterestForm),
-    Collection: onDemand(async () => (await import("../rarer-screens")).Collection),
+    Loans: onDemand(async () => (await import("../later-screens")).Loans),
+    LoanDetail: onDemand(async () => (await import("../later-screens")).LoanDetail),
+    LoanForm: onDemand(async () => (await import("../later-screens")).LoanForm),
+    RepaymentForm: onDemand(async () => (await import("../later-screens")).RepaymentForm),
+    SetOffForm: onDemand(async () => (await import("../later-screens")).SetOffForm),
+    WriteOffForm: onDemand(async () => (await import("../later-screens")).WriteOffForm),
+    InterestForm: onDemand(async () => (await import("../later-screens")).InterestForm),
+    Collection: onDemand(async () => (await import("../later-screens")).Collection),
 };

@@ -10,8 +10,8 @@ export type MeetingsParams = {
 };
 
 export const meetingsScreens: ScreenTable<MeetingsParams> = {
-    Meetings: onDemand(async () => (await import("../rarer-screens")).Meetings),
-    MeetingDetail: onDemand(async () => (await import("../rarer-screens")).MeetingDetail),
-    MeetingForm: onDemand(async () => (await import("../rarer-screens")).MeetingForm),
-    MeetingRecord: onDemand(async () => (await import("../rarer-screens")).MeetingRecord),
+    Meetings: onDemand(async () => (await import("../later-screens")).Meetings),
+    MeetingDetail: onDemand(async () => (await import("../later-screens")).MeetingDetail),
+    MeetingForm: onDemand(async () => (await import("../later-screens")).MeetingForm),
+    MeetingRecord: onDemand(async () => (await import("../later-screens")).MeetingRecord),
 };

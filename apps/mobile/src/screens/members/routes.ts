@@ -1,8 +1,6 @@
 import type { Id } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
-import { MemberProfile } from "./MemberProfile";
-import { Members } from "./Members";
 
 export type MembersParams = {
     Members: undefined;
@@ -13,8 +11,8 @@ export type MembersParams = {
 };
 
 export const membersScreens: ScreenTable<MembersParams> = {
-    Members,
-    MemberProfile,
-    MemberForm: onDemand(async () => (await import("../rarer-screens")).MemberForm),
-    LeaveGroup: onDemand(async () => (await import("../rarer-screens")).LeaveGroup),
+    Members: onDemand(async () => (await import("../later-screens")).Members),
+    MemberProfile: onDemand(async () => (await import("../later-screens")).MemberProfile),
+    MemberForm: onDemand(async () => (await import("../later-screens")).MemberForm),
+    LeaveGroup: onDemand(async () => (await import("../later-screens")).LeaveGroup),
 };

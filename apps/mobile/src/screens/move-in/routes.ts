@@ -9,6 +9,6 @@ export type MoveInParams = {
 };
 
 export const moveInScreens: ScreenTable<MoveInParams> = {
-    MoveIn: onDemand(async () => (await import("../rarer-screens")).MoveIn),
-    OpeningSavings: onDemand(async () => (await import("../rarer-screens")).OpeningSavings),
+    MoveIn: onDemand(async () => (await import("../later-screens")).MoveIn),
+    OpeningSavings: onDemand(async () => (await import("../later-screens")).OpeningSavings),
 };

@@ -1,8 +1,6 @@
 import type { Id, IsoMonth } from "@shg/types";
 import { onDemand } from "../../navigation/on-demand";
 import type { ScreenTable } from "../../navigation/types";
-import { ContributionForm } from "./ContributionForm";
-import { SavingsSheet } from "./SavingsSheet";
 
 export type SavingsParams = {
     SavingsSheet: { month?: IsoMonth } | undefined;
@@ -14,10 +12,10 @@ export type SavingsParams = {
 };
 
 export const savingsScreens: ScreenTable<SavingsParams> = {
-    SavingsSheet,
-    ContributionForm,
-    PayoutForm: onDemand(async () => (await import("../rarer-screens")).PayoutForm),
-    ProfitShare: onDemand(async () => (await import("../rarer-screens")).ProfitShare),
-    SavingsRegister: onDemand(async () => (await import("../rarer-screens")).SavingsRegister),
-    Dues: onDemand(async () => (await import("../rarer-screens")).Dues),
+    SavingsSheet: onDemand(async () => (await import("../later-screens")).SavingsSheet),
+    ContributionForm: onDemand(async () => (await import("../later-screens")).ContributionForm),
+    PayoutForm: onDemand(async () => (await import("../later-screens")).PayoutForm),
+    ProfitShare: onDemand(async () => (await import("../later-screens")).ProfitShare),
+    SavingsRegister: onDemand(async () => (await import("../later-screens")).SavingsRegister),
+    Dues: onDemand(async () => (await import("../later-screens")).Dues),
 };

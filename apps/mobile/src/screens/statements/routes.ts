@@ -8,6 +8,6 @@ export type StatementsParams = {
 };
 
 export const statementsScreens: ScreenTable<StatementsParams> = {
-    Statements: onDemand(async () => (await import("../rarer-screens")).Statements),
-    FigureEntries: onDemand(async () => (await import("../rarer-screens")).FigureEntries),
+    Statements: onDemand(async () => (await import("../later-screens")).Statements),
+    FigureEntries: onDemand(async () => (await import("../later-screens")).FigureEntries),
 };

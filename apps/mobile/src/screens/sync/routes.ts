@@ -9,7 +9,7 @@ export type SyncParams = {
 };
 
 export const syncScreens: ScreenTable<SyncParams> = {
-    Outbox: onDemand(async () => (await import("../rarer-screens")).Outbox),
-    FixItem: onDemand(async () => (await import("../rarer-screens")).FixItem),
-    StrandedRecords: onDemand(async () => (await import("../rarer-screens")).StrandedRecords),
+    Outbox: onDemand(async () => (await import("../later-screens")).Outbox),
+    FixItem: onDemand(async () => (await import("../later-screens")).FixItem),
+    StrandedRecords: onDemand(async () => (await import("../later-screens")).StrandedRecords),
 };
