@@ -15,7 +15,8 @@ export async function showLanguage(language: Language): Promise<void> {
     await loadLanguage(i18n, language);
     // She may have picked another while this one was loading.
     if (wanted !== language) return;
-    await i18n.changeLanguage(language);
+    // Changing it to what it is would redraw every screen.
+    if (i18n.language !== language) await i18n.changeLanguage(language);
     announceLanguage(language);
 }
 
