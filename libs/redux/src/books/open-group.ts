@@ -15,7 +15,8 @@ export class OpenGroup {
     held: Segment | undefined;
     /** Pages of a download that has not ended. They enter the books together. */
     private partial: Segment[] = [];
-    private pendingIds = new Set<Id>();
+    private readonly pendingIds = new Set<Id>();
+    private laid: { items: readonly QueuedItem[]; layers: number } = { items: [], layers: 0 };
 
     constructor(
         readonly id: Id,
@@ -57,18 +58,23 @@ export class OpenGroup {
         this.held = segment;
     }
 
+    /** One more entry costs one judgement, however long the queue. */
     lay(queue: readonly QueuedItem[]): void {
         const items = queue.filter((item) => item.command.groupId === this.id);
-        this.overlay.keepOnly(items);
+        const hasOnlyGrown = this.laid.items.every((item, place) => item === items[place]);
+        if (!hasOnlyGrown) this.overlay.keepOnly(items);
         const standing = items.filter((item) => !item.failure && !this.holdsEdit(item));
         const hasBasis = this.held !== undefined || standing[0]?.command.name === "createGroup";
-        this.overlay.lay(hasBasis ? standing : []);
+        const layers = hasBasis ? standing : [];
+        const kept = this.overlay.lay(layers);
 
-        this.pendingIds = new Set();
-        for (const item of standing) {
+        const known = hasOnlyGrown && kept === this.laid.layers ? kept : 0;
+        if (known === 0) this.pendingIds.clear();
+        for (const item of layers.slice(known)) {
             const verdict = isAcknowledged(item) ? undefined : this.overlay.verdictOn(item.command.id);
             if (verdict?.is === "applied") for (const record of verdict.records) this.pendingIds.add(record.id);
         }
+        this.laid = { items, layers: layers.length };
     }
 
     isPending(recordId: Id): boolean {

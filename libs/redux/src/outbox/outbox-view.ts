@@ -1,5 +1,4 @@
 import type { Id } from "@shg/types";
-import { shallowEqual } from "react-redux";
 import type { OutboxItem } from "../state/outbox-slice";
 import type { Verdict } from "./overlay";
 import { isAcknowledged, type QueuedItem } from "./queued-item";
@@ -23,6 +22,16 @@ function viewOf(item: QueuedItem, verdict: Verdict | undefined, isWaiting: boole
     };
 }
 
+const lastViews = new WeakMap<QueuedItem, { verdict: Verdict | undefined; isWaiting: boolean; view: OutboxItem }>();
+
+function keptViewOf(item: QueuedItem, verdict: Verdict | undefined, isWaiting: boolean): OutboxItem {
+    const last = lastViews.get(item);
+    if (last && last.verdict === verdict && last.isWaiting === isWaiting) return last.view;
+    const view = viewOf(item, verdict, isWaiting);
+    lastViews.set(item, { verdict, isWaiting, view });
+    return view;
+}
+
 /** The queue as screens show it. Whatever is unchanged since `previous` keeps its identity, and so is not redrawn. */
 export function outboxView(
     items: readonly QueuedItem[],
@@ -30,15 +39,10 @@ export function outboxView(
     previous: OutboxItem[]
 ): OutboxItem[] {
     const waiting = waitingIds(items, verdictOn);
-    const earlier = new Map(previous.map((view) => [view.id, view]));
     const views = items
         // An accepted item that the books here still refuse is in no total yet, so it must stay in the list.
         .filter((item) => !isAcknowledged(item) || verdictOn(item.command.id)?.is === "refused")
-        .map((item) => {
-            const { id } = item.command;
-            const view = viewOf(item, verdictOn(id), waiting.has(id));
-            const before = earlier.get(id);
-            return before && shallowEqual(before, view) ? before : view;
-        });
-    return shallowEqual(previous, views) ? previous : views;
+        .map((item) => keptViewOf(item, verdictOn(item.command.id), waiting.has(item.command.id)));
+    const isSame = views.length === previous.length && views.every((view, place) => view === previous[place]);
+    return isSame ? previous : views;
 }

@@ -30,8 +30,8 @@ export class Overlay {
         return this.verdicts.get(id);
     }
 
-    /** Judges only from the first item that differs from last time, so one more entry costs one judgement. */
-    lay(items: readonly QueuedItem[]): void {
+    /** Judges only from the first item that differs from last time, and gives that item's place. */
+    lay(items: readonly QueuedItem[]): number {
         let kept = 0;
         while (kept < this.layers.length && this.layers[kept]?.command === items[kept]?.command) kept++;
         this.liftTo(kept);
@@ -42,6 +42,7 @@ export class Overlay {
             const undo = verdict.is === "applied" ? this.books.apply(verdict.records) : undefined;
             this.layers.push({ command: item.command, undo });
         }
+        return kept;
     }
 
     /** Leaves only what the server has confirmed in the books, until the next `lay`. */

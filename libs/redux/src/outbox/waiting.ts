@@ -25,6 +25,7 @@ function mayBringMoney({ records = [] }: QueuedItem): boolean {
 /** The items held back because they name a record of a failed or waiting item before them, or need its money. */
 export function waitingIds(items: readonly QueuedItem[], verdictOn: (id: Id) => Verdict | undefined): Set<Id> {
     const waiting = new Set<Id>();
+    if (!items.some((item) => item.failure)) return waiting;
     const missingIds = new Set<Id>();
     const troubledGroups = new Set<Id>();
     const shortGroups = new Set<Id>();

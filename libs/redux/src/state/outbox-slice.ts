@@ -26,7 +26,8 @@ export const outboxSlice = createSlice({
     name: "outbox",
     initialState,
     reducers: {
-        outboxChanged: (_, { payload }: PayloadAction<OutboxItem[]>) => ({ items: payload }),
+        // Frozen here, or Immer would go through every record of every item to do it.
+        outboxChanged: (_, { payload }: PayloadAction<OutboxItem[]>) => Object.freeze({ items: payload }),
     },
     extraReducers: (builder) => builder.addCase(userLeft, () => initialState),
 });
