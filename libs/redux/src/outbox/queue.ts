@@ -22,6 +22,11 @@ export class Queue {
         return this.items.find((item) => item.command.id === id);
     }
 
+    /** Only reads it. Any rewriting that is due is left to `catchUp`. */
+    open(): Promise<boolean> {
+        return this.turns.take(() => this.read());
+    }
+
     /** Reads the stored queue if that has not yet worked, and stores what has not been. Says whether all is well. */
     catchUp(): Promise<boolean> {
         return this.turns.take(async () => {

@@ -25,7 +25,7 @@ import { Publisher } from "./publisher";
 import { ReadAhead } from "./read-ahead";
 import { RememberedValues } from "./remembered-values";
 
-/** Lets a saved entry be drawn first. */
+/** Lets a saved entry, or the first screen, be drawn first. */
 const SEND_DELAY_MS = 150;
 
 export interface Account {
@@ -53,6 +53,7 @@ export class Workspace {
     private readonly publisher = new Publisher(this);
     private readonly warmer: Repeater;
     private openings = 0;
+    private hasStarted = false;
 
     constructor(
         readonly device: Device,
@@ -80,8 +81,9 @@ export class Workspace {
     /** Reads what is stored. It does not wait for the network. */
     async start(): Promise<void> {
         await this.directory.read();
-        await Promise.all([this.queue.catchUp(), this.openGroup(this.directory.openId)]);
-        this.sender.nudge();
+        await Promise.all([this.queue.open(), this.openGroup(this.directory.openId)]);
+        this.hasStarted = true;
+        this.sender.nudge(SEND_DELAY_MS);
     }
 
     close(): void {
@@ -107,8 +109,7 @@ export class Workspace {
         this.directory.setOpen(id);
         if (id !== null) {
             const remembered = new RememberedValues(this.device, names.remembered(this.owner, id));
-            const copy = await (readAhead ?? this.readCopy(id));
-            const values = await remembered.read();
+            const [values, copy] = await Promise.all([remembered.read(), readAhead ?? this.readCopy(id)]);
             if (opening !== this.openings) return;
             this.copy = copy;
             this.remembered = remembered;
@@ -158,7 +159,7 @@ export class Workspace {
         if (this.isClosed) return;
         this.publisher.publish();
         this.warmer.nudge();
-        if (this.queue.isAhead || nextToSend(this)) this.sender.nudge(SEND_DELAY_MS);
+        if (this.hasStarted && (this.queue.isAhead || nextToSend(this))) this.sender.nudge(SEND_DELAY_MS);
     }
 
     dispatch(action: UnknownAction): void {
