@@ -1,6 +1,7 @@
 import type { Books } from "@shg/core";
 import type { Id, IsoDate, Member } from "@shg/types";
 import { type DependencyList, useState } from "react";
+import type { AppState } from "../state/store";
 import { type IsSame, isSameUnchanging, Reading } from "./reading";
 import { useAppSelector, useAppStore } from "./StoreProvider";
 
@@ -16,13 +17,25 @@ export function useToday(): IsoDate {
 export function useBooks<Value>(
     read: (books: Books, today: IsoDate) => Value,
     deps: DependencyList = [],
+    isSame?: IsSame<NoInfer<Value>>
+): Value {
+    return useBooksWith(() => undefined, read, deps, isSame);
+}
+
+/** The same, from the books and a part of the state. A save that changes both is then worked through once. */
+export function useBooksWith<Part extends string | undefined, Value>(
+    select: (state: AppState) => Part,
+    read: (books: Books, today: IsoDate, part: Part) => Value,
+    deps: DependencyList,
     isSame: IsSame<NoInfer<Value>> = isSameUnchanging
 ): Value {
     const app = useAppStore();
     const [reading] = useState(() => new Reading<Value>());
-    return useAppSelector(({ groups: { booksVersion }, session: { today } }) =>
-        reading.of(app.books(), [booksVersion, today, ...deps], (books) => read(books, today), isSame)
-    ).value;
+    return useAppSelector((state) => {
+        const [part, { today }] = [select(state), state.session];
+        const changing = [state.groups.booksVersion, today, part, ...deps];
+        return reading.of(app.books(), changing, (books) => read(books, today, part), isSame);
+    }).value;
 }
 
 /** Her own record. Undefined only while a change that ends her access is on its way. */

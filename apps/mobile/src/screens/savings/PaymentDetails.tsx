@@ -1,5 +1,5 @@
 import { meetingDateIn, monthOf } from "@shg/core";
-import { useBooks, useToday } from "@shg/redux";
+import { useToday } from "@shg/redux";
 import { formatDate, formatDay } from "@shg/translations";
 import type { IsoMonth } from "@shg/types";
 import { memo } from "react";
@@ -11,9 +11,11 @@ import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 export const PaymentDetails = memo(function PaymentDetails({ month }: { month: IsoMonth }) {
     const { t } = useTranslation();
     const { change } = useSheetEditor(month);
-    const { date, account } = useSheetDraft(month, (draft) => ({ date: draft.date, account: draft.account }));
-    const meetingDate = useBooks((books) => meetingDateIn(books.group, month), [month]);
-    const start = useBooks((books) => books.group.booksStartDate);
+    const { date, account, meetingDate, start } = useSheetDraft(
+        month,
+        (sheet) => ({ date: sheet.date, account: sheet.account }),
+        (details, { group }) => ({ ...details, meetingDate: meetingDateIn(group, month), start: group.booksStartDate })
+    );
     const today = useToday();
     // Offered and never assumed, since an old month's saving is often really paid today.
     const offer = date !== meetingDate && start <= meetingDate && meetingDate <= today && (

@@ -1,5 +1,4 @@
 import { CASH, formatRupees, modeOfAccount, planSheet } from "@shg/core";
-import { useBooks } from "@shg/redux";
 import type { IsoMonth } from "@shg/types";
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
@@ -15,9 +14,15 @@ import { useSheetDraft, useSheetEditor } from "./sheet-drafts";
 /** The running total, and Save. */
 export function SheetFooter({ month }: { month: IsoMonth }) {
     const { t } = useTranslation();
-    const { id, date, account, rows } = useSheetDraft(month, (draft) => draft);
+    const { id, date, account, plan } = useSheetDraft(
+        month,
+        (sheet) => sheet,
+        ({ rows, ...sheet }, books, today) => ({
+            ...sheet,
+            plan: planSheet(books, { month, date: sheet.date, today }, rows),
+        })
+    );
     const { startOver } = useSheetEditor(month);
-    const plan = useBooks((books, today) => planSheet(books, { month, date, today }, rows), [month, date, rows]);
     const { save, judgeAhead, isSaving, error, dialog } = useSave();
     const hasSaved = useRef(false);
     const body = { id, date, ...modeOfAccount(account), rows: plan.payments };

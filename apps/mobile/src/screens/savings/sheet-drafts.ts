@@ -1,7 +1,7 @@
-import { CASH, type RowDraft, type RowDrafts } from "@shg/core";
-import { type AppState, type AppStore, useAppSelector, useAppStore } from "@shg/redux";
+import { type Books, CASH, type RowDraft, type RowDrafts } from "@shg/core";
+import { type AppState, type AppStore, isSameJson, useAppSelector, useAppStore, useBooksWith } from "@shg/redux";
 import type { AccountId, Id, IsoDate, IsoMonth } from "@shg/types";
-import { useMemo } from "react";
+import { type DependencyList, useMemo } from "react";
 import { v4 as uuid } from "uuid";
 
 /** A month's half-filled sheet, kept across restarts. */
@@ -34,11 +34,20 @@ function draftOf(app: AppStore, state: AppState, month: IsoMonth): SheetDraft {
     return app.books()?.entriesOfBatch(draft.id).length ? { ...draft, id: "", rows: {} } : draft;
 }
 
-/** One part of a month's draft. The component is drawn again only when that part changes. */
-export function useSheetDraft<Part extends object>(month: IsoMonth, partOf: (draft: SheetDraft) => Part): Part {
+/** Something worked out from the books and one part of a month's draft. It is redrawn only when the result differs. */
+export function useSheetDraft<Part, Value>(
+    month: IsoMonth,
+    partOf: (draft: SheetDraft) => Part,
+    read: (part: Part, books: Books, today: IsoDate) => Value,
+    deps: DependencyList = []
+): Value {
     const app = useAppStore();
-    const json = useAppSelector((state) => JSON.stringify(partOf(draftOf(app, state, month))));
-    return useMemo<Part>(() => JSON.parse(json), [json]);
+    return useBooksWith(
+        (state) => JSON.stringify(partOf(draftOf(app, state, month))),
+        (books, today, json) => read(JSON.parse(json), books, today),
+        [month, ...deps],
+        isSameJson
+    );
 }
 
 export function useOtherUnsavedMonth(month: IsoMonth): IsoMonth | undefined {
