@@ -7,6 +7,7 @@ import { useTranslation } from "../../i18n";
 import type { Option } from "../option";
 import { ChoiceInput } from "./ChoiceField";
 import type { FrameProps } from "./FieldFrame";
+import { memoField } from "./memo-field";
 import { type FieldProps, useField } from "./use-field";
 
 interface Offer {
@@ -43,10 +44,10 @@ export function AccountInput({ except, more, ...props }: InputProps) {
     );
 }
 
-export function AccountField<Values extends FieldValues, Output>({
+export const AccountField = memoField(function AccountField<Values extends FieldValues, Output>({
     except,
     more,
     ...props
 }: FieldProps<Values, Output> & Offer) {
     return <AccountInput {...useField(props)} except={except} more={more} />;
-}
+});

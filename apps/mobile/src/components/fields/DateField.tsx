@@ -8,6 +8,7 @@ import { MomentPicker } from "../../platform/MomentPicker";
 import { Text } from "../Text";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame, type FrameProps } from "./FieldFrame";
+import { memoField } from "./memo-field";
 import { type FieldProps, useField } from "./use-field";
 
 interface Range {
@@ -61,16 +62,18 @@ export function DateInput(props: InputProps) {
     return <MomentInput {...props} mode="date" max={props.max ?? today} shown={shown} />;
 }
 
-export function DateField<Values extends FieldValues, Output>({
+export const DateField = memoField(function DateField<Values extends FieldValues, Output>({
     min,
     max,
     ...props
 }: FieldProps<Values, Output> & Range) {
     return <DateInput {...useField(props)} min={min} max={max} />;
-}
+});
 
-export function TimeField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
+export const TimeField = memoField(function TimeField<Values extends FieldValues, Output>(
+    props: FieldProps<Values, Output>
+) {
     const { t } = useTranslation();
     const field = useField(props);
     return <MomentInput {...field} mode="time" shown={formatTime(t, field.value)} />;
-}
+});

@@ -7,9 +7,10 @@ import { Text } from "../Text";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame } from "./FieldFrame";
 import { MemberDialog, type Offer } from "./MemberDialog";
+import { memoField } from "./memo-field";
 import { type FieldProps, useField } from "./use-field";
 
-export function MemberField<Values extends FieldValues, Output>({
+export const MemberField = memoField(function MemberField<Values extends FieldValues, Output>({
     include,
     describe,
     ...props
@@ -41,4 +42,4 @@ export function MemberField<Values extends FieldValues, Output>({
             )}
         </FieldFrame>
     );
-}
+});

@@ -4,9 +4,10 @@ import { PeriodStepper } from "../PeriodStepper";
 import { Box } from "../primitives/Box";
 import { FieldBox } from "./FieldBox";
 import { FieldFrame } from "./FieldFrame";
+import { memoField } from "./memo-field";
 import { type FieldProps, useField } from "./use-field";
 
-export function MonthField<Values extends FieldValues, Output>({
+export const MonthField = memoField(function MonthField<Values extends FieldValues, Output>({
     min,
     max,
     ...props
@@ -21,4 +22,4 @@ export function MonthField<Values extends FieldValues, Output>({
             </FieldBox>
         </FieldFrame>
     );
-}
+});
