@@ -47,25 +47,7 @@
     }
 }
 
-/* Material's ripple. */
-:where(.touchable:active) {
-    position: relative;
-}
-
-.touchable:enabled:active::after {
-    content: "";
-    position: absolute;
-    inset: 0;
-    border-radius: inherit;
-    background: rgba(var(--tint), 0.12);
-    animation: ripple 150ms ease-out;
-}
-
-@keyframes ripple {
-    from {
-        clip-path: circle(30%);
-    }
-    to {
-        clip-path: circle(75%);
-    }
+/* A tint in place of Material's ripple, which would be laid out and painted afresh in every frame of the tap. */
+:where(.touchable:enabled:active) {
+    background-image: linear-gradient(rgba(var(--tint), 0.12) 0 0);
 }

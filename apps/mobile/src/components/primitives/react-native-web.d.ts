@@ -1,10 +1,7 @@
 declare module "react-native-web" {
-    import type { CSSProperties, ReactElement } from "react";
+    import type { CSSProperties } from "react";
 
     export const InteractionManager: { setDeadline(ms: number): void };
 
-    export function unstable_createElement(
-        tag: string,
-        props: { style: unknown }
-    ): ReactElement<{ className?: string; style?: CSSProperties }>;
+    export function StyleSheet(style: unknown): [className: string, inline: CSSProperties | null];
 }
