@@ -74,7 +74,7 @@ export function Dues({ navigation }: ScreenProps<"Dues">) {
         <Screen title={t("savings.dues.title")} body="list">
             <List
                 items={rows}
-                rowsInView={6}
+                rowsInView={8}
                 keyOf={({ memberId }) => memberId}
                 header={
                     <>
