@@ -22,7 +22,7 @@ function FixForm({ item }: { item: OutboxItem }) {
     const app = useAppStore();
     const navigation = useNavigation();
     const [fields] = useState(() => fixableFields(item.command));
-    const drawnFields = useFirstRows(fields, 6);
+    const drawnFields = useFirstRows(fields, 7);
     const [error, setError] = useState<string>();
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(schemaOf(fields)),
