@@ -48,6 +48,14 @@
 }
 
 /* A tint in place of Material's ripple, which would be laid out and painted afresh in every frame of the tap. */
-:where(.touchable:enabled:active) {
-    background-image: linear-gradient(rgba(var(--tint), 0.12) 0 0);
+:where(.touchable:active) {
+    position: relative;
+}
+
+.touchable:enabled:active::after {
+    content: "";
+    position: absolute;
+    inset: 0;
+    border-radius: inherit;
+    background: rgba(var(--tint), 0.12);
 }
