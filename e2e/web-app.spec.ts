@@ -25,6 +25,27 @@ test("it starts offline in the open group, with a language that was never loaded
     await expect(page.getByRole("heading", { name: hindi("settings.title") })).toBeVisible();
 });
 
+test("a start that fails says so, and can be tried again", async ({ phones, seed }) => {
+    const group = await seed();
+    const page = await phones.openGroup(group);
+    await goOffline(page);
+    // Garbles the stored books the first time that they are read.
+    await page.addInitScript(() => {
+        const { parse } = JSON;
+        JSON.parse = (json) => {
+            const value = parse(json);
+            if (!value?.totals) return value;
+            JSON.parse = parse;
+            return { ...value, totals: { ...value.totals, timelines: null } };
+        };
+    });
+    await page.reload();
+    await expect(text(page, t("errors.crash.title"))).toBeVisible();
+    await checkScreen(page, "failed-start");
+    await button(page, t("common.retry")).click();
+    await expect(page.getByRole("heading", { name: group.name })).toBeVisible();
+});
+
 test("a screen that is slow to load, one that fails to, and a crash each say so and recover", async ({ phones }) => {
     const page = await phones.signIn(newPhone());
     // Holds back the next script, whether the network or the service worker would give it.

@@ -7,6 +7,7 @@ import { TapShield } from "../components/TapShield";
 import { ToastHost } from "../components/ToastHost";
 import { TranslationProvider } from "../i18n";
 import { darkTheme, lightTheme } from "../theme";
+import { Crashed } from "./Crashed";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { OtherTab } from "./OtherTab";
 import { Running } from "./Running";
@@ -14,7 +15,7 @@ import { useStartUp } from "./start-up";
 
 export function App() {
     const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
-    const startUp = useStartUp();
+    const [startUp, retry] = useStartUp();
     if (startUp === "starting") return null;
     return (
         <TranslationProvider>
@@ -23,7 +24,9 @@ export function App() {
                     <StatusBar />
                     <Box style={[styles.page, { backgroundColor: theme.colors.background }]}>
                         <ErrorBoundary>
-                            {startUp === "otherTab" ? <OtherTab /> : <Running app={startUp} />}
+                            {startUp === "otherTab" && <OtherTab />}
+                            {startUp === "failed" && <Crashed onRetry={retry} />}
+                            {typeof startUp === "object" && <Running app={startUp} />}
                         </ErrorBoundary>
                         <ToastHost />
                         <TapShield />

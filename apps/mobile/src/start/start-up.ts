@@ -10,7 +10,7 @@ import { devicePorts } from "../platform/ports";
 import { becomeOnlyTab } from "../platform/tab-lock";
 import { fontFamily } from "../theme";
 
-type StartUp = "starting" | "otherTab" | AppStore;
+type StartUp = "starting" | "otherTab" | "failed" | AppStore;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -31,18 +31,22 @@ async function start(report: (state: StartUp) => void): Promise<AppStore> {
     isOnlyTab = true;
 
     const app = createAppStore(ports);
-    await app.started;
+    const [opening] = await Promise.allSettled([app.started]);
+    if (opening.status === "rejected") app.stop();
     await Promise.allSettled([fonts, showLanguage(app.store.getState().session.language)]);
-    report(app);
+    report(opening.status === "rejected" ? "failed" : app);
     SplashScreen.hide();
     return app;
 }
 
-export function useStartUp(): StartUp {
-    const [state, setState] = useState<StartUp>("starting");
+export function useStartUp(): [StartUp, retry: () => void] {
+    const [{ state, tries }, setProgress] = useState<{ state: StartUp; tries: number }>({
+        state: "starting",
+        tries: 1,
+    });
     useEffect(() => {
-        const starting = start(setState);
+        const starting = start((reached) => setProgress({ state: reached, tries }));
         return () => void starting.then((app) => app.stop());
-    }, []);
-    return state;
+    }, [tries]);
+    return [state, () => setProgress({ state: "starting", tries: tries + 1 })];
 }
