@@ -7,8 +7,8 @@ export class EntryTable {
     size: number;
     private readonly later = new Map<Id, Entry>();
     private readonly indexes: EntryIndex[] = [];
-    /** A new entry's id is asked for several times as it is judged and put. */
-    private readonly notArchived = new Set<Id>();
+    /** A search of the archive is slow, and an id that is asked for once is mostly asked for again. */
+    private readonly searched = new Map<Id, Entry | undefined>();
 
     constructor(private readonly archived: ArchivedEntries) {
         this.size = archived.size;
@@ -16,10 +16,9 @@ export class EntryTable {
 
     get(id: Id): Entry | undefined {
         const later = this.later.get(id);
-        if (later || this.archived.size === 0 || this.notArchived.has(id)) return later;
-        const [archived] = this.archived.where("id", id);
-        if (!archived) this.notArchived.add(id);
-        return archived;
+        if (later || this.archived.size === 0) return later;
+        if (!this.searched.has(id)) this.searched.set(id, this.archived.where("id", id)[0]);
+        return this.searched.get(id);
     }
 
     *values(): IterableIterator<Entry> {

@@ -20,5 +20,5 @@ export function* warmUpSteps(books: Books, today: IsoDate): Generator {
     }
     for (const day of days) yield books.entriesOn(day);
     for (const loan of books.loans.values()) yield loanFiguresOf(books, loan, today);
-    yield books.irregularEntries();
+    for (const { replaces } of books.irregularEntries()) if (replaces) yield books.entries.get(replaces);
 }

@@ -42,7 +42,7 @@ const dayOf = (entry: Entry) => (entry.kind === "loan" && entry.opening ? OPENIN
 
 function inPassbookOrder(books: Books): (first: Entry, second: Entry) => number {
     // A correction keeps its original's place, so that a corrected loan still comes before its repayments.
-    const writtenAt = (entry: Entry) => (books.entries.get(originOf(entry)) ?? entry).createdAt;
+    const writtenAt = (entry: Entry) => ((entry.originId && books.entries.get(entry.originId)) || entry).createdAt;
     return (first, second) =>
         compareText(dayOf(first), dayOf(second)) ||
         compareText(writtenAt(first), writtenAt(second)) ||
