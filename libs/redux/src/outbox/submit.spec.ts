@@ -29,6 +29,21 @@ describe("saving with no signal", () => {
         for (const summary of [serverSummary(), asha.summary, meena.summary]) expect(summary).toMatchObject(expected);
     });
 
+    it("marks each entry pending until the server accepts it, even if it cannot be fetched back yet", async () => {
+        const { asha, api, commands, clock } = await village();
+        asha.hasSignal = false;
+        const ids = [await save(asha, commands.withdrawal(10)), await save(asha, commands.withdrawal(20))];
+        expect(ids.map(asha.app.isPending)).toEqual([true, true]);
+
+        api.faultFor = ({ method }) => (method === "GET" ? { is: "droppedRequest" } : undefined);
+        asha.hasSignal = true;
+        asha.app.cameOnline();
+        await clock.advance(10_000);
+        asha.hasSignal = false;
+        ids.push(await save(asha, commands.withdrawal(30)));
+        expect(ids.map(asha.app.isPending)).toEqual([false, false, true]);
+    });
+
     it("says Insufficient balance at once and queues nothing", async () => {
         const { asha, commands } = await village();
         asha.hasSignal = false;
