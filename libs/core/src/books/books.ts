@@ -18,6 +18,7 @@ import type {
 import type { LoanReplay } from "../loans/replay";
 import { type Archive, EMPTY_ARCHIVE, type Totals, TOTALS_VERSION } from "./archive";
 import { Balances, type ReadonlyTimeline } from "./balances";
+import { DayAuthors } from "./day-authors";
 import { isEntry, isIrregular } from "./entries";
 import type { EntryIndex } from "./entry-index";
 import { EntryTable } from "./entry-table";
@@ -50,6 +51,7 @@ export class Books {
     private readonly entryTable: EntryTable;
     private readonly index: Record<"day" | "batch" | "member" | "activity", EntryIndex>;
     private readonly memberMonths: MemberMonths;
+    private readonly dayAuthors: DayAuthors;
     private readonly balances: Balances;
     private readonly loanRegister: LoanRegister;
 
@@ -72,6 +74,7 @@ export class Books {
         };
         this.irregularEntries = table.selection(isIrregular);
         this.memberMonths = new MemberMonths(this.index.member);
+        this.dayAuthors = new DayAuthors(this.index.day);
         this.balances = new Balances(archive.totals.timelines);
         this.loanRegister = new LoanRegister(archive, table.indexBy("loanId"), this.balances);
         for (const record of archive.editables) this.tableOf(record).set(record.id, record);
@@ -137,6 +140,10 @@ export class Books {
         const entries: Entry[] = [];
         for (const day of this.daysWithEntries(from, to)) for (const entry of this.entriesOn(day)) entries.push(entry);
         return entries;
+    }
+
+    entriesOfOthersOn(date: IsoDate, authorId: Id): readonly Entry[] {
+        return this.dayAuthors.entriesNotBy(authorId, date);
     }
 
     entriesOfBatch(batchId: Id): readonly Entry[] {
@@ -235,6 +242,7 @@ export class Books {
         if (!isEntry(record)) return;
         postTurnover(record, post);
         this.loanRegister[change](record);
+        this.dayAuthors.track(record, change);
         if ("month" in record) this.memberMonths.track(record, change);
     }
 }

@@ -51,9 +51,10 @@ function entryPairs({ books, authorId, entries }: Draft): Pair[] {
     if (!date) return [];
     // Most entries are told apart by their rupees alone, which is quick.
     const nearRupees = new Set(added.flatMap(({ amount }) => [-1, 0, 1].map((step) => rupeesIn(amount) + step)));
+    const isSuspect = (entry: Entry) => nearRupees.has(rupeesIn(entry.amount)) && isStanding(entry);
+    const days = books.daysWithEntries(addDays(date, -WINDOW_DAYS), addDays(date, WINDOW_DAYS));
     const byOthers = new Map<string | null, Entry[]>();
-    for (const entry of books.entriesBetween(addDays(date, -WINDOW_DAYS), addDays(date, WINDOW_DAYS))) {
-        if (entry.authorId === authorId || !nearRupees.has(rupeesIn(entry.amount)) || !isStanding(entry)) continue;
+    for (const entry of days.flatMap((day) => books.entriesOfOthersOn(day, authorId).filter(isSuspect))) {
         const likeness = likenessOf(entry);
         const alike = byOthers.get(likeness);
         if (alike) alike.push(entry);

@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { judge } from "../commands/judge";
 import { rupees, TestGroup } from "../testing";
 import { withoutCollisions } from "./collisions";
 
@@ -140,6 +141,25 @@ describe("two officers, one payment", () => {
     it("passes the same officer's second entry", () => {
         const { group, extra } = withExtraSaved();
         expect(group.submit(group.command("addContribution", extra)).ok).toBe(true);
+    });
+
+    it("follows the first officer's correction and void, on a day when both have written", () => {
+        const { group, extra, existingId } = withExtraSaved();
+        const [first, second] = [group.actor, group.addOfficer()];
+        const isHeld = (amount: number) => {
+            const command = group.command("addContribution", { ...extra, amount: rupees(amount) });
+            const verdict = judge(group.books, command, { ...group.context, actor: second });
+            return !verdict.ok && verdict.error.code === "possible_duplicate";
+        };
+        group.actor = second;
+        group.run("addContribution", { ...extra, amount: rupees(70) });
+        expect([50, 60, 70].map(isHeld)).toEqual([true, false, false]);
+
+        group.actor = first;
+        const id = group.run("correctEntry", { amount: rupees(60), reason: "Misread" }, { id: existingId });
+        expect([50, 60, 70].map(isHeld)).toEqual([false, true, false]);
+        group.run("voidEntry", { reason: "Not hers" }, { id });
+        expect([50, 60, 70].map(isHeld)).toEqual([false, false, false]);
     });
 
     it("holds a member whom another officer added in the last three days", () => {
