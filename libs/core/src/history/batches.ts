@@ -41,8 +41,8 @@ export function batchOf(books: Books, batchId: Id): Batch | undefined {
     const written = [...books.entriesOfBatch(batchId)].sort(byCreation);
     const [first] = written;
     if (!first) return undefined;
-    const register = membersInOrder(books).map(({ id }) => id);
-    const placeOf = (entry: Entry) => register.indexOf(memberBehind(books, entry) ?? "");
+    const places = new Map(membersInOrder(books).map(({ id }, place) => [id, place]));
+    const placeOf = (entry: Entry) => places.get(memberBehind(books, entry) ?? "") ?? -1;
     const entries = written.sort((one, other) => placeOf(one) - placeOf(other) || byCreation(one, other));
     const kind = batchKindOf(books, batchId);
     return { kind, entries, first, net: netOf(entries), hasStanding: entries.some(isStanding) };
