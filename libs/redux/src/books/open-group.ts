@@ -1,5 +1,6 @@
 import { Books, type CommandContext } from "@shg/core";
 import type { BookRecord, Id } from "@shg/types";
+import { beginsWith } from "../outbox/begins-with";
 import { Overlay } from "../outbox/overlay";
 import { isAcknowledged, type QueuedItem } from "../outbox/queued-item";
 import { recordsIn, type Segment } from "./segment";
@@ -61,7 +62,7 @@ export class OpenGroup {
     /** One more entry costs one judgement, however long the queue. */
     lay(queue: readonly QueuedItem[]): void {
         const items = queue.filter((item) => item.command.groupId === this.id);
-        const hasOnlyGrown = this.laid.items.every((item, place) => item === items[place]);
+        const hasOnlyGrown = beginsWith(items, this.laid.items);
         if (!hasOnlyGrown) this.overlay.keepOnly(items);
         const standing = items.filter((item) => !item.failure && !this.holdsEdit(item));
         const hasBasis = this.held !== undefined || standing[0]?.command.name === "createGroup";

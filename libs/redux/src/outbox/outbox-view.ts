@@ -1,5 +1,6 @@
 import type { Id } from "@shg/types";
 import type { OutboxItem } from "../state/outbox-slice";
+import { beginsWith } from "./begins-with";
 import type { Verdict } from "./overlay";
 import { isAcknowledged, type QueuedItem } from "./queued-item";
 import { waitingIds } from "./waiting";
@@ -43,6 +44,6 @@ export function outboxView(
         // An accepted item that the books here still refuse is in no total yet, so it must stay in the list.
         .filter((item) => !isAcknowledged(item) || verdictOn(item.command.id)?.is === "refused")
         .map((item) => keptViewOf(item, verdictOn(item.command.id), waiting.has(item.command.id)));
-    const isSame = views.length === previous.length && views.every((view, place) => view === previous[place]);
+    const isSame = views.length === previous.length && beginsWith(views, previous);
     return isSame ? previous : views;
 }

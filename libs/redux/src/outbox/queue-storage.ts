@@ -1,5 +1,6 @@
 import type { Device } from "../device";
 import { keys, type Owner } from "../storage/names";
+import { beginsWith } from "./begins-with";
 import { bytesOf, QueuePart, type Source } from "./queue-part";
 import type { QueuedItem } from "./queued-item";
 
@@ -53,7 +54,7 @@ export class QueueStorage {
     /** Resolves true only once the storage has confirmed the write. */
     async write(items: readonly QueuedItem[]): Promise<boolean> {
         const { inMain = [], generation } = this;
-        if (inMain.length < FEW || inMain.some((item, place) => item !== items[place])) return this.writeWhole(items);
+        if (inMain.length < FEW || !beginsWith(items, inMain)) return this.writeWhole(items);
         this.isRecentEmpty = false;
         return this.recent.write({ items: items.slice(inMain.length), generation });
     }
