@@ -31,10 +31,13 @@ async function start(report: (state: StartUp) => void): Promise<AppStore> {
     isOnlyTab = true;
 
     const app = createAppStore(ports);
-    const [opening] = await Promise.allSettled([app.started]);
-    if (opening.status === "rejected") app.stop();
+    const hasStarted = await app.started.then(
+        () => true,
+        () => false
+    );
+    if (!hasStarted) app.stop();
     await Promise.allSettled([fonts, showLanguage(app.store.getState().session.language)]);
-    report(opening.status === "rejected" ? "failed" : app);
+    report(hasStarted ? app : "failed");
     SplashScreen.hide();
     return app;
 }

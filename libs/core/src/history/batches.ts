@@ -19,12 +19,11 @@ export function batchKindOf(books: Books, batchId: Id): BatchKind {
     return entries.every((entry) => entry.replaces !== undefined || isCollected(entry)) ? "collection" : "leaving";
 }
 
-const isLatest = (entry: Entry) => !entry.replacedBy;
-
 /** What stands of them; if all are voided, what they came to before that. */
 export function totalOfEntries(entries: readonly Entry[]): Paise {
-    const counts = [isStanding, isLatest].find((test) => entries.some(test));
-    return sumOf(entries, (entry) => (!counts || counts(entry) ? entry.amount : 0));
+    const standing = entries.filter(isStanding);
+    const latest = entries.filter((entry) => !entry.replacedBy);
+    return sumOf(standing.length > 0 ? standing : latest.length > 0 ? latest : entries, (entry) => entry.amount);
 }
 
 export interface Batch {
