@@ -34,6 +34,12 @@ function report() {
 
 const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
+const tapPdfAndWait = ({ result }, ms: number) =>
+    act(() => {
+        void result.current.exportAs("pdf", report);
+        return jest.advanceTimersByTimeAsync(ms);
+    });
+
 beforeEach(() => {
     jest.clearAllMocks();
     jest.spyOn(Asset, "fromModule").mockReturnValue({
@@ -71,6 +77,34 @@ it("makes one file for a double tap, and is free again once the share sheet clos
     expect(shareAsync).toHaveBeenCalledTimes(1);
     expect(result.current.busyFormat).toBeUndefined();
     expect(showErrorToast).not.toHaveBeenCalled();
+});
+
+it("ignores a second tap just after a quick export, but not a tap on another screen", async () => {
+    jest.useFakeTimers();
+    const [first, second] = [renderHook(useExport), renderHook(useExport)];
+    for (const [screen, files] of [
+        [first, 1],
+        [first, 1],
+        [second, 2],
+    ]) {
+        await tapPdfAndWait(screen, 100);
+        expect(shareAsync).toHaveBeenCalledTimes(files);
+    }
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+});
+
+it("shows a slow export as busy on a screen that opens meanwhile", async () => {
+    jest.useFakeTimers();
+    shareAsync.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 5000)));
+    const first = renderHook(useExport);
+    await tapPdfAndWait(first, 1000);
+    first.unmount();
+
+    const { result } = renderHook(useExport);
+    await act(() => result.current.exportAs("pdf", report));
+    expect([result.current.busyFormat, shareAsync.mock.calls.length]).toEqual(["pdf", 1]);
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    expect(result.current.busyFormat).toBeUndefined();
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import type { ReportDocument } from "@shg/reports";
-import { useState } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { showErrorToast } from "../../components/toast";
+import { watchedValue } from "../../components/watched-value";
 import { useTranslation } from "../../i18n";
 import { exportPdf, exportWorkbook } from "../../platform/export-file";
 
@@ -11,16 +12,17 @@ type ExportFormat = keyof typeof exporters;
 const DOUBLE_TAP_MS = 700;
 
 // One for the whole app: overlapping print jobs hang, and a second share sheet throws.
-let isUnderWay = false;
+const underWay = watchedValue<ExportFormat | undefined>(undefined);
 
 export function useExport() {
     const { t } = useTranslation();
-    const [busyFormat, setBusyFormat] = useState<ExportFormat>();
+    const formatUnderWay = useSyncExternalStore(underWay.subscribe, underWay.read);
+    const [justTapped, setJustTapped] = useState<ExportFormat>();
 
     async function run(format: ExportFormat, makeDocument: () => ReportDocument): Promise<void> {
-        if (isUnderWay) return;
-        isUnderWay = true;
-        setBusyFormat(format);
+        if (underWay.read() || justTapped) return;
+        underWay.set(format);
+        setJustTapped(format);
         const tapsOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
         const hasFailed = await Promise.resolve()
             .then(() => exporters[format](makeDocument()))
@@ -28,9 +30,9 @@ export function useExport() {
                 () => false,
                 () => true
             );
+        underWay.set(undefined);
         await tapsOver;
-        isUnderWay = false;
-        setBusyFormat(undefined);
+        setJustTapped(undefined);
         if (hasFailed)
             showErrorToast(t("reports.failed"), {
                 icon: "refresh",
@@ -39,5 +41,5 @@ export function useExport() {
             });
     }
 
-    return { exportAs: run, busyFormat };
+    return { exportAs: run, busyFormat: formatUnderWay ?? justTapped };
 }
