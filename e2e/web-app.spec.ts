@@ -1,5 +1,5 @@
 import { translatorFor } from "@shg/translations";
-import { button, checkScreen, expect, field, goBack, goOffline, newPhone, t, test, text } from "./support";
+import { button, checkScreen, expect, field, goBack, goOffline, newPhone, rupees, t, test, text } from "./support";
 
 test("a second tab waits until the first is closed", async ({ phones }) => {
     const first = await phones.signIn(newPhone());
@@ -25,10 +25,9 @@ test("it starts offline in the open group, with a language that was never loaded
     await expect(page.getByRole("heading", { name: hindi("settings.title") })).toBeVisible();
 });
 
-test("a start that fails says so, and can be tried again", async ({ phones, seed }) => {
-    const group = await seed();
+test("stored books that will not open are fetched again", async ({ phones, seed }) => {
+    const group = await seed({ openingCash: rupees(4321) });
     const page = await phones.openGroup(group);
-    await goOffline(page);
     // Garbles the stored books the first time that they are read.
     await page.addInitScript(() => {
         const { parse } = JSON;
@@ -37,6 +36,23 @@ test("a start that fails says so, and can be tried again", async ({ phones, seed
             if (!value?.totals) return value;
             JSON.parse = parse;
             return { ...value, totals: { ...value.totals, timelines: null } };
+        };
+    });
+    await Promise.all([page.waitForRequest(/[?&]since=0(&|$)/), page.reload()]);
+    await expect(text(page, "₹4,321").first()).toBeVisible();
+});
+
+test("a start that fails says so, and can be tried again", async ({ phones, seed }) => {
+    const group = await seed();
+    const page = await phones.openGroup(group);
+    await goOffline(page);
+    // Fails once, as her list of groups is read.
+    await page.addInitScript(() => {
+        const { stringify } = JSON;
+        JSON.stringify = (value, ...rest) => {
+            if (!value?.openId) return stringify(value, ...rest);
+            JSON.stringify = stringify;
+            throw new Error("Out of memory");
         };
     });
     await page.reload();

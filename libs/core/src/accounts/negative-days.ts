@@ -9,7 +9,7 @@ import { Refusal } from "../refusal";
 
 /** No account, and no member's savings, may end any day below zero. Only the days that the draft touches are read. */
 export function checkNoNegativeDay({ books, changes }: Draft): void {
-    const difference = new Balances();
+    const difference = new Balances([]);
     const firstDays = new Map<Head, IsoDate>();
     const noting =
         (post: Post): Post =>

@@ -11,7 +11,7 @@ const UNTOUCHED: ReadonlyTimeline = new Timeline();
 export class Balances {
     private readonly timelines = new Map<Head, Timeline>();
 
-    constructor(carried: Totals["timelines"] = []) {
+    constructor(carried: Totals["timelines"]) {
         for (const [head, days, nets] of carried) this.timelines.set(head, new Timeline([...days], [...nets]));
     }
 

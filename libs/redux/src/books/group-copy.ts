@@ -29,7 +29,8 @@ export class GroupCopy {
 
     /** A copy that cannot be read counts as none, and is fetched again. */
     static async open(device: Device, owner: Owner, id: Id, contextNow: () => CommandContext) {
-        const log = new SegmentLog(device.ports.books, names.segments(owner, id));
+        const newLog = () => new SegmentLog(device.ports.books, names.segments(owner, id));
+        const log = newLog();
         const load = () => log.load();
         const stored = await device.turns.books.take(() =>
             load()
@@ -39,8 +40,14 @@ export class GroupCopy {
         );
         const stranded = new StrandedRecords(device, names.stranded(owner, id));
         await stranded.read();
-        const segments = stored.length === 0 && stranded.current?.gone ? [standInFor(stranded.current)] : stored;
-        return new GroupCopy(device, log, new OpenGroup(id, segments, contextNow), stranded);
+        const none = stranded.current?.gone ? [standInFor(stranded.current)] : [];
+        const groupOf = (segments: Segment[]) => new OpenGroup(id, segments, contextNow);
+        try {
+            return new GroupCopy(device, log, groupOf(stored.length > 0 ? stored : none), stranded);
+        } catch {
+            // A damaged text can still parse. A log that has loaded nothing starts a new generation in its place.
+            return new GroupCopy(device, newLog(), groupOf(none), stranded);
+        }
     }
 
     get id(): Id {

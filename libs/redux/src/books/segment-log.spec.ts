@@ -77,6 +77,25 @@ describe("the stored copy of the books", () => {
         expect(meena.summary.totalSavings).toBe(700);
     });
 
+    it("is fetched again if it parses but makes no books, and her unsent entry still counts once", async () => {
+        const { asha, meena, commands, members, clock } = await village();
+        await save(asha, commands.extra(members.rani, 1));
+        await clock.advance(10_000);
+        meena.hasSignal = false;
+        await save(meena, commands.extra(members.lata, 2));
+        const texts = meena.stored.books;
+        const [name, text] = [...texts].find(([each]) => /\.0-\d+$/.test(each))!;
+        texts.set(name, text.replace('"timelines"', '"timelinez"'));
+        await meena.restart();
+        expect(meena.status.pending).toBe(1);
+
+        meena.hasSignal = true;
+        await meena.app.refresh();
+        meena.hasSignal = false;
+        await meena.restart();
+        expect([meena.summary.totalSavings, meena.status.pending, texts.has(name)]).toEqual([300, 0, false]);
+    });
+
     it("when it cannot be written, says so and leaves her entries in the queue", async () => {
         const { asha, commands, members, clock } = await village();
         asha.storageFault = ({ area, operation }) => (area === "books" && operation === "write" ? "fail" : undefined);
