@@ -9,8 +9,11 @@ export function buildServer(): Promise<void> {
     return buildIfStale({ name: "server", sources: ["apps/server", "libs", "package.json"], outputDir }, () =>
         build({
             entryPoints: ["apps/server/src/cli/main.ts"],
-            outfile: `${outputDir}/cli/main.mjs`,
+            outdir: `${outputDir}/cli`,
+            outExtension: { ".js": ".mjs" },
             bundle: true,
+            // In a single file, every library would load before the entry point's first line.
+            splitting: true,
             platform: "node",
             format: "esm",
             target: "node20",

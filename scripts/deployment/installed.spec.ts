@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -82,4 +83,18 @@ it("works behind nginx with the example files", async () => {
     expect([(await requestFrom("192.0.2.1")).status, (await requestFrom("192.0.2.2")).status]).toEqual([200, 429]);
     const tooLarge = await send("/auth/otp/verify", { phone, code: "0".repeat(1_100_000) });
     expect([tooLarge.status, JSON.parse(tooLarge.text).code]).toEqual([413, "too_large"]);
+});
+
+it("holds the heap small before its libraries can grow it", () => {
+    const printSpaces = `import v8 from "node:v8";
+        process.on("exit", () => console.log(JSON.stringify(v8.getHeapSpaceStatistics())));`;
+    // A bad setting ends it as soon as everything has loaded.
+    const { stdout, stderr } = spawnSync(
+        process.execPath,
+        ["--import", `data:text/javascript,${printSpaces}`, command, "serve"],
+        { env: { PORT: "none" }, encoding: "utf8" }
+    );
+    expect(stderr).toContain("PORT must be");
+    const young = JSON.parse(stdout).find(({ space_name }) => space_name === "new_space");
+    expect(young.space_size).toBeLessThan(8e6);
 });

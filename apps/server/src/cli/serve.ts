@@ -5,7 +5,6 @@ import type { Config } from "../config/config";
 import { OperatorError } from "../config/operator-error";
 import { buildApp } from "../http/app";
 import { serverOptionsOf } from "../http/server-options";
-import { keepHeapSmall } from "./heap";
 import { openMigrated, storeName } from "./store";
 import { startUpkeep } from "./upkeep";
 
@@ -49,7 +48,6 @@ function closeOnSignal(app: FastifyInstance): void {
 }
 
 export async function serve(config: Config): Promise<void> {
-    keepHeapSmall();
     const serverOptions = serverOptionsOf(config);
     const store = await openMigrated(config);
     const app = await buildApp({ db: store.db, clock: Date.now, config, serverOptions });
