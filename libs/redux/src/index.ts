@@ -17,3 +17,4 @@ export type { GroupListing } from "./state/groups-slice";
 export type { OutboxItem } from "./state/outbox-slice";
 export * from "./state/selectors";
 export type { AppState } from "./state/store";
+export { succeeds } from "./storage/attempts";

@@ -1,7 +1,7 @@
 import regular from "@expo-google-fonts/mukta/400Regular/Mukta_400Regular.ttf";
 import bold from "@expo-google-fonts/mukta/600SemiBold/Mukta_600SemiBold.ttf";
 import icons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
-import { type AppStore, createAppStore } from "@shg/redux";
+import { type AppStore, createAppStore, succeeds } from "@shg/redux";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
@@ -31,10 +31,7 @@ async function start(report: (state: StartUp) => void): Promise<AppStore> {
     isOnlyTab = true;
 
     const app = createAppStore(ports);
-    const hasStarted = await app.started.then(
-        () => true,
-        () => false
-    );
+    const hasStarted = await succeeds(() => app.started);
     if (!hasStarted) app.stop();
     await Promise.allSettled([fonts, showLanguage(app.store.getState().session.language)]);
     report(hasStarted ? app : "failed");

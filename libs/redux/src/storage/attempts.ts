@@ -1,6 +1,6 @@
 import type * as z from "zod";
 
-/** For storage work whose failure the caller can live with. */
+/** For work whose failure the caller can live with. */
 export async function succeeds(task: () => Promise<unknown>): Promise<boolean> {
     try {
         await task();

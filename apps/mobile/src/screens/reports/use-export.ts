@@ -1,3 +1,4 @@
+import { succeeds } from "@shg/redux";
 import type { ReportDocument } from "@shg/reports";
 import { useState, useSyncExternalStore } from "react";
 import { showErrorToast } from "../../components/toast";
@@ -24,12 +25,8 @@ export function useExport() {
         underWay.set(format);
         setJustTapped(format);
         const tapsOver = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
-        const hasFailed = await Promise.resolve()
-            .then(() => exporters[format](makeDocument()))
-            .then(
-                () => false,
-                () => true
-            );
+        const exporting = Promise.resolve().then(() => exporters[format](makeDocument()));
+        const hasFailed = !(await succeeds(() => exporting));
         underWay.set(undefined);
         await tapsOver;
         setJustTapped(undefined);
