@@ -40,13 +40,15 @@ export class GroupCopy {
         );
         const stranded = new StrandedRecords(device, names.stranded(owner, id));
         await stranded.read();
-        const none = stranded.current?.gone ? [standInFor(stranded.current)] : [];
-        const groupOf = (segments: Segment[]) => new OpenGroup(id, segments, contextNow);
+        const copyFrom = (source: SegmentLog, loaded: Segment[]) => {
+            const segments = loaded.length === 0 && stranded.current?.gone ? [standInFor(stranded.current)] : loaded;
+            return new GroupCopy(device, source, new OpenGroup(id, segments, contextNow), stranded);
+        };
         try {
-            return new GroupCopy(device, log, groupOf(stored.length > 0 ? stored : none), stranded);
+            return copyFrom(log, stored);
         } catch {
             // A damaged text can still parse. A log that has loaded nothing starts a new generation in its place.
-            return new GroupCopy(device, newLog(), groupOf(none), stranded);
+            return copyFrom(newLog(), []);
         }
     }
 
